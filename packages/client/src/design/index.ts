@@ -1,0 +1,4 @@
+import tokens from './tokens.json';
+
+export { tokens };
+export const colors = tokens.color;
