@@ -1,0 +1,3 @@
+import type { FunctionArea } from '../core';
+
+export const notificationsArea = { callables: {} } satisfies FunctionArea;

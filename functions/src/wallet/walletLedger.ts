@@ -1,0 +1,89 @@
+import {
+  collectionPaths,
+  DomainError,
+  getWalletId,
+  type EpochMs,
+  type Order,
+  type Wallet,
+  type WalletTransaction,
+} from '@oriole/domain';
+import { FieldValue, getFirestore, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
+
+type WalletKey = Pick<Wallet, 'userId' | 'currency'>;
+
+export interface WalletPosting extends Partial<
+  Pick<WalletTransaction, 'providerRef' | 'topUpMethod' | 'bankAccount' | 'payoutStatus'>
+> {
+  /** Derived from the cause, such as the order id, so that a second posting for that cause fails the commit. */
+  id: string;
+  type: WalletTransaction['type'];
+  /** Never negative: the function that posts it gives the sign. */
+  amount: number;
+  order: Pick<Order, 'id' | 'reference'> | null;
+  createdAt: EpochMs;
+}
+
+function getWalletReference({ userId, currency }: WalletKey): DocumentReference {
+  return getFirestore().collection(collectionPaths.wallets).doc(getWalletId(userId, currency));
+}
+
+export function getWalletTransactionReference(transactionId: string): DocumentReference<WalletTransaction> {
+  const reference = getFirestore().collection(collectionPaths.walletTransactions).doc(transactionId);
+  return reference as DocumentReference<WalletTransaction>;
+}
+
+export function buildWalletTransaction(
+  { userId, currency }: WalletKey,
+  { order, ...posting }: WalletPosting,
+): WalletTransaction {
+  if (!Number.isSafeInteger(posting.amount) || posting.amount < 0) {
+    throw new RangeError(`amount must be a non-negative integer, received ${posting.amount}`);
+  }
+  return {
+    userId,
+    currency,
+    status: 'succeeded',
+    providerRef: null,
+    topUpMethod: null,
+    bankAccount: null,
+    payoutStatus: null,
+    orderId: order?.id ?? null,
+    orderReference: order?.reference ?? null,
+    ...posting,
+  };
+}
+
+/** The caller stores the succeeded transaction that accounts for `amount` in the same Firestore transaction. */
+export function addToWalletBalance(transaction: Transaction, { userId, currency }: WalletKey, amount: number): void {
+  const balance = FieldValue.increment(amount);
+  transaction.set(getWalletReference({ userId, currency }), { userId, currency, balance }, { merge: true });
+}
+
+function postWalletTransaction(transaction: Transaction, walletTransaction: WalletTransaction): void {
+  if (walletTransaction.amount !== 0) {
+    transaction.create(getWalletTransactionReference(walletTransaction.id), walletTransaction);
+    addToWalletBalance(transaction, walletTransaction, walletTransaction.amount);
+  }
+}
+
+export async function readWallet(transaction: Transaction, userId: string, currency: string): Promise<Wallet> {
+  const snapshot = await transaction.get(getWalletReference({ userId, currency }));
+  return (snapshot.data() as Wallet | undefined) ?? { userId, currency, balance: 0 };
+}
+
+/** A credit cannot make the balance negative, so it needs no read. */
+export function creditWallet(transaction: Transaction, wallet: WalletKey, posting: WalletPosting): void {
+  postWalletTransaction(transaction, buildWalletTransaction(wallet, posting));
+}
+
+/** `wallet` comes from `readWallet` in the same transaction, and serves one debit. */
+export function debitWallet(transaction: Transaction, wallet: Wallet, posting: WalletPosting): WalletTransaction {
+  if (posting.amount > wallet.balance) {
+    throw new DomainError('insufficient_balance', `amount ${posting.amount} exceeds balance ${wallet.balance}`, {
+      limit: wallet.balance,
+    });
+  }
+  const debit = { ...buildWalletTransaction(wallet, posting), amount: -posting.amount };
+  postWalletTransaction(transaction, debit);
+  return debit;
+}
