@@ -1,0 +1,4 @@
+export * from './descriptions';
+export * from './formatters';
+export * from './useErrorMessage';
+export * from './useFormatters';

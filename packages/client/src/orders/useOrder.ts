@@ -1,0 +1,74 @@
+import {
+  collectionPaths,
+  DomainError,
+  isJobState,
+  type Coordinate,
+  type DriverLocation,
+  type EpochMs,
+  type Job,
+  type Order,
+  type Proof,
+  type Stop,
+} from '@oriole/domain';
+import { collection, orderBy, query } from 'firebase/firestore';
+import { useMemo } from 'react';
+import { useLiveDocument, useLiveQuery, type Loadable } from '../core';
+
+export function useOrder(orderId: string | null): Loadable<Order> {
+  const order = useLiveDocument<Order>(orderId && `${collectionPaths.orders}/${orderId}`, { isPersisted: true });
+  if (order.data === null) {
+    return { ...order, data: undefined, error: new DomainError('not_found', `order ${orderId} does not exist`) };
+  }
+  return { ...order, data: order.data };
+}
+
+export function useStops(orderId: string | null): Loadable<Stop[]> {
+  return useLiveQuery<Stop>({
+    queryKey: ['stops', orderId],
+    createQuery: (firestore) => query(collection(firestore, collectionPaths.stops(orderId ?? '')), orderBy('seq')),
+    isEnabled: orderId !== null,
+    isPersisted: true,
+  });
+}
+
+/** The order with its stops, live, and from the device's cache when offline. */
+export function useJob(orderId: string | null): Loadable<Job> {
+  const order = useOrder(orderId);
+  const stops = useStops(orderId);
+  return {
+    data: useMemo(() => order.data && stops.data && { order: order.data, stops: stops.data }, [order.data, stops.data]),
+    error: order.error ?? stops.error,
+    refetch: () => [order.refetch(), stops.refetch()],
+  };
+}
+
+export function useProofs(orderId: string): Loadable<Proof[]> {
+  return useLiveQuery<Proof>({
+    queryKey: ['proofs', orderId],
+    createQuery: (firestore) => collection(firestore, collectionPaths.proofs(orderId)),
+    isPersisted: true,
+  });
+}
+
+export interface DriverPosition extends Coordinate {
+  heading: number | null;
+  /** When the phone measured the position. */
+  capturedAt: EpochMs;
+}
+
+/**
+ * The assigned driver's last position, or null when there is none or the job is over.
+ * It changes every few seconds, so call it in the smallest component that needs it.
+ */
+export function useDriverPosition({ driverId, state }: Pick<Order, 'driverId' | 'state'>): DriverPosition | null {
+  const path = driverId && isJobState(state) ? `${collectionPaths.driverLocations}/${driverId}` : null;
+  const { lastLat, lastLng, heading = null, capturedAt } = useLiveDocument<DriverLocation>(path).data ?? {};
+
+  return useMemo(
+    () =>
+      lastLat === undefined || lastLng === undefined || capturedAt === undefined
+        ? null
+        : { lat: lastLat, lng: lastLng, heading, capturedAt },
+    [lastLat, lastLng, heading, capturedAt],
+  );
+}
