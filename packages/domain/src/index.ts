@@ -43,3 +43,4 @@ export * from './pricing/promo';
 export * from './staff/staff';
 export * from './support/supportRequest';
 export * from './wallet/wallet';
+export * from './order/rental';

@@ -1,1 +1,4 @@
+export * from './transactionDescriptions';
+export * from './useTopUpForm';
 export * from './useWallet';
+export * from './useWithdrawalForm';

@@ -1,1 +1,66 @@
-export const wallet = {};
+export const wallet = {
+  title: 'Wallet',
+  balance: 'Available balance',
+  topUp: 'Top up',
+  topUpAmount: 'Top up {{amount}}',
+  otherAmount: 'Other',
+  amount: 'Amount',
+  invalidAmount: 'Enter an amount, such as 50.',
+  shortfall: 'You need {{amount}} more for this order.',
+  methods: {
+    card: 'Card',
+    bank_transfer: 'Bank transfer',
+  },
+  topUpTitles: {
+    card: 'Top-up by card',
+    bank_transfer: 'Top-up by bank transfer',
+  },
+  transactionTypes: {
+    charge: 'Delivery',
+    refund: 'Refund',
+    cod_payout: 'Cash collected for you',
+    withdrawal: 'Withdrawal',
+  },
+  statuses: {
+    pending: 'Pending',
+    failed: 'Failed',
+  },
+  payoutStatuses: {
+    requested: 'Requested',
+    paid: 'Paid',
+    rejected: 'Rejected',
+  },
+  transactions: 'Transactions',
+  empty: {
+    title: 'No transactions yet',
+    message: 'Top-ups, deliveries and refunds will show here.',
+  },
+  result: {
+    succeeded: '{{amount}} added to your wallet',
+    failedTitle: 'Top-up failed',
+    failedMessage: 'The payment didn’t go through, and your balance hasn’t changed.',
+    pendingTitle: 'Waiting for your payment',
+    pendingMessage: 'We’ll add {{amount}} as soon as the payment is confirmed.',
+  },
+  transfer: {
+    title: 'Transfer {{amount}}',
+    message: 'Include the reference, so that we can match your transfer. We’ll tell you when it arrives.',
+    reference: 'Reference',
+    share: 'Share details',
+  },
+  bank: {
+    bankName: 'Bank',
+    accountName: 'Account name',
+    accountNumber: 'Account number',
+  },
+  withdrawal: {
+    action: 'Withdraw',
+    title: 'Withdraw to your bank',
+    available: '{{amount}} available',
+    submit: 'Request withdrawal',
+    required: 'Fill in this field.',
+    invalidAccountNumber: 'Enter 6 to 24 digits.',
+    requestedTitle: 'Withdrawal requested',
+    requestedMessage: 'The amount has left your wallet. We’ll tell you when it’s paid.',
+  },
+};

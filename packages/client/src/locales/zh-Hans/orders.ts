@@ -1,3 +1,71 @@
 import type { orders as english } from '../en/orders';
 
-export const orders: typeof english = {};
+export const orders: typeof english = {
+  tabs: {
+    book: '下单',
+    orders: '订单',
+    wallet: '钱包',
+  },
+  title: '订单',
+  filters: {
+    active: '进行中',
+    activeWithCount: '进行中（{{number}}）',
+    past: '历史订单',
+  },
+  empty: {
+    title: '还没有订单',
+    message: '预订第一次配送，从取件到签收都可在此追踪。',
+    activeTitle: '没有进行中的订单',
+    activeMessage: '下单后，你的订单会显示在这里。',
+    pastTitle: '没有历史订单',
+    pastMessage: '已完成的订单和收据会显示在这里。',
+    action: '立即下单',
+  },
+  moreStops_one: '另有 {{count}} 个送达点',
+  moreStops_other: '另有 {{count}} 个送达点',
+  track: '追踪',
+  outcome: {
+    delivered: '{{duration}}送达',
+    returned_one: '{{count}} 个送达点已退回',
+    returned_other: '{{count}} 个送达点已退回',
+    cancelled: '订单已取消',
+    cancelledByStaff: '订单已由 Oriole 取消',
+  },
+  payment: {
+    paidByWallet: '已用钱包付款',
+    paidInCash: '已付现金',
+    cashDue: '取件时付现金',
+    held: '已从钱包预扣',
+    refunded: '已退款',
+    notCharged: '未收费',
+  },
+  receipt: {
+    title: '收据',
+    share: '分享收据',
+    view: '查看收据',
+    getHelp: '获取帮助',
+    bookAgain: '再来一单',
+    signature: '{{stop}} 的签名',
+    photo: '{{stop}} 的照片',
+    purchaseReceipt: '购物小票',
+    purchaseCost: '代购金额',
+    refundedAmount: '已退回钱包',
+    codCollected: '代收货款，已存入钱包',
+    arrivedAt: '{{time}} 到达',
+    doneAt: '{{time}} 完成',
+    notVisited: '未前往',
+  },
+  replaceDraft: {
+    title: '要替换未完成的订单吗？',
+    message: '你在“下单”页输入的地点将被此订单的地点替换。',
+    confirm: '替换',
+  },
+  rating: {
+    question: '你对 {{name}} 的服务满意吗？',
+    thanks: '感谢你为 {{name}} 评分',
+    stars_one: '{{count}} 颗星',
+    stars_other: '{{count}} 颗星',
+    comment: '评价',
+    submit: '提交评分',
+  },
+};

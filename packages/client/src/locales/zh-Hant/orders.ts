@@ -1,3 +1,71 @@
 import type { orders as english } from '../en/orders';
 
-export const orders: typeof english = {};
+export const orders: typeof english = {
+  tabs: {
+    book: '下單',
+    orders: '訂單',
+    wallet: '錢包',
+  },
+  title: '訂單',
+  filters: {
+    active: '進行中',
+    activeWithCount: '進行中（{{number}}）',
+    past: '過往訂單',
+  },
+  empty: {
+    title: '還沒有訂單',
+    message: '預訂第一次運送，從取件到簽收都可在此追蹤。',
+    activeTitle: '沒有進行中的訂單',
+    activeMessage: '下單後，你的訂單會顯示在這裡。',
+    pastTitle: '沒有過往訂單',
+    pastMessage: '已完成的訂單和收據會顯示在這裡。',
+    action: '立即下單',
+  },
+  moreStops_one: '另有 {{count}} 個送達點',
+  moreStops_other: '另有 {{count}} 個送達點',
+  track: '追蹤',
+  outcome: {
+    delivered: '{{duration}}送達',
+    returned_one: '{{count}} 個送達點已退回',
+    returned_other: '{{count}} 個送達點已退回',
+    cancelled: '訂單已取消',
+    cancelledByStaff: '訂單已由 Oriole 取消',
+  },
+  payment: {
+    paidByWallet: '已用錢包付款',
+    paidInCash: '已付現金',
+    cashDue: '取件時付現金',
+    held: '已從錢包預扣',
+    refunded: '已退款',
+    notCharged: '未收費',
+  },
+  receipt: {
+    title: '收據',
+    share: '分享收據',
+    view: '查看收據',
+    getHelp: '取得協助',
+    bookAgain: '再次下單',
+    signature: '{{stop}} 的簽名',
+    photo: '{{stop}} 的照片',
+    purchaseReceipt: '購物收據',
+    purchaseCost: '代購金額',
+    refundedAmount: '已退回錢包',
+    codCollected: '代收貨款，已存入錢包',
+    arrivedAt: '{{time}} 抵達',
+    doneAt: '{{time}} 完成',
+    notVisited: '未前往',
+  },
+  replaceDraft: {
+    title: '要取代未完成的訂單嗎？',
+    message: '你在「下單」頁輸入的地點將由此訂單的地點取代。',
+    confirm: '取代',
+  },
+  rating: {
+    question: '你對 {{name}} 的服務滿意嗎？',
+    thanks: '感謝你為 {{name}} 評分',
+    stars_one: '{{count}} 顆星',
+    stars_other: '{{count}} 顆星',
+    comment: '評語',
+    submit: '送出評分',
+  },
+};
