@@ -1,3 +1,5 @@
 import type { FunctionArea } from '../core';
+import { answerSupportRequest } from './answerSupportRequest';
+import { sendSupportMessage } from './sendSupportMessage';
 
-export const supportArea = { callables: {} } satisfies FunctionArea;
+export const supportArea = { callables: { sendSupportMessage, answerSupportRequest } } satisfies FunctionArea;

@@ -1,6 +1,8 @@
 import { collectionPaths, type EpochMs, type Order, type SupportRequest } from '@oriole/domain';
 import { getFirestore, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 
+export const REFUSED_ACTION_REQUEST_PREFIX = 'refused_';
+
 interface RefusedActionContext {
   order: Pick<Order, 'id' | 'reference' | 'marketId'>;
   driverId: string;
@@ -9,7 +11,9 @@ interface RefusedActionContext {
 
 // A queue that meets a cancelled order has all its actions refused, and staff need one request for them.
 function getRequestReference(orderId: string, driverId: string): DocumentReference {
-  return getFirestore().collection(collectionPaths.supportRequests).doc(`refused_${orderId}_${driverId}`);
+  return getFirestore()
+    .collection(collectionPaths.supportRequests)
+    .doc(`${REFUSED_ACTION_REQUEST_PREFIX}${orderId}_${driverId}`);
 }
 
 export async function readRefusedActionRequest(

@@ -1,0 +1,7 @@
+import type { FunctionArea } from '../core';
+import { getDailyOverview } from './getDailyOverview';
+import { saveAddOn, savePromo, saveVehicleType } from './prices';
+
+export const staffArea = {
+  callables: { saveVehicleType, saveAddOn, savePromo, getDailyOverview },
+} satisfies FunctionArea;

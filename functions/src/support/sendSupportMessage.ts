@@ -1,0 +1,75 @@
+import { DomainError, MAX_SUPPORT_MESSAGE_COUNT, type Order, type SupportRequest } from '@oriole/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import { assertAccountActive } from '../account/assertAccountActive';
+import type { CallableRequest, ServerContext } from '../core';
+import { REFUSED_ACTION_REQUEST_PREFIX } from './refusedActionRequest';
+import { saveSupportRequest } from './saveSupportRequest';
+
+async function readOwnOrder(
+  { collections }: ServerContext,
+  transaction: Transaction,
+  orderId: string,
+  userId: string,
+): Promise<Order> {
+  const order = (await transaction.get(collections.orders.doc(orderId))).data();
+  if (order?.customerId !== userId && order?.driverId !== userId) {
+    throw new DomainError('not_found', `user ${userId} has no order ${orderId}`);
+  }
+  return order;
+}
+
+async function buildQuestion(
+  context: ServerContext,
+  transaction: Transaction,
+  { input: { requestId, orderId }, user }: CallableRequest<'sendSupportMessage'>,
+): Promise<SupportRequest> {
+  if (requestId.startsWith(REFUSED_ACTION_REQUEST_PREFIX)) {
+    throw new DomainError('not_found', `requestId ${requestId} has a prefix that only the server may use`);
+  }
+  const order = orderId === null ? null : await readOwnOrder(context, transaction, orderId, user.id);
+  const now = context.clock.now();
+  return {
+    id: requestId,
+    userId: user.id,
+    userRole: user.role ?? 'customer',
+    marketId: order?.marketId ?? user.marketId,
+    kind: 'question',
+    orderId,
+    orderReference: order?.reference ?? null,
+    status: 'open',
+    messages: [],
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+export async function sendSupportMessage(
+  context: ServerContext,
+  request: CallableRequest<'sendSupportMessage'>,
+): Promise<null> {
+  const { requestId, messageId, text } = request.input;
+  await context.firestore.runTransaction(async (transaction) => {
+    await assertAccountActive(context, transaction, request.user.id);
+    const storedRequest = (await transaction.get(context.collections.supportRequests.doc(requestId))).data();
+    const supportRequest = storedRequest ?? (await buildQuestion(context, transaction, request));
+    if (supportRequest.userId !== request.user.id) {
+      throw new DomainError('permission_denied', `requestId ${requestId} belongs to another user`);
+    }
+    if (supportRequest.messages.some(({ id }) => id === messageId)) {
+      return;
+    }
+    if (supportRequest.messages.length >= MAX_SUPPORT_MESSAGE_COUNT) {
+      throw new DomainError('invalid_input', `request ${requestId} has ${MAX_SUPPORT_MESSAGE_COUNT} messages`, {
+        fieldPath: 'requestId',
+      });
+    }
+    const sentAt = context.clock.now();
+    await saveSupportRequest(context, transaction, {
+      ...supportRequest,
+      status: 'open',
+      messages: [...supportRequest.messages, { id: messageId, author: 'user', text, sentAt }],
+      updatedAt: sentAt,
+    });
+  });
+  return null;
+}

@@ -1,0 +1,80 @@
+import {
+  DomainError,
+  findRoundingRefusal,
+  throwIfRefused,
+  type CallableOutput,
+  type WalletTransaction,
+} from '@oriole/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import { assertAccountActive } from '../account/assertAccountActive';
+import { readMarket, requireData, runStaffAction, type CallableRequest, type ServerContext } from '../core';
+import { notifyUser } from '../notifications/notifyUser';
+import { readReplayedTransaction } from './readReplayedTransaction';
+import { creditWallet, debitWallet, readWallet } from './walletLedger';
+
+export async function requestWithdrawal(
+  context: ServerContext,
+  { input: { transactionId: id, marketId, amount, bankAccount }, user }: CallableRequest<'requestWithdrawal'>,
+): Promise<CallableOutput<'requestWithdrawal'>> {
+  const market = await readMarket(context, marketId);
+  throwIfRefused(findRoundingRefusal(amount, market));
+  return context.firestore.runTransaction(async (transaction) => {
+    const replayed = await readReplayedTransaction(context, transaction, { id, userId: user.id, type: 'withdrawal' });
+    if (replayed) {
+      return replayed;
+    }
+    await assertAccountActive(context, transaction, user.id);
+    const wallet = await readWallet(transaction, user.id, market.currency);
+    return debitWallet(transaction, wallet, {
+      id,
+      type: 'withdrawal',
+      amount,
+      bankAccount,
+      payoutStatus: 'requested',
+      order: null,
+      createdAt: context.clock.now(),
+    });
+  });
+}
+
+/** The debit stays in the history, and a refund returns the money. */
+export function rejectWithdrawal(
+  { collections, clock }: ServerContext,
+  transaction: Transaction,
+  withdrawal: WalletTransaction,
+): void {
+  transaction.update(collections.walletTransactions.doc(withdrawal.id), { payoutStatus: 'rejected' });
+  creditWallet(transaction, withdrawal, {
+    id: `${withdrawal.id}-rejection`,
+    type: 'refund',
+    amount: -withdrawal.amount,
+    order: null,
+    createdAt: clock.now(),
+  });
+}
+
+export async function resolveWithdrawal(
+  context: ServerContext,
+  request: CallableRequest<'resolveWithdrawal'>,
+): Promise<null> {
+  const { transactionId, outcome } = request.input;
+  const reference = context.collections.walletTransactions.doc(transactionId);
+  await runStaffAction(context, request, async (transaction) => {
+    const withdrawal = requireData(await transaction.get(reference));
+    const { type, payoutStatus, userId, amount, currency } = withdrawal;
+    if (type !== 'withdrawal') {
+      throw new DomainError('not_found', `transaction ${transactionId} has type ${type}, expected withdrawal`);
+    }
+    if (payoutStatus !== 'requested') {
+      throw new DomainError('transaction_already_resolved', `withdrawal ${transactionId} is ${payoutStatus}`);
+    }
+    if (outcome === 'paid') {
+      transaction.update(reference, { payoutStatus: 'paid' });
+    } else {
+      rejectWithdrawal(context, transaction, withdrawal);
+    }
+    notifyUser(transaction, userId, { type: `withdrawal_${outcome}`, createdAt: context.clock.now() });
+    return { targetPath: reference.path, details: { outcome, amount: -amount, currency } };
+  });
+  return null;
+}
