@@ -30,10 +30,6 @@ function createMovements({ wallet = [], ledger = [] }: Partial<MoneyMovements>):
   };
 }
 
-export function combineMovements(first: MoneyMovements, second: MoneyMovements): MoneyMovements {
-  return { wallet: [...first.wallet, ...second.wallet], ledger: [...first.ledger, ...second.ledger] };
-}
-
 export function getPlacementMovements(order: PaidOrder): MoneyMovements {
   return createMovements({ wallet: [{ type: 'charge', amount: -calculateWalletCharge(order, order.total) }] });
 }

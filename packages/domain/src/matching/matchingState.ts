@@ -15,10 +15,10 @@ export interface PendingOffer {
 /** The server's record of one active order's offers. It outlives a matching attempt, so exclusions are permanent. */
 export interface MatchingState {
   orderId: string;
-  /** When the server must next act on the order. Null while a driver holds it. */
+  /** The result of `getMatchingDueAt`, stored so that overdue orders can be queried. */
   dueAt: EpochMs | null;
-  /** When the next round, or the first round of a scheduled order, is due. */
-  nextRoundAt: EpochMs;
+  /** When the next round, or the first round of a scheduled order, is due. Null while a driver holds the order. */
+  nextRoundAt: EpochMs | null;
   pendingOffers: PendingOffer[];
   /** The number of offers ever sent, which makes the next offer id. */
   offerCount: number;
@@ -49,9 +49,9 @@ export function getNextRoundAt(matchingStartedAt: EpochMs, now: EpochMs): EpochM
   return matchingStartedAt + Math.min((elapsedRoundCount + 1) * MATCHING_ROUND_INTERVAL_MS, MATCHING_TIMEOUT_MS);
 }
 
-/** The earlier of the next round and the next offer expiry. */
-export function getMatchingDueAt({ nextRoundAt, pendingOffers }: MatchingState): EpochMs {
-  return Math.min(nextRoundAt, ...pendingOffers.map(({ expiresAt }) => expiresAt));
+/** When the server must next act on the order: the earlier of the next round and the next offer expiry. */
+export function getMatchingDueAt({ nextRoundAt, pendingOffers }: MatchingState): EpochMs | null {
+  return nextRoundAt === null ? null : Math.min(nextRoundAt, ...pendingOffers.map(({ expiresAt }) => expiresAt));
 }
 
 export function countFreeOfferSlots({ pendingOffers }: MatchingState): number {
@@ -75,11 +75,13 @@ export function expireDueOffers(
   };
 }
 
-/** Frees the driver's slot, and keeps the order from that driver for good. */
-export function excludeDriver(state: MatchingState, driverId: string): MatchingState {
-  return {
-    ...state,
-    pendingOffers: state.pendingOffers.filter((offer) => offer.driverId !== driverId),
-    excludedDriverIds: [...state.excludedDriverIds, driverId],
-  };
+/** Drops the driver's pending offer, and makes a round due at once to fill the slot. */
+export function freeOfferSlot(state: MatchingState, driverId: string, now: EpochMs): MatchingState {
+  const pendingOffers = state.pendingOffers.filter((offer) => offer.driverId !== driverId);
+  return { ...state, pendingOffers, nextRoundAt: now };
+}
+
+/** Frees the driver's slot, and keeps the order from that driver permanently. */
+export function excludeDriver(state: MatchingState, driverId: string, now: EpochMs): MatchingState {
+  return { ...freeOfferSlot(state, driverId, now), excludedDriverIds: [...state.excludedDriverIds, driverId] };
 }

@@ -1,0 +1,27 @@
+import type { Driver, Order } from '@oriole/domain';
+import { requireData } from '../core';
+import { syncDriverLocation } from '../drivers/driverAvailability';
+import type { TransactionContext } from '../orders/orderStore';
+
+export async function readDriver({ transaction, collections }: TransactionContext, driverId: string): Promise<Driver> {
+  return requireData(await transaction.get(collections.drivers.doc(driverId)));
+}
+
+export async function readAssignedDriver(context: TransactionContext, { driverId }: Order): Promise<Driver | null> {
+  return driverId === null ? null : readDriver(context, driverId);
+}
+
+function setActiveOrder({ transaction, collections }: TransactionContext, driver: Driver, order: Order | null): void {
+  const activeOrderId = order?.id ?? null;
+  transaction.update(collections.drivers.doc(driver.userId), { activeOrderId });
+  syncDriverLocation(transaction, { ...driver, activeOrderId }, order?.customerId ?? null);
+}
+
+/** Stops the driver's offers, and lets the order's customer read the position. */
+export function assignDriver(context: TransactionContext, driver: Driver, order: Order): void {
+  setActiveOrder(context, driver, order);
+}
+
+export function releaseDriver(context: TransactionContext, driver: Driver): void {
+  setActiveOrder(context, driver, null);
+}

@@ -1,0 +1,77 @@
+import {
+  DomainError,
+  findCurrentStop,
+  findJobActionRefusal,
+  findRoundingRefusal,
+  throwIfRefused,
+  type CallableOutput,
+  type Job,
+  type Market,
+  type Refusal,
+  type User,
+} from '@oriole/domain';
+import { readMarket, type CallableRequest, type ServerContext } from '../core';
+import { isActionRecorded, readJob, runInTransaction, type TransactionContext } from '../orders/orderStore';
+import { acceptAction } from './acceptAction';
+import { readDriver } from './driverAssignment';
+import { inspectSubmission, type JobSubmission } from './jobSubmission';
+import { storeRefusedAction } from './refuseAction';
+
+function findSubmissionRefusal(
+  { driverId, action, imageRefusal }: JobSubmission,
+  job: Job,
+  market: Market,
+): Refusal | null {
+  if (job.order.driverId !== driverId) {
+    return { code: 'job_not_assigned', message: `order ${job.order.id} is not assigned to driver ${driverId}` };
+  }
+  const purchaseCost = action.type === 'pick_up' ? (action.purchase?.cost ?? 0) : 0;
+  return findJobActionRefusal(job, action) ?? findRoundingRefusal(purchaseCost, market) ?? imageRefusal;
+}
+
+async function readEarlierRefusal(
+  { transaction, collections }: TransactionContext,
+  { actionId, driverId }: JobSubmission,
+): Promise<Refusal | null> {
+  const refusedAction = (await transaction.get(collections.refusedActions.doc(actionId))).data();
+  if (refusedAction && refusedAction.driverId !== driverId) {
+    throw new DomainError('permission_denied', `actionId ${actionId} belongs to another user`);
+  }
+  return refusedAction ? { code: refusedAction.errorCode, message: `action ${actionId} was refused before` } : null;
+}
+
+/** Returns a refusal instead of throwing it, because a throw would roll back the record of the refused action. */
+async function processSubmission(
+  context: TransactionContext,
+  submission: JobSubmission,
+  user: User,
+): Promise<Refusal | null> {
+  const [wasAccepted, earlierRefusal, job, driver] = await Promise.all([
+    isActionRecorded(context, submission, user),
+    readEarlierRefusal(context, submission),
+    readJob(context, submission.orderId),
+    readDriver(context, user.id),
+  ]);
+  if (wasAccepted || earlierRefusal) {
+    return earlierRefusal;
+  }
+  const market = await readMarket(context, job.order.marketId);
+  const refusal = findSubmissionRefusal(submission, job, market);
+  const stop = findCurrentStop(job.stops);
+  if (refusal) {
+    await storeRefusedAction(context, submission, job, refusal);
+  } else if (stop) {
+    await acceptAction(context, submission, { job, stop, driver, market });
+  }
+  return refusal;
+}
+
+/** A replay of `actionId` returns the first outcome, whether that was success or a refusal. */
+export async function submitJobAction(
+  context: ServerContext,
+  request: CallableRequest<'submitJobAction'>,
+): Promise<CallableOutput<'submitJobAction'>> {
+  const submission = await inspectSubmission(request, context.clock.now());
+  throwIfRefused(await runInTransaction(context, (context) => processSubmission(context, submission, request.user)));
+  return null;
+}

@@ -1,0 +1,87 @@
+import {
+  createMatchingState,
+  DomainError,
+  findBookingRefusal,
+  getPlacementMovements,
+  throwIfRefused,
+  type CallableOutput,
+  type Order,
+} from '@oriole/domain';
+import { readMarketCatalog, type CallableRequest, type ServerContext } from '../core';
+import { resumeMatching } from '../matching/advanceMatching';
+import { saveMatchingState } from '../matching/matchingStore';
+import { debitWallet, readWallet } from '../wallet/walletLedger';
+import { buildOrder, getFirstRoundAt, type Placement } from './buildOrder';
+import { recordEvent, requireCustomer, runInTransaction, saveStop, type TransactionContext } from './orderStore';
+import { readUsablePromo, reservePromoUse } from './promoUses';
+
+/** Returns the new order, or the stored one when a concurrent request with the same id committed first. */
+async function placeOrder(context: TransactionContext, placement: Placement, expectedTotal: number): Promise<Order> {
+  const { transaction, collections } = context;
+  const { orderId, booking, customer, catalog, now } = placement;
+  const [orderSnapshot, customerSnapshot, wallet] = await Promise.all([
+    transaction.get(collections.orders.doc(orderId)),
+    // Account deletion requires that no order is active, so the two transactions must conflict.
+    transaction.get(collections.users.doc(customer.id)),
+    readWallet(transaction, customer.id, catalog.market.currency),
+  ]);
+  const storedOrder = orderSnapshot.data();
+  if (storedOrder) {
+    return storedOrder;
+  }
+  if (customerSnapshot.data()?.status !== 'active') {
+    throw new DomainError('account_deleted', `user ${customer.id} is deleted`);
+  }
+  const promoUser = booking.promoCode
+    ? { marketId: booking.marketId, code: booking.promoCode, phone: customer.phone }
+    : null;
+  const { order, stops } = buildOrder(placement, promoUser && (await readUsablePromo(context, promoUser, transaction)));
+  if (order.total !== expectedTotal) {
+    throw new DomainError('price_changed', `total is ${order.total}, expectedTotal is ${expectedTotal}`, {
+      total: order.total,
+    });
+  }
+
+  for (const { type, amount } of getPlacementMovements(order).wallet) {
+    debitWallet(transaction, wallet, { id: `${orderId}-${type}`, type, amount: -amount, order, createdAt: now });
+  }
+  if (promoUser) {
+    reservePromoUse(context, promoUser);
+  }
+  transaction.create(collections.orders.doc(orderId), order);
+  stops.forEach((stop) => saveStop(context, stop));
+  saveMatchingState(context, createMatchingState(orderId, getFirstRoundAt(placement)));
+  recordEvent(context, orderId, { id: 'placed', type: 'placed', actorId: customer.id, receivedAt: now });
+  return order;
+}
+
+async function findOrPlaceOrder(
+  context: ServerContext,
+  { input, user }: CallableRequest<'createOrder'>,
+): Promise<Order> {
+  const { orderId, booking, expectedTotal } = input;
+  const [orderSnapshot, catalog] = await Promise.all([
+    context.collections.orders.doc(orderId).get(),
+    readMarketCatalog(context, booking.marketId),
+  ]);
+  // A replay skips the checks: the price, the promo or the earliest pickup time may have changed since.
+  const storedOrder = orderSnapshot.data();
+  if (storedOrder) {
+    return storedOrder;
+  }
+  const route = context.marketDatasets.getDataset(booking.marketId).planRoute(booking.stops);
+  const now = context.clock.now();
+  throwIfRefused(findBookingRefusal(booking, catalog, route, now));
+  const placement = { orderId, booking, customer: user, catalog, route, now };
+  return runInTransaction(context, (context) => placeOrder(context, placement, expectedTotal));
+}
+
+export async function createOrder(
+  context: ServerContext,
+  request: CallableRequest<'createOrder'>,
+): Promise<CallableOutput<'createOrder'>> {
+  const order = await findOrPlaceOrder(context, request);
+  requireCustomer(order, request.user);
+  await resumeMatching(context, order.id);
+  return { orderId: order.id, reference: order.reference };
+}

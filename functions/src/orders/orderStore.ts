@@ -1,0 +1,86 @@
+import {
+  canTransition,
+  DomainError,
+  type Job,
+  type Order,
+  type OrderEvent,
+  type Stop,
+  type User,
+} from '@oriole/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import { listData, requireData, type ServerContext } from '../core';
+
+/** The context inside one Firestore transaction, in which every read must precede the first write. */
+export interface TransactionContext extends ServerContext {
+  transaction: Transaction;
+}
+
+/** An order ends once, so the event that ends it has a fixed id. */
+export const ENDED_EVENT_ID = 'ended';
+
+export function runInTransaction<Result>(
+  context: ServerContext,
+  mutate: (context: TransactionContext) => Promise<Result>,
+): Promise<Result> {
+  return context.firestore.runTransaction((transaction) => mutate({ ...context, transaction }));
+}
+
+export async function readOrder({ transaction, collections }: TransactionContext, orderId: string): Promise<Order> {
+  return requireData(await transaction.get(collections.orders.doc(orderId)));
+}
+
+export async function readStops({ transaction, collections }: TransactionContext, orderId: string): Promise<Stop[]> {
+  return listData(await transaction.get(collections.stops(orderId).orderBy('seq')));
+}
+
+export async function readJob(context: TransactionContext, orderId: string): Promise<Job> {
+  const [order, stops] = await Promise.all([readOrder(context, orderId), readStops(context, orderId)]);
+  return { order, stops };
+}
+
+export function requireCustomer(order: Order, user: User): void {
+  if (order.customerId !== user.id) {
+    throw new DomainError('permission_denied', `order ${order.id} does not belong to user ${user.id}`);
+  }
+}
+
+/** The only way to change a stored order, so that no handler can make a transition that the domain forbids. */
+export function updateOrder(
+  { transaction, collections }: TransactionContext,
+  order: Order,
+  changes: Partial<Order>,
+): Order {
+  const updatedOrder = { ...order, ...changes };
+  if (updatedOrder.state !== order.state && !canTransition(order.state, updatedOrder.state)) {
+    throw new Error(`order ${order.id} cannot go from state ${order.state} to ${updatedOrder.state}`);
+  }
+  transaction.set(collections.orders.doc(order.id), changes, { mergeFields: Object.keys(changes) });
+  return updatedOrder;
+}
+
+export function saveStop({ transaction, collections }: TransactionContext, stop: Stop): void {
+  transaction.set(collections.stops(stop.orderId).doc(stop.id), stop);
+}
+
+/** A repeated event id fails the commit. */
+export function recordEvent(
+  { transaction, collections }: TransactionContext,
+  orderId: string,
+  event: Pick<OrderEvent, 'id' | 'type' | 'receivedAt'> & Partial<OrderEvent>,
+): void {
+  const defaults = { actorId: null, stopSeq: null, occurredAt: event.receivedAt };
+  transaction.create(collections.orderEvents(orderId).doc(event.id), { ...defaults, ...event });
+}
+
+/** True when the user's action is already among the order's events. Refuses another user's action id. */
+export async function isActionRecorded(
+  { transaction, collections }: TransactionContext,
+  { orderId, actionId }: { orderId: string; actionId: string },
+  user: User,
+): Promise<boolean> {
+  const event = (await transaction.get(collections.orderEvents(orderId).doc(actionId))).data();
+  if (event && event.actorId !== user.id) {
+    throw new DomainError('permission_denied', `actionId ${actionId} belongs to another user`);
+  }
+  return event !== undefined;
+}
