@@ -1,0 +1,61 @@
+import { DomainError, type AccountSettlement } from '@oriole/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import { getCollection, requireData, runStaffAction, type CallableRequest, type ServerContext } from '../core';
+import { addDriverLedgerEntry } from '../drivers/driverLedger';
+import { debitWallet, readWallet } from '../wallet/walletLedger';
+import { RETAINED_ACCOUNTS_PATH, type RetainedAccount } from './retainedAccount';
+
+async function settleWallet(
+  { clock }: ServerContext,
+  transaction: Transaction,
+  { id, userId, currency }: AccountSettlement,
+): Promise<void> {
+  const wallet = await readWallet(transaction, userId, currency);
+  debitWallet(transaction, wallet, {
+    id: `${id}-settlement`,
+    type: 'withdrawal',
+    amount: wallet.balance,
+    payoutStatus: 'paid',
+    order: null,
+    createdAt: clock.now(),
+  });
+}
+
+/** A settled debt no longer follows the phone number. A suspension still does. */
+async function settleDriverLedger(
+  { firestore, clock }: ServerContext,
+  transaction: Transaction,
+  { id, userId, balance }: AccountSettlement,
+): Promise<void> {
+  const retainedAccounts = await transaction.get(
+    getCollection<RetainedAccount>(firestore, RETAINED_ACCOUNTS_PATH).where('settlementId', '==', id),
+  );
+  for (const snapshot of retainedAccounts.docs) {
+    if (snapshot.data().isSuspended) {
+      transaction.update(snapshot.ref, { debt: 0, settlementId: null });
+    } else {
+      transaction.delete(snapshot.ref);
+    }
+  }
+  const createdAt = clock.now();
+  addDriverLedgerEntry(transaction, userId, { id, type: 'settlement', amount: -balance, order: null, createdAt });
+}
+
+/** Records that staff have paid or collected the whole amount, which brings the account's balance to 0. */
+export async function closeAccountSettlement(
+  context: ServerContext,
+  request: CallableRequest<'closeAccountSettlement'>,
+): Promise<null> {
+  const reference = context.collections.accountSettlements.doc(request.input.settlementId);
+  await runStaffAction(context, request, async (transaction) => {
+    const settlement = requireData(await transaction.get(reference));
+    const { id, status, role, currency, balance, pendingTopUpAmount, pendingWithdrawalAmount } = settlement;
+    if (status !== 'open') {
+      throw new DomainError('transaction_already_resolved', `settlement ${id} has status ${status}`);
+    }
+    await (role === 'driver' ? settleDriverLedger : settleWallet)(context, transaction, settlement);
+    transaction.update(reference, { status: 'settled' });
+    return { targetPath: reference.path, details: { currency, balance, pendingTopUpAmount, pendingWithdrawalAmount } };
+  });
+  return null;
+}
