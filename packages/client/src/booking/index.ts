@@ -1,0 +1,16 @@
+export * from './addressSuggestions';
+export { findIssue, type BookingField, type BookingIssue } from './bookingIssues';
+export * from './descriptions';
+export * from './draft';
+export * from './stopForm';
+export type { TimeRange } from './timeRanges';
+export * from './useAddressSearch';
+export * from './useBookAgain';
+export * from './useBookingPlan';
+export * from './useBookingRoute';
+export * from './useDraft';
+export * from './usePlaceOrder';
+export * from './usePromoForm';
+export * from './useRecoveredOrder';
+export * from './useSavedAddresses';
+export * from './useStopOptimiser';
