@@ -1,6 +1,6 @@
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import { requireData, type ServerContext } from '../core';
-import { withdrawDriverOffer } from '../matching/declineOffer';
+import { withdrawDriverOffers } from '../matching/withdrawDriverOffers';
 import { saveSupportRequest } from '../support/saveSupportRequest';
 import { deleteMatchingDocuments, updateMatchingDocuments } from './bulkWrites';
 
@@ -43,7 +43,7 @@ export async function eraseUserData(context: ServerContext, userId: string): Pro
 export async function eraseDriverData(context: ServerContext, driverId: string): Promise<void> {
   const { firestore, collections } = context;
   // Matching still updates a pending offer, so it must be closed before it is deleted.
-  await withdrawDriverOffer(context, driverId);
+  await withdrawDriverOffers(context, driverId);
   await Promise.all([
     deleteMatchingDocuments(collections.offers.where('driverId', '==', driverId)),
     deleteMatchingDocuments(firestore.collectionGroup('messages').where('driverId', '==', driverId)),

@@ -1,7 +1,7 @@
 import { DomainError, findRoundingRefusal, throwIfRefused, updateAlerts, type Driver } from '@oriole/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { readMarket, requireData, runStaffAction, type CallableRequest, type ServerContext } from '../core';
-import { withdrawDriverOffer } from '../matching/declineOffer';
+import { withdrawDriverOffers } from '../matching/withdrawDriverOffers';
 import { notifyUser } from '../notifications/notifyUser';
 import { syncDriverLocation } from './driverAvailability';
 import { addDriverLedgerEntry } from './driverLedger';
@@ -44,7 +44,7 @@ export async function reviewDriver(context: ServerContext, request: CallableRequ
     return { targetPath: reference.path, details: { decision } };
   });
   if (decision === 'suspend') {
-    await withdrawDriverOffer(context, driverId);
+    await withdrawDriverOffers(context, driverId);
   }
   return null;
 }

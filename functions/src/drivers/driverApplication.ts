@@ -19,7 +19,7 @@ type Application = ParsedCallableInput<'submitDriverApplication'>;
 const DOCUMENT_KINDS = ['licence', 'identity'] as const;
 
 function findDocumentPath({ userId, docs }: Driver, kind: (typeof DOCUMENT_KINDS)[number]): ImagePath | null {
-  return docs.find((path) => path.startsWith(getImagePath(`${userId}-${kind}-`))) ?? null;
+  return docs.find((path) => path.startsWith(getImagePath(`${userId}-${kind}`))) ?? null;
 }
 
 function findEditRefusal({ status, applicationState }: Driver): Refusal | null {

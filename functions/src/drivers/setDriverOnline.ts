@@ -1,6 +1,6 @@
 import { DomainError } from '@oriole/domain';
 import { requireData, type CallableRequest, type ServerContext } from '../core';
-import { withdrawDriverOffer } from '../matching/declineOffer';
+import { withdrawDriverOffers } from '../matching/withdrawDriverOffers';
 import { syncDriverLocation } from './driverAvailability';
 
 export async function setDriverOnline(
@@ -23,7 +23,7 @@ export async function setDriverOnline(
     syncDriverLocation(transaction, { ...driver, online }, null);
   });
   if (!online) {
-    await withdrawDriverOffer(context, user.id);
+    await withdrawDriverOffers(context, user.id);
   }
   return null;
 }
