@@ -1,0 +1,65 @@
+import { EntryKind, type Entry } from '../../search/entry';
+import { normaliseText } from '../../search/normaliseText';
+import { tokenise } from '../../search/tokenise';
+
+/** Returns a function that gives an entry's tokens, in the order of `Field`. */
+export function createEntryTokeniser(entries: Entry[]): (entry: Entry) => string[][] {
+  const chineseLocalities = findChineseLocalities(entries);
+  const districtTokens = new Map<string, string[]>();
+
+  function tokeniseDistrict(district: string): string[] {
+    const tokens = districtTokens.get(district) ?? tokeniseField(district);
+    districtTokens.set(district, tokens);
+    return tokens;
+  }
+
+  return (entry) => {
+    const [streetAddress, locality] = splitLocality(entry.address);
+    const localityZh = chineseLocalities.get(locality) ?? '';
+    const hasLocalityZh = localityZh !== '' && entry.addressZh.startsWith(localityZh);
+    const streetAddressZh = hasLocalityZh ? entry.addressZh.slice(localityZh.length) : entry.addressZh;
+
+    const names = [entry.name, entry.nameZh].map(tokeniseField);
+    const addresses = [streetAddress, streetAddressZh].map(tokeniseField);
+    const areas = [entry.district, entry.districtZh, locality, localityZh].filter(Boolean).map(tokeniseDistrict);
+    // A borrowed address is only context, so that a search for that address finds its own row.
+    return entry.kind === EntryKind.ADDRESS
+      ? [...names, ...addresses, tokeniseField(entry.postcode), ...areas]
+      : [...names, [], [], [], ...addresses.map(removeHouseNumber), ...areas];
+  };
+}
+
+function tokeniseField(text: string): string[] {
+  return text ? tokenise(normaliseText(text)) : [];
+}
+
+function removeHouseNumber(tokens: string[]): string[] {
+  return tokens.filter((token) => !/^\d+$/.test(token));
+}
+
+/** "4 On Wing Street, Tsuen Wan" is complete without "Tsuen Wan". */
+function splitLocality(address: string): [streetAddress: string, locality: string] {
+  const commaIndex = address.lastIndexOf(', ');
+  return commaIndex === -1 ? [address, ''] : [address.slice(0, commaIndex), address.slice(commaIndex + 2)];
+}
+
+/** A Chinese address starts with its locality and has no separator, so the locality is what its addresses share. */
+function findChineseLocalities(entries: Entry[]): Map<string, string> {
+  const prefixes = new Map<string, string>();
+  for (const { address, addressZh } of entries) {
+    const [, locality] = splitLocality(address);
+    if (locality && addressZh) {
+      prefixes.set(locality, getCommonPrefix(prefixes.get(locality) ?? addressZh, addressZh));
+    }
+  }
+  const maxLocalityLength = 3;
+  return new Map([...prefixes].filter(([, prefix]) => prefix.length >= 2 && prefix.length <= maxLocalityLength));
+}
+
+function getCommonPrefix(first: string, second: string): string {
+  let length = 0;
+  while (length < first.length && first[length] === second[length]) {
+    length++;
+  }
+  return first.slice(0, length);
+}

@@ -1,0 +1,64 @@
+import type { Adjacency } from '../../routing/roadGraph';
+import { createAdjacency, listEdges, reverseEdges, type RoadNetwork } from './adjacency';
+import type { RoadSegment } from './splitRoads';
+
+const UNASSIGNED = -1;
+
+/**
+ * Keeps the largest strongly connected component, found with Kosaraju's algorithm. Every remaining road can be
+ * reached from every other, so no stop snaps to a fragment.
+ */
+export function keepLargestComponent({ nodeCount, segments }: RoadNetwork): RoadSegment[] {
+  const edges = listEdges(segments, () => 0);
+  const { edgeOffsets, edgeTargets } = createAdjacency(nodeCount, reverseEdges(edges));
+  const componentRoots = new Int32Array(nodeCount).fill(UNASSIGNED);
+  let largest = { root: UNASSIGNED, size: 0 };
+
+  for (const root of listNodesInPostorder(createAdjacency(nodeCount, edges)).reverse()) {
+    if (componentRoots[root] !== UNASSIGNED) {
+      continue;
+    }
+    componentRoots[root] = root;
+    const members = [root];
+    for (const node of members) {
+      for (const neighbour of edgeTargets.subarray(edgeOffsets[node], edgeOffsets[node + 1])) {
+        if (componentRoots[neighbour] === UNASSIGNED) {
+          componentRoots[neighbour] = root;
+          members.push(neighbour);
+        }
+      }
+    }
+    if (members.length > largest.size) {
+      largest = { root, size: members.length };
+    }
+  }
+
+  return segments.filter(
+    ({ startNode, endNode }) => componentRoots[startNode] === largest.root && componentRoots[endNode] === largest.root,
+  );
+}
+
+/** Iterative, because a recursive search of a city overflows the call stack. */
+function listNodesInPostorder({ edgeOffsets, edgeTargets }: Adjacency): number[] {
+  const nodeCount = edgeOffsets.length - 1;
+  const nextEdges = edgeOffsets.slice();
+  const isVisited = new Uint8Array(nodeCount);
+  const postorder: number[] = [];
+
+  for (let root = 0; root < nodeCount; root++) {
+    const stack = isVisited[root] ? [] : [root];
+    while (stack.length > 0) {
+      const node = stack.at(-1)!;
+      isVisited[node] = 1;
+      if (nextEdges[node] === edgeOffsets[node + 1]) {
+        postorder.push(stack.pop()!);
+        continue;
+      }
+      const neighbour = edgeTargets[nextEdges[node]!++]!;
+      if (!isVisited[neighbour]) {
+        stack.push(neighbour);
+      }
+    }
+  }
+  return postorder;
+}

@@ -1,0 +1,80 @@
+const ABBREVIATIONS_BY_EXPANSION: Record<string, string> = {
+  // Street types. "St" is also "Saint", so the two words are treated as one.
+  avenue: 'ave av',
+  boulevard: 'blvd',
+  close: 'cl',
+  crescent: 'cres',
+  drive: 'dr drv',
+  highway: 'hwy',
+  lane: 'ln',
+  place: 'pl',
+  road: 'rd',
+  square: 'sq',
+  street: 'st str saint',
+  terrace: 'ter terr tce',
+  // Buildings and estates
+  apartment: 'apt apts apartments',
+  block: 'blk',
+  building: 'bldg',
+  centre: 'ctr center',
+  condominium: 'condo',
+  court: 'ct crt',
+  estate: 'est',
+  garden: 'gdn gdns gardens',
+  heights: 'hts',
+  hospital: 'hosp',
+  house: 'hse',
+  industrial: 'ind',
+  international: 'intl',
+  market: 'mkt',
+  park: 'pk',
+  primary: 'pri',
+  school: 'sch',
+  station: 'stn mrt lrt mtr',
+  tower: 'twr',
+  // Directions and ordinals
+  central: 'ctrl',
+  lower: 'lwr',
+  mount: 'mt',
+  north: 'nth',
+  south: 'sth',
+  upper: 'upp',
+  first: '1st',
+  second: '2nd',
+  third: '3rd',
+  fourth: '4th',
+  fifth: '5th',
+  sixth: '6th',
+  seventh: '7th',
+  eighth: '8th',
+  ninth: '9th',
+  tenth: '10th',
+  // Malay
+  bukit: 'bt bkt',
+  jalan: 'jln',
+  kampong: 'kg kampung',
+  lorong: 'lor',
+  sungei: 'sungai',
+  taman: 'tmn',
+  tanjong: 'tg tanjung',
+  // Districts of Singapore and Hong Kong
+  'ang mo kio': 'amk',
+  'choa chu kang': 'cck',
+  commonwealth: 'cwealth',
+  'toa payoh': 'tpy',
+  'yio chu kang': 'yck',
+  'causeway bay': 'cwb',
+  'sham shui po': 'ssp',
+  'tseung kwan o': 'tko',
+  'tsim sha tsui': 'tst',
+};
+
+const EXPANSIONS = new Map(
+  Object.entries(ABBREVIATIONS_BY_EXPANSION).flatMap(([expansion, abbreviations]) =>
+    abbreviations.split(' ').map((abbreviation) => [abbreviation, expansion.split(' ')]),
+  ),
+);
+
+export function expandAbbreviation(word: string): string[] {
+  return EXPANSIONS.get(word) ?? [word];
+}

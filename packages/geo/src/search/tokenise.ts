@@ -1,0 +1,44 @@
+import { expandAbbreviation } from './abbreviations';
+import { HAN_PATTERN } from './normaliseText';
+
+/** A Taiwanese section, lane or alley such as 225巷, an ordinal, a number, a Han character or a word. */
+const TOKEN_PATTERN = /\d+(?:[段巷弄]|(?:st|nd|rd|th)\b)?|\p{Script=Han}|[^\P{L}\p{Script=Han}]+/gu;
+
+/** 76之3號, 76號之3 and 76-3 are the same house number. */
+const HOUSE_NUMBER_MARKER_PATTERN = /(?<=\d[a-z]?)(?:号之|号|之)/g;
+
+/** Splits text from `normaliseText`, and leaves abbreviations as they were typed. */
+export function splitTokens(normalisedText: string): string[] {
+  return normalisedText.replace(HOUSE_NUMBER_MARKER_PATTERN, ' ').match(TOKEN_PATTERN) ?? [];
+}
+
+/** Entries and queries both go through this function, so equal tokens mean equal text. */
+export function tokenise(normalisedText: string): string[] {
+  // "MRT Station" expands to "station station".
+  return splitTokens(normalisedText)
+    .flatMap(expandAbbreviation)
+    .filter((token, index, tokens) => token !== 'station' || tokens[index - 1] !== token);
+}
+
+export function isNumberToken(token: string): boolean {
+  return /^\d/.test(token);
+}
+
+export function isHanToken(token: string): boolean {
+  return !isNumberToken(token) && HAN_PATTERN.test(token);
+}
+
+export function isWordToken(token: string): boolean {
+  return !isNumberToken(token) && !HAN_PATTERN.test(token);
+}
+
+/** The terms that the full-text index holds. Chinese has no spaces, so each adjacent pair of characters is a term. */
+export function listIndexTerms(tokens: string[]): string[] {
+  return tokens.flatMap((token, index) => {
+    if (!isHanToken(token)) {
+      return token;
+    }
+    const nextToken = tokens[index + 1];
+    return nextToken && isHanToken(nextToken) ? token + nextToken : [];
+  });
+}
