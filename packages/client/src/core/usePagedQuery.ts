@@ -1,5 +1,5 @@
 import type { DomainError } from '@oriole/domain';
-import { hashKey, useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import { hashKey, useInfiniteQuery, type InfiniteData, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import {
   documentId,
   getDocsFromServer,
@@ -107,4 +107,10 @@ export function usePagedQuery<Data>(options: PagedQueryOptions<Data>): PagedList
       }
     },
   };
+}
+
+/** Returns the loaded items of every paged list whose key starts with `queryKey`. */
+export function listCachedItems<Data>(queryClient: QueryClient, queryKey: QueryKey): Data[] {
+  const lists = queryClient.getQueriesData<InfiniteData<Page<Data>>>({ queryKey });
+  return lists.flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? []);
 }

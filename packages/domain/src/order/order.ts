@@ -3,6 +3,7 @@ import type { RouteLeg } from '../common/geometry';
 import type { ImagePath } from '../common/image';
 import type { LocalizedText } from '../common/language';
 import type { EpochMs } from '../common/time';
+import type { ReleaseReason } from '../job/jobAction';
 import type { AddOnId, VehicleClass } from '../market/market';
 import type { Fare } from '../pricing/fare';
 import type { OrderState } from './orderState';
@@ -109,6 +110,10 @@ export interface Order extends Omit<Booking, 'stops'>, Fare {
   refundedAmount: number;
   /** True when the estimate at placement was within 55 minutes. */
   fitsDeliveryPromise: boolean;
+  /** True once an unscheduled order completes within 55 minutes of placement. */
+  isWithinPromise: boolean;
+  /** From the start of matching to the first acceptance. */
+  matchDurationS: number | null;
   alerts: OrderAlert[];
   ratingStars: number | null;
   /** Counts from 1, and grows each time the order returns to `matching`. 0 while scheduled. */
@@ -146,6 +151,8 @@ export interface OrderEvent {
   /** Null when the server acted on its own. */
   actorId: string | null;
   stopSeq: number | null;
+  /** Only on a `released` event. */
+  releaseReason?: ReleaseReason;
   /** The client's timestamp for a driver action; otherwise equal to `receivedAt`. */
   occurredAt: EpochMs;
   receivedAt: EpochMs;

@@ -78,7 +78,7 @@ export const catalog: typeof english = {
   fare: {
     base: '{{vehicle}}基本車資',
     distance: '里程 {{count}} 公里 × {{unitPrice}}',
-    extra_stops_one: '額外 {{count}} 站 × {{unitPrice}}',
+    extra_stops_one: '額外 {{count}} 站',
     extra_stops_other: '額外 {{count}} 站 × {{unitPrice}}',
     hours_one: '{{count}} 小時 × {{unitPrice}}',
     hours_other: '{{count}} 小時 × {{unitPrice}}',
