@@ -1,6 +1,7 @@
 import {
   countDropoffs,
   findCurrentStop,
+  getRentalEndAt,
   getStopStatus,
   isStopLate,
   SECOND_MS,
@@ -67,6 +68,16 @@ export function describeStalePosition(
     : t('tracking.lastUpdated', { duration: formatters.formatDuration(seconds) });
 }
 
+/** The time left of an hourly rental, or null when the order is not one or has not been picked up. */
+export function describeRentalTime(order: Order, now: EpochMs, { t, formatters }: DescriptionContext): string | null {
+  const endAt = getRentalEndAt(order);
+  if (endAt === null) {
+    return null;
+  }
+  const duration = formatters.formatDuration((endAt - now) / SECOND_MS);
+  return endAt > now ? t('tracking.rentalTimeLeft', { duration }) : t('tracking.rentalEnded');
+}
+
 /** How far the driver is along the way to each stop, from 0 to 1. */
 export function listStopProgress(stops: readonly Stop[], arrivals: readonly EpochMs[], now: EpochMs): number[] {
   const currentStop = findCurrentStop(stops);
@@ -102,37 +113,4 @@ export function describeStop(stop: Stop, proof: Proof | undefined, { t, formatte
     stop.requestedDeliveryAt !== null &&
       t('tracking.stop.requestedFor', { time: formatters.formatTime(stop.requestedDeliveryAt) }),
   );
-}
-
-/** The title of a receipt: `Delivered in 45 min`, `Order cancelled`, and so on. */
-export function describeOutcome(order: Order, { t, formatters }: DescriptionContext): string {
-  if (order.state === 'unmatched') {
-    return t('tracking.unmatched.title');
-  }
-  if (order.state === 'cancelled') {
-    return t(order.cancelledBy === 'staff' ? 'orders.outcome.cancelledByStaff' : 'orders.outcome.cancelled');
-  }
-  const failedCount = order.stopSummaries.filter(({ status }) => status === 'failed').length;
-  if (failedCount > 0) {
-    return t('orders.outcome.returned', { count: failedCount });
-  }
-  if (order.scheduledAt !== null || order.endedAt === null) {
-    return t('catalog.orderStates.completed');
-  }
-  const duration = formatters.formatDuration((order.endedAt - order.createdAt) / SECOND_MS);
-  return t('orders.outcome.delivered', { duration });
-}
-
-/** `Paid by wallet`, `Refunded`, and so on. */
-export function describePayment(order: Order, t: TFunction): string {
-  if (order.paymentMethod === 'cash') {
-    if (order.pickedUpAt !== null) {
-      return t('orders.payment.paidInCash');
-    }
-    return t(order.endedAt === null ? 'orders.payment.cashDue' : 'orders.payment.notCharged');
-  }
-  if (order.endedAt === null) {
-    return t('orders.payment.held');
-  }
-  return t(order.pickedUpAt === null ? 'orders.payment.refunded' : 'orders.payment.paidByWallet');
 }

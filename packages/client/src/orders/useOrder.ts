@@ -12,14 +12,20 @@ import {
 } from '@oriole/domain';
 import { collection, orderBy, query } from 'firebase/firestore';
 import { useMemo } from 'react';
-import { useLiveDocument, useLiveQuery, type Loadable } from '../core';
+import { listCachedItems, useClient, useLiveDocument, useLiveQuery, type Loadable } from '../core';
+import { ORDER_LISTS_KEY } from './useOrderList';
 
+/** Until the document arrives, it returns the copy in an order list, so that every listed order opens offline. */
 export function useOrder(orderId: string | null): Loadable<Order> {
+  const { queryClient } = useClient();
   const order = useLiveDocument<Order>(orderId && `${collectionPaths.orders}/${orderId}`, { isPersisted: true });
   if (order.data === null) {
     return { ...order, data: undefined, error: new DomainError('not_found', `order ${orderId} does not exist`) };
   }
-  return { ...order, data: order.data };
+  return {
+    ...order,
+    data: order.data ?? listCachedItems<Order>(queryClient, ORDER_LISTS_KEY).find(({ id }) => id === orderId),
+  };
 }
 
 export function useStops(orderId: string | null): Loadable<Stop[]> {

@@ -2,6 +2,8 @@ import { ACTIVE_ORDER_STATES, collectionPaths, ENDED_ORDER_STATES, type Order } 
 import { collection, query, where } from 'firebase/firestore';
 import { usePagedQuery, useUserId, type PagedList } from '../core';
 
+export const ORDER_LISTS_KEY = ['orders'];
+
 export type OrderFilter = 'active' | 'past';
 
 /** The signed-in customer's orders, newest first. */
@@ -9,7 +11,7 @@ export function useOrderList(filter: OrderFilter): PagedList<Order> {
   const userId = useUserId();
   const states = filter === 'active' ? ACTIVE_ORDER_STATES : ENDED_ORDER_STATES;
   return usePagedQuery<Order>({
-    queryKey: ['orders', userId, filter],
+    queryKey: [...ORDER_LISTS_KEY, userId, filter],
     createQuery: (firestore) =>
       query(
         collection(firestore, collectionPaths.orders),

@@ -4,6 +4,7 @@ import { useServerTime } from '../core';
 import { useFormatters } from '../formatting';
 import {
   describeJobProgress,
+  describeRentalTime,
   describeStalePosition,
   isJobLate,
   listStopProgress,
@@ -19,6 +20,8 @@ export interface Tracking {
   headline: Headline;
   /** "Last updated 45s ago", or null while the position is fresh. */
   staleMessage: string | null;
+  /** The time left of an hourly rental. */
+  rentalMessage: string | null;
   isLate: boolean;
   now: EpochMs;
 }
@@ -37,6 +40,7 @@ export function useTracking(job: Job, market: Market, intervalMs?: number): Trac
     stopProgress: listStopProgress(job.stops, arrivals, now),
     headline: describeJobProgress(job, arrivals, now, context),
     staleMessage: driverPosition && describeStalePosition(driverPosition.capturedAt, now, context),
+    rentalMessage: describeRentalTime(job.order, now, context),
     isLate: isJobLate(job, now),
     now,
   };

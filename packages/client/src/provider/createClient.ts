@@ -28,7 +28,7 @@ export function createClient({ firebase, storage, createId, languageTag }: Clien
     connection,
     callFunction: (name, input, options) => connection.observeRequest(callFunction(name, input, options)),
     queryClient: createQueryClient(),
-    store: createStore(),
+    store: createStore(storage),
     translator: createTranslator(resolveLanguage(languageTag)),
   };
 }

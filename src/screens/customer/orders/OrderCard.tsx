@@ -1,0 +1,83 @@
+import { useFormatters } from '@oriole/client/formatting';
+import { isJobState, type Market, type Order, type OrderState, type StopSummary } from '@oriole/domain';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Divider, StopRow, Tag, Text, VehicleArtwork } from '@/components';
+import { getStopBadge } from '../tracking/stopBadges';
+import { OrderProgressStrip } from './OrderProgressStrip';
+
+const MAX_LISTED_STOP_COUNT = 3;
+
+const STATE_TAGS: Record<OrderState, Omit<ComponentProps<typeof Tag>, 'label'>> = {
+  draft: { tone: 'neutral', icon: 'calendar-outline' },
+  matching: { tone: 'neutral', icon: 'search' },
+  assigned: { tone: 'warning' },
+  at_pickup: { tone: 'warning' },
+  in_transit: { tone: 'warning' },
+  completed: { tone: 'success' },
+  cancelled: { tone: 'neutral' },
+  unmatched: { tone: 'error' },
+};
+
+interface OrderCardProps {
+  order: Order;
+  market: Market;
+  onPress?: () => void;
+}
+
+/** A long route shows its first and last stops, with the number of stops between them. */
+function StopSummaries({ stops, total }: { stops: StopSummary[]; total: string }): ReactElement {
+  const { t } = useTranslation();
+  const lastSeq = stops.length - 1;
+  const hiddenCount = stops.length > MAX_LISTED_STOP_COUNT ? stops.length - 2 : 0;
+  const listedStops = [...stops.entries()].filter(([seq]) => hiddenCount === 0 || seq === 0 || seq === lastSeq);
+
+  return (
+    <View>
+      {listedStops.map(([seq, { kind, status, title }]) => (
+        <StopRow
+          key={seq}
+          stop={getStopBadge(kind, seq, status)}
+          title={title}
+          subtitle={seq === 0 && hiddenCount > 0 ? t('orders.moreStops', { count: hiddenCount }) : undefined}
+          trailing={
+            seq === lastSeq && (
+              <Text weight="bold" isTabular>
+                {total}
+              </Text>
+            )
+          }
+          isFirst={seq === 0}
+          isLast={seq === lastSeq}
+          isCompact
+        />
+      ))}
+    </View>
+  );
+}
+
+export function OrderCard({ order, market, onPress }: OrderCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount, formatDayAndTime, localize } = useFormatters(market);
+
+  return (
+    <Card variant="raised" isPadded={false} onPress={onPress}>
+      <View className="gap-2 p-3">
+        <View className="flex-row items-center gap-2">
+          <VehicleArtwork vehicleClass={order.vehicleClass} width={72} />
+          <View className="flex-1">
+            <Text weight="bold">{localize(order.vehicleName)}</Text>
+            <Text variant="caption" tone="muted">
+              {formatDayAndTime(order.scheduledAt ?? order.createdAt)}
+            </Text>
+          </View>
+          <Tag label={t(`catalog.orderStates.${order.state}`)} {...STATE_TAGS[order.state]} />
+        </View>
+        <Divider />
+        <StopSummaries stops={order.stopSummaries} total={formatAmount(order.total)} />
+        {isJobState(order.state) && <OrderProgressStrip orderId={order.id} market={market} />}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { useCallableMutation, useIsOnline } from '@oriole/client/core';
+import { useErrorMessage } from '@oriole/client/formatting';
+import type { Job } from '@oriole/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Icon, ListRow, ModalSheet, Notice, StopBadge, Text } from '@/components';
+import { useServices } from '@/services';
+
+export function ShareLinkButton({ job }: { job: Job }): ReactElement | null {
+  const { t } = useTranslation();
+  const { links, settings } = useServices();
+  const isOnline = useIsOnline();
+  const getErrorMessage = useErrorMessage();
+  const createLink = useCallableMutation('createTrackingLink');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const openDropoffs = job.stops.filter(({ kind, doneAt }) => kind === 'dropoff' && doneAt === null);
+
+  function shareLink(stopSeq: number): void {
+    createLink.mutate(
+      { orderId: job.order.id, stopSeq },
+      {
+        onSuccess: ({ token }) =>
+          void links.share(t('tracking.share.message', { url: `${settings.webAppUrl}/track/${token}` })),
+      },
+    );
+  }
+
+  if (openDropoffs.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <Button
+        variant="muted"
+        size="compact"
+        icon="share-outline"
+        label={t('tracking.share.action')}
+        isDisabled={!isOnline}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ModalSheet isVisible={isSheetVisible} title={t('tracking.share.title')} onClose={() => setIsSheetVisible(false)}>
+        <Text variant="bodySmall" tone="secondary">
+          {t('tracking.share.explanation')}
+        </Text>
+        {createLink.error && <Notice tone="error" message={getErrorMessage(createLink.error)} />}
+        {openDropoffs.map((stop) => (
+          <ListRow
+            key={stop.id}
+            leading={<StopBadge kind="dropoff" number={stop.seq} />}
+            title={stop.contactName}
+            subtitle={stop.title}
+            trailing={<Icon name="share-outline" />}
+            onPress={() => shareLink(stop.seq)}
+          />
+        ))}
+      </ModalSheet>
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { useFormatters } from '@oriole/client/formatting';
+import { listJobRouteLines } from '@oriole/client/orders';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  createPulseMarker,
+  createStopMarker,
+  IconBadge,
+  MapScreen,
+  MarketMap,
+  Text,
+  type MapPadding,
+} from '@/components';
+import { CancelOrderButton } from './CancelOrderButton';
+import { MatchingStatus } from './MatchingStatus';
+import { OrderSummaryCard } from './OrderSummaryCard';
+import { getStopBadge } from './stopBadges';
+import { StopTimeline } from './StopTimeline';
+import { TrackingTopBar } from './TrackingTopBar';
+import type { JobViewProps } from './types';
+
+const MATCHING_ZOOM = 13.5;
+
+function WaitingMap({ job: { order, stops }, market, padding }: JobViewProps & { padding: MapPadding }): ReactElement {
+  const { t } = useTranslation();
+  const markers = stops.map((stop) =>
+    createStopMarker({
+      id: stop.id,
+      coordinate: stop,
+      stop: getStopBadge(stop.kind, stop.seq, 'pending'),
+      callout: stop.kind === 'pickup' ? t('catalog.stopKinds.pickup') : undefined,
+    }),
+  );
+  const pickup = order.state === 'matching' ? order.pickupPosition : null;
+
+  return (
+    <MarketMap
+      market={market}
+      padding={padding}
+      accessibilityLabel={t('tracking.mapLabel')}
+      camera={pickup ? { kind: 'center', center: pickup, zoom: MATCHING_ZOOM } : { kind: 'fit', coordinates: stops }}
+      lines={pickup ? [] : listJobRouteLines(stops, null)}
+      markers={pickup ? [createPulseMarker(pickup), ...markers.slice(0, 1)] : markers}
+    />
+  );
+}
+
+function ScheduledStatus({ job, market }: JobViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters(market);
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconBadge name="calendar" tone="warning" size={48} />
+      <View className="flex-1">
+        <Text variant="caption" tone="accent" weight="semibold">
+          {t('tracking.scheduled.title')}
+        </Text>
+        <Text variant="titleSmall" accessibilityRole="header">
+          {formatDayAndTime(job.order.scheduledAt ?? job.order.createdAt)}
+        </Text>
+        <Text variant="bodySmall" tone="secondary">
+          {t('tracking.scheduled.subtitle')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** An order that has no driver yet: scheduled, or in matching. */
+export function WaitingView({ job, market }: JobViewProps): ReactElement {
+  const isScheduled = job.order.state === 'draft';
+  return (
+    <MapScreen
+      topBar={<TrackingTopBar order={job.order} />}
+      map={(padding) => <WaitingMap job={job} market={market} padding={padding} />}
+      footer={<CancelOrderButton orderId={job.order.id} />}
+    >
+      <View className="gap-4">
+        {isScheduled ? <ScheduledStatus job={job} market={market} /> : <MatchingStatus order={job.order} />}
+        <OrderSummaryCard job={job} market={market} />
+        {isScheduled && <StopTimeline job={job} market={market} />}
+      </View>
+    </MapScreen>
+  );
+}

@@ -1,0 +1,112 @@
+import { useIsOnline } from '@oriole/client/core';
+import { useErrorMessage, useFormatters } from '@oriole/client/formatting';
+import { useTopUpForm, type AmountChoice } from '@oriole/client/wallet';
+import type { Market, TopUpMethod, WalletTransaction } from '@oriole/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  AmountField,
+  Button,
+  Notice,
+  OptionCard,
+  Skeleton,
+  Text,
+  TextButton,
+  Touchable,
+  type IconName,
+} from '@/components';
+
+const METHOD_ICONS: Record<TopUpMethod, IconName> = { card: 'card', bank_transfer: 'business-outline' };
+
+interface TopUpPanelProps {
+  market: Market;
+  shortfall?: number;
+  onCreated: (transaction: WalletTransaction) => void;
+}
+
+function AmountOption({
+  label,
+  isSelected,
+  onPress,
+}: {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}): ReactElement {
+  const selectionClassName = isSelected ? 'border-2 border-brand bg-surface-selected' : 'border border-hairline';
+  return (
+    <Touchable
+      accessibilityRole="radio"
+      accessibilityState={{ checked: isSelected }}
+      onPress={onPress}
+      className={`min-h-button-compact flex-1 items-center justify-center rounded-pill px-1 ${selectionClassName}`}
+    >
+      <Text variant="bodySmall" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TopUpPanel({ market, shortfall, onCreated }: TopUpPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters(market);
+  const getErrorMessage = useErrorMessage(market);
+  const isOnline = useIsOnline();
+  const form = useTopUpForm(market, shortfall);
+  const choices: AmountChoice[] = [...market.topUpPresets, 'custom'];
+
+  return (
+    <View className="gap-2">
+      <View accessibilityRole="radiogroup" className="flex-row gap-2">
+        {choices.map((choice) => (
+          <AmountOption
+            key={choice}
+            label={choice === 'custom' ? t('wallet.otherAmount') : formatAmount(choice).replace(/\.00$/, '')}
+            isSelected={choice === form.amountChoice}
+            onPress={() => form.setAmountChoice(choice)}
+          />
+        ))}
+      </View>
+      {form.amountChoice === 'custom' && (
+        <AmountField
+          label={t('wallet.amount')}
+          currencySymbol={market.currencySymbol}
+          roundingUnit={market.roundingUnit}
+          value={form.customAmountText}
+          onChangeText={form.setCustomAmountText}
+          error={form.amountError}
+        />
+      )}
+      {form.methods.data && (
+        <View accessibilityRole="radiogroup" className="flex-row gap-2">
+          {form.methods.data.map((method) => (
+            <OptionCard
+              key={method}
+              icon={METHOD_ICONS[method]}
+              title={t(`wallet.methods.${method}`)}
+              isSelected={method === form.method}
+              onPress={() => form.setMethod(method)}
+            />
+          ))}
+        </View>
+      )}
+      {!form.methods.data && !form.methods.error && <Skeleton className="h-button" />}
+      {!form.methods.data && form.methods.error && (
+        <Notice
+          tone="neutral"
+          message={getErrorMessage(form.methods.error)}
+          accessory={<TextButton label={t('common.retry')} onPress={() => form.methods.refetch()} />}
+        />
+      )}
+      {form.submitError && <Notice tone="error" message={getErrorMessage(form.submitError)} />}
+      <Button
+        label={form.amount ? t('wallet.topUpAmount', { amount: formatAmount(form.amount) }) : t('wallet.topUp')}
+        isDisabled={!isOnline || !form.method}
+        isLoading={form.isSubmitting}
+        onPress={() => form.submit(onCreated)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { joinDetails, useFormatters } from '@oriole/client/formatting';
+import { getTransactionStatusLabel, getTransactionTitle } from '@oriole/client/wallet';
+import type { Market, WalletTransaction, WalletTransactionType } from '@oriole/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconBadge, Text, Touchable, type IconName } from '@/components';
+
+const TYPE_ICONS: Record<WalletTransactionType, IconName> = {
+  topup: 'add',
+  charge: 'cube-outline',
+  refund: 'arrow-undo-outline',
+  cod_payout: 'cash-outline',
+  withdrawal: 'business-outline',
+};
+
+interface TransactionRowProps {
+  transaction: WalletTransaction;
+  market: Market;
+  onPress: (() => void) | undefined;
+}
+
+export function TransactionRow({ transaction, market, onPress }: TransactionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDayAndTime, formatSignedAmount } = useFormatters(market);
+  const { amount, status } = transaction;
+  const statusLabel = getTransactionStatusLabel(transaction, t);
+  const settledTone = amount > 0 ? 'success' : 'default';
+
+  return (
+    <Touchable
+      accessibilityRole={onPress ? 'button' : 'text'}
+      disabled={!onPress}
+      onPress={onPress}
+      className="mx-gutter min-h-list-row flex-row items-center gap-3 border-b border-hairline py-3"
+    >
+      <IconBadge name={TYPE_ICONS[transaction.type]} tone="neutral" />
+      <View className="flex-1">
+        <Text variant="bodySmall" weight="semibold">
+          {getTransactionTitle(transaction, t)}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {joinDetails(formatDayAndTime(transaction.createdAt), transaction.orderReference)}
+        </Text>
+      </View>
+      <View className="items-end">
+        <Text weight="semibold" tone={status === 'succeeded' ? settledTone : 'muted'} isTabular>
+          {formatSignedAmount(amount)}
+        </Text>
+        {statusLabel && (
+          <Text variant="caption" weight="semibold" tone={status === 'failed' ? 'error' : 'accent'}>
+            {statusLabel}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}

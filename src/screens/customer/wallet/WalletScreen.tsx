@@ -1,0 +1,94 @@
+import { useWalletTransactions } from '@oriole/client/wallet';
+import type { WalletTransaction } from '@oriole/domain';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { QueryState, Screen, SectionHeader, SkeletonList, StateArtwork, Text, TextButton } from '@/components';
+import { PagedListFooter } from '@/components/PagedListFooter';
+import { useCustomerNavigation } from '@/routes/customerRouteTypes';
+import { BalanceCard } from './BalanceCard';
+import { TopUpPanel } from './TopUpPanel';
+import { TopUpResultSheet } from './TopUpResultSheet';
+import { TransactionRow } from './TransactionRow';
+import { useWalletAccount, type WalletAccount } from './useWalletAccount';
+import { WalletSkeleton } from './WalletSkeleton';
+
+function EmptyTransactions(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="items-center gap-1">
+      <StateArtwork name="emptyWallet" width={150} />
+      <Text weight="semibold">{t('wallet.empty.title')}</Text>
+      <Text variant="bodySmall" tone="muted" className="text-center">
+        {t('wallet.empty.message')}
+      </Text>
+    </View>
+  );
+}
+
+function WalletContent({ market, balance }: WalletAccount): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useCustomerNavigation();
+  const transactions = useWalletTransactions(market.currency);
+  const [openTopUp, setOpenTopUp] = useState<WalletTransaction | null>(null);
+
+  function getPressHandler(transaction: WalletTransaction): (() => void) | undefined {
+    const { orderId, type, status } = transaction;
+    if (orderId !== null) {
+      return () => navigation.navigate('Tracking', { orderId });
+    }
+    return type === 'topup' && status === 'pending' ? () => setOpenTopUp(transaction) : undefined;
+  }
+
+  const withdrawButton = (
+    <TextButton label={t('wallet.withdrawal.action')} onPress={() => navigation.navigate('Withdrawal')} />
+  );
+  const header = (
+    <View className="gap-2 px-gutter">
+      <BalanceCard balance={balance} market={market} />
+      <SectionHeader title={t('wallet.topUp')} accessory={balance > 0 && withdrawButton} />
+      <TopUpPanel market={market} onCreated={setOpenTopUp} />
+      <SectionHeader title={t('wallet.transactions')} />
+    </View>
+  );
+
+  return (
+    <>
+      <FlashList
+        data={transactions.data}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <TransactionRow transaction={item} market={market} onPress={getPressHandler(item)} />}
+        onEndReached={transactions.loadMore}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <View className="px-gutter">
+            <QueryState query={transactions} skeleton={<SkeletonList rowCount={3} variant="row" />}>
+              {() => <EmptyTransactions />}
+            </QueryState>
+          </View>
+        }
+        ListFooterComponent={<PagedListFooter list={transactions} />}
+      />
+      {openTopUp && <TopUpResultSheet transaction={openTopUp} market={market} onClose={() => setOpenTopUp(null)} />}
+    </>
+  );
+}
+
+export function WalletScreen(): ReactElement {
+  const { t } = useTranslation();
+  const skeleton = (
+    <View className="px-gutter">
+      <WalletSkeleton />
+    </View>
+  );
+  return (
+    <Screen title={t('wallet.title')} isScrollable={false} isPadded={false}>
+      <QueryState query={useWalletAccount()} skeleton={skeleton}>
+        {(account) => <WalletContent key={account.market.id} {...account} />}
+      </QueryState>
+    </Screen>
+  );
+}
