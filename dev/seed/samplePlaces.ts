@@ -3,9 +3,14 @@ import CheapRuler from 'cheap-ruler';
 
 /** Places of the sample market, each found by its title. `pickup`, `firstDropoff`, `secondDropoff` is 7.4 km by road. */
 export const SAMPLE_PLACES = {
-  pickup: { title: 'Old Harbour Market', subtitle: '25 Compass Road', lat: 1.898759, lng: 105.491484 },
-  firstDropoff: { title: 'Sapphire Tower', subtitle: '8 Dunmore Row', lat: 1.889182, lng: 105.514551 },
-  secondDropoff: { title: 'Lantern Hotel', subtitle: '48 Jalan Permai', lat: 1.888933, lng: 105.494904 },
+  pickup: { title: 'Old Harbour Market', subtitle: '25 Compass Road, Old Harbour', lat: 1.898759, lng: 105.491484 },
+  firstDropoff: { title: 'Sapphire Tower', subtitle: '8 Dunmore Row, Oriole Central', lat: 1.889182, lng: 105.514551 },
+  secondDropoff: {
+    title: 'Jasmine Mall',
+    subtitle: '35 Cempaka Street 58, Taman Cempaka',
+    lat: 1.917408,
+    lng: 105.520257,
+  },
   outsideServiceArea: { title: 'Open sea', subtitle: '', lat: 2.2, lng: 105.9 },
 } satisfies Record<string, Place>;
 

@@ -1,6 +1,7 @@
 import { FUNCTIONS_REGION, type CallableName } from '@oriole/domain';
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { onCall } from 'firebase-functions/https';
+import { onCall, type HttpsError } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
@@ -28,6 +29,10 @@ export function createFunctions({ createServices, secrets = [] }: FunctionsConfi
         data,
         identity: auth ? { userId: auth.uid, roleClaim: auth.token.role } : null,
         ipAddress: rawRequest.ip ?? 'unknown',
+      }).catch((error: HttpsError) => {
+        // A refusal's message may quote the input, so only its code and details are logged.
+        logger.info('Callable refused', { callableName: name, userId: auth?.uid ?? null, details: error.details });
+        throw error;
       }),
     );
   }

@@ -7,7 +7,6 @@ import {
   type ErrorCode,
 } from '@oriole/domain';
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
-import * as logger from 'firebase-functions/logger';
 import { authorizeCaller, type CallerIdentity } from './authorizeCaller';
 import type { CallableHandler, CallableRequest } from './functionArea';
 import { logError } from './logging';
@@ -54,7 +53,6 @@ export async function invokeCallable<Name extends CallableName>(
   { data, identity, ipAddress }: IncomingCall,
 ): Promise<CallableOutput<Name>> {
   const definition: CallableDefinition = callables[name];
-  const logFields = { callableName: name, userId: identity?.userId ?? null };
   try {
     const callerKey = definition.access === 'public' || !identity ? ipAddress : identity.userId;
     context.rateLimiter.countCall(`${name}:${callerKey}`, getCallsPerMinute(name));
@@ -63,11 +61,9 @@ export async function invokeCallable<Name extends CallableName>(
     return await handler(context, { name, input, user, ipAddress } as CallableRequest<Name>);
   } catch (error) {
     if (error instanceof DomainError) {
-      // A refusal's message may quote the input, so only its code is logged.
-      logger.info('Callable refused', { ...logFields, errorCode: error.code });
       throw toHttpsError(error);
     }
-    logError('Callable failed', error, logFields);
+    logError('Callable failed', error, { callableName: name, userId: identity?.userId ?? null });
     throw toHttpsError(new DomainError('internal', `${name} failed`));
   }
 }
