@@ -9,7 +9,9 @@ import {
   type VehicleType,
 } from '@oriole/domain';
 import type { TFunction } from 'i18next';
-import { joinDetails, type Formatters } from '../formatting';
+import { getStopLabel, joinDetails, type Formatters } from '../formatting';
+import type { BookingField, BookingIssue } from './bookingIssues';
+import type { LabelledStop } from './useBookingRoute';
 import type { AddOnOption, BookingPlan } from './useBookingPlan';
 
 const CM_PER_M = 100;
@@ -94,4 +96,25 @@ export function describePromo(promo: PromoTerms, discount: number, t: TFunction,
   return promo.maxDiscount === null
     ? t('booking.promo.percentOff', { percent: promo.percentOff, saving })
     : t('booking.promo.cappedPercentOff', { percent: promo.percentOff, cap: formatAmount(promo.maxDiscount), saving });
+}
+
+const FIELD_TITLE_KEYS = {
+  vehicle: 'booking.options.vehicle',
+  scheduledAt: 'booking.options.pickupTime',
+  deliveryTime: 'booking.options.deliveryTime',
+  cod: 'catalog.addOns.cod',
+  codAmount: 'catalog.addOns.cod',
+  moving: 'catalog.addOns.moving',
+  help_buy: 'catalog.addOns.help_buy',
+  purchaseItems: 'catalog.addOns.help_buy',
+  purchaseBudget: 'catalog.addOns.help_buy',
+  pet: 'catalog.addOns.pet',
+  hourly: 'catalog.addOns.hourly',
+  promo: 'booking.promo.title',
+} as const satisfies Record<BookingField, string>;
+
+/** Names the field of an issue that is shown away from it: `Cash on delivery · Drop-off 2`. */
+export function getIssueTitle({ field, stopId }: BookingIssue, stops: LabelledStop[], t: TFunction): string {
+  const stop = stops.find(({ id }) => id === stopId);
+  return joinDetails(t(FIELD_TITLE_KEYS[field]), stop && getStopLabel(stop, t));
 }

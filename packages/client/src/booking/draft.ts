@@ -12,6 +12,9 @@ import {
   type StopAddress,
 } from '@oriole/domain';
 
+/** Route, Options and Confirm. */
+export const BOOKING_STEP_COUNT = 3;
+
 export interface StopInput extends StopAddress {
   /** As typed, so that an invalid amount is kept and shown with its error. */
   codAmountText: string;

@@ -11,7 +11,7 @@ import {
   type Route,
   type VehicleType,
 } from '@oriole/domain';
-import { listDraftStops, pickStopAddress, type BookingDraft } from './draft';
+import { listDraftStops, pickStopAddress, type BookingDraft, type DraftStop } from './draft';
 
 export function selectVehicleType(draft: BookingDraft, { vehicleTypes }: MarketCatalog): VehicleType | undefined {
   const activeTypes = vehicleTypes.filter(({ active }) => active);
@@ -23,17 +23,26 @@ export function parseOptionalAmount(text: string, market: Market): number | null
   return text.trim() === '' ? 0 : parseAmount(text, market);
 }
 
+/** A drop-off that was reordered to be the pickup keeps these values in the draft, but they no longer apply. */
+export function getDropoffFields(
+  draft: BookingDraft,
+  stop: DraftStop,
+  market: Market,
+): Pick<BookingStop, 'codAmount' | 'requestedDeliveryAt'> {
+  if (stop === draft.pickup) {
+    return { codAmount: null, requestedDeliveryAt: null };
+  }
+  const codAmount = draft.addOnIds.includes('cod') ? parseAmount(stop.codAmountText, market) : null;
+  return { codAmount: codAmount === 0 ? null : codAmount, requestedDeliveryAt: stop.requestedDeliveryAt };
+}
+
 /** Converts the draft without validating it. An unreadable amount counts as none: `listBookingIssues` reports it. */
 export function toBooking(draft: BookingDraft, market: Market, vehicleTypeId: string): Booking {
   const isSelected = (addOnId: AddOnId): boolean => draft.addOnIds.includes(addOnId);
-  const stops = listDraftStops(draft).map((stop): BookingStop => {
-    const isDropoff = stop !== draft.pickup;
-    return {
-      ...pickStopAddress(stop),
-      codAmount: (isDropoff && isSelected('cod') && parseAmount(stop.codAmountText, market)) || null,
-      requestedDeliveryAt: isDropoff ? stop.requestedDeliveryAt : null,
-    };
-  });
+  const stops = listDraftStops(draft).map((stop) => ({
+    ...pickStopAddress(stop),
+    ...getDropoffFields(draft, stop, market),
+  }));
 
   return {
     marketId: market.id,

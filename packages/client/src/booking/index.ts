@@ -9,6 +9,7 @@ export * from './useBookAgain';
 export * from './useBookingPlan';
 export * from './useBookingRoute';
 export * from './useDraft';
+export * from './usePlaceAt';
 export * from './usePlaceOrder';
 export * from './usePromoForm';
 export * from './useRecoveredOrder';

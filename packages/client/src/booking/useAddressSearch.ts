@@ -57,27 +57,3 @@ export function useAddressSearch({ market, text, near }: AddressSearchOptions): 
     refetch: search.refetch,
   };
 }
-
-export interface PlaceLookup {
-  /** Undefined while the point is moving or loading, and when it cannot be a stop. */
-  place: Place | undefined;
-  isLoading: boolean;
-  error: DomainError | null;
-  refetch: () => unknown;
-}
-
-function areCoordinatesEqual(a: Coordinate | null, b: Coordinate | null): boolean {
-  return a?.lat === b?.lat && a?.lng === b?.lng;
-}
-
-/** Names the point under a pin once it stops moving. */
-export function usePlaceAt(market: Market, point: Coordinate | null): PlaceLookup {
-  const language = useLanguage();
-  const [debouncedPoint] = useDebounce(point, DEBOUNCE_MS, { equalityFn: areCoordinatesEqual });
-  const isMoving = !areCoordinatesEqual(point, debouncedPoint);
-  const { data, error, isLoading, refetch } = useOnlineQuery(
-    'reverseGeocode',
-    point && !isMoving ? { marketId: market.id, point: { lat: point.lat, lng: point.lng }, language } : null,
-  );
-  return { place: data, isLoading: isMoving || isLoading, error, refetch };
-}

@@ -10,6 +10,7 @@ import { useMemo } from 'react';
 import { useErrorMessage } from '../formatting';
 import type { RouteLine } from '../map';
 import { listDraftStops, type BookingDraft, type DraftStop } from './draft';
+import { getDropoffFields } from './draftBooking';
 import { useDraft } from './useDraft';
 import { useOnlineQuery } from './useOnlineQuery';
 
@@ -17,12 +18,16 @@ export interface LabelledStop extends DraftStop {
   kind: 'pickup' | 'dropoff';
   /** 0 for the pickup, otherwise the drop-off's number. */
   seq: number;
+  /** Null unless cash on delivery is selected and this drop-off has an amount. */
+  codAmount: number | null;
   /** Why the route cannot include this stop. */
   error: string | null;
 }
 
 export interface BookingRoute {
   stops: LabelledStop[];
+  /** True when the draft has a pickup and a drop-off. */
+  hasRequiredStops: boolean;
   /** Undefined until there is a pickup, a drop-off and a road between all stops. */
   route: Route | undefined;
   lines: RouteLine[];
@@ -42,7 +47,8 @@ export function createRouteInput(marketId: string, draft: BookingDraft): Callabl
 export function useBookingRoute(market: Market): BookingRoute {
   const describeError = useErrorMessage(market);
   const draft = useDraft(market.id);
-  const query = useOnlineQuery('planRoute', createRouteInput(market.id, draft));
+  const input = createRouteInput(market.id, draft);
+  const query = useOnlineQuery('planRoute', input);
   const route = query.data;
   const error = route ? null : query.error;
   const errorMessage = error && describeError(error);
@@ -54,12 +60,13 @@ export function useBookingRoute(market: Market): BookingRoute {
         const seq = draft.pickup ? index : index + 1;
         return {
           ...stop,
+          ...getDropoffFields(draft, stop, market),
           seq,
           kind: seq === 0 ? 'pickup' : 'dropoff',
           error: seq === refusedSeq ? errorMessage : null,
         };
       }),
-    [draft, refusedSeq, errorMessage],
+    [draft, market, refusedSeq, errorMessage],
   );
   const lines = useMemo(
     () => route?.legs.map(({ polyline }): RouteLine => ({ kind: 'remaining', path: decodePolyline(polyline) })) ?? [],
@@ -68,6 +75,7 @@ export function useBookingRoute(market: Market): BookingRoute {
 
   return {
     stops,
+    hasRequiredStops: input !== null,
     route,
     lines,
     isLoading: query.isLoading,

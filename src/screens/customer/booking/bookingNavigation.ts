@@ -1,0 +1,26 @@
+import type { Place, StopAddress } from '@oriole/domain';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { StopTarget } from '@/routes/bookingRouteTypes';
+import type { CustomerStackParamList } from '@/routes/customerRouteTypes';
+
+type BookingNavigation = NativeStackNavigationProp<CustomerStackParamList>;
+
+export function returnToRoute(navigation: BookingNavigation): void {
+  navigation.popTo('CustomerTabs', { screen: 'Book' });
+}
+
+/** Returns to the open form with its typed text, or opens a form in place of the current screen. */
+export function openStopDetails(
+  navigation: BookingNavigation,
+  target: StopTarget,
+  place: Place,
+  details?: StopAddress | null,
+): void {
+  navigation.popTo('StopDetails', { target, place, ...(details && { details }) }, { merge: true });
+}
+
+/** Leaves only the tabs beneath Tracking, so that Back cannot return to a finished booking. */
+export function openPlacedOrder(navigation: BookingNavigation, orderId: string): void {
+  navigation.popTo('CustomerTabs');
+  navigation.navigate('Tracking', { orderId });
+}

@@ -1,0 +1,44 @@
+import { useDraftActions, type BookingPlan } from '@oriole/client/booking';
+import { GOODS_CATEGORIES } from '@oriole/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChoiceCard, Icon, SectionHeader, Text } from '@/components';
+import { CATEGORY_ICONS } from '../icons';
+
+export function CategorySection({ plan: { draft, market } }: { plan: BookingPlan }): ReactElement {
+  const { t } = useTranslation();
+  const { setOptions } = useDraftActions(market.id);
+  return (
+    <View className="gap-3">
+      <SectionHeader title={t('booking.options.category')} />
+      <View role="radiogroup" className="flex-row flex-wrap gap-2">
+        {GOODS_CATEGORIES.map((category) => (
+          <ChoiceCard
+            key={category}
+            isSelected={category === draft.category}
+            onPress={() => setOptions({ category })}
+            className="grow basis-[30%] items-center gap-1"
+          >
+            <Icon name={CATEGORY_ICONS[category]} size={22} />
+            {/* The negative margin lends the card's padding to the longest label. */}
+            <Text
+              variant="bodySmall"
+              weight="semibold"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              className="-mx-2.5 text-center"
+            >
+              {t(`catalog.categories.${category}`)}
+            </Text>
+            {category === draft.category && (
+              <View className="absolute right-1 top-1">
+                <Icon name="checkmark-circle" />
+              </View>
+            )}
+          </ChoiceCard>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,117 @@
+import { BOOKING_STEP_COUNT, describeRoute, useBookingCatalog, useBookingPlan } from '@oriole/client/booking';
+import { useFormatters } from '@oriole/client/formatting';
+import type { MarketCatalog } from '@oriole/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  createStopMarker,
+  MapButton,
+  MapScreen,
+  MarketMap,
+  ProgressBar,
+  QueryState,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  StepHeading,
+  Text,
+} from '@/components';
+import { RecoveredOrderDialog } from '../RecoveredOrderDialog';
+import { RouteFooter } from './RouteFooter';
+import { RouteTopBar } from './RouteTopBar';
+import { StopList } from './StopList';
+
+const MIN_MAP_SHARE = 0.32;
+
+function RouteSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup className="flex-1 gap-4">
+      <Skeleton className="flex-1 rounded-sheet" />
+      <Skeleton className="h-8 w-48" />
+      <Skeleton className="h-12" />
+      <Skeleton className="h-12" />
+      <Skeleton className="h-button rounded-pill" />
+    </SkeletonGroup>
+  );
+}
+
+function RoutePlanner({ catalog }: { catalog: MarketCatalog }): ReactElement {
+  const { t } = useTranslation();
+  const plan = useBookingPlan(catalog);
+  const { market, stops, route, lines } = plan;
+  const formatters = useFormatters(market);
+  const [cameraRevision, setCameraRevision] = useState(0);
+
+  const markers = stops.map(({ id, lat, lng, kind, seq }) =>
+    createStopMarker({
+      id,
+      coordinate: { lat, lng },
+      stop: { kind, number: seq },
+      callout: kind === 'pickup' ? t('catalog.stopKinds.pickup') : undefined,
+    }),
+  );
+  const routeSummary = route ? (
+    <Text variant="bodySmall" weight="semibold" isTabular aria-live="polite" className="max-w-[48%] text-right">
+      {describeRoute(route, formatters)}
+    </Text>
+  ) : (
+    plan.isLoading && (
+      <SkeletonGroup>
+        <Skeleton className="h-4 w-24" />
+      </SkeletonGroup>
+    )
+  );
+
+  return (
+    <MapScreen
+      minMapShare={MIN_MAP_SHARE}
+      topBar={<RouteTopBar market={market} />}
+      map={(padding) => (
+        <MarketMap
+          market={market}
+          padding={padding}
+          camera={{ kind: 'fit', coordinates: stops, revision: cameraRevision }}
+          lines={lines}
+          markers={markers}
+          accessibilityLabel={t('booking.route.map')}
+        />
+      )}
+      mapAccessory={
+        stops.length > 0 && (
+          <MapButton
+            icon="locate"
+            label={t('booking.route.recentre')}
+            onPress={() => setCameraRevision(cameraRevision + 1)}
+          />
+        )
+      }
+      footer={plan.draft.dropoffs.length > 0 && <RouteFooter plan={plan} />}
+    >
+      <View className="gap-3">
+        <StepHeading step={1} title={t('booking.steps.route')} accessory={routeSummary} />
+        <ProgressBar
+          progress={1 / BOOKING_STEP_COUNT}
+          label={t('common.stepOf', { step: 1, stepCount: BOOKING_STEP_COUNT })}
+        />
+      </View>
+      <StopList plan={plan} />
+      <RecoveredOrderDialog marketId={market.id} />
+    </MapScreen>
+  );
+}
+
+/** Step 1, and the Book tab. */
+export function RouteScreen(): ReactElement {
+  const catalog = useBookingCatalog();
+  if (catalog.data) {
+    return <RoutePlanner key={catalog.data.market.id} catalog={catalog.data} />;
+  }
+  return (
+    <Screen>
+      <QueryState query={catalog} skeleton={<RouteSkeleton />}>
+        {() => null}
+      </QueryState>
+    </Screen>
+  );
+}
