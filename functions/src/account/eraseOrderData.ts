@@ -18,7 +18,7 @@ function anonymiseStop({ failure }: Stop): Partial<Stop> {
   };
 }
 
-function anonymiseAction(action: RefusedAction['action']): RefusedAction['action'] {
+export function anonymiseAction(action: RefusedAction['action']): RefusedAction['action'] {
   switch (action.type) {
     case 'arrive':
       return action;

@@ -13,7 +13,8 @@ import type { Sharp } from 'sharp';
 /** A small file can declare a huge bitmap, so the decoded size has its own limit. */
 const MAX_PIXEL_COUNT = 25_000_000;
 
-const INK_MAX_LUMINANCE = 160;
+// Light grey counts as ink, because downscaling fades a thin stroke.
+const INK_MAX_LUMINANCE = 224;
 const MIN_INK_EXTENT_PX = 24;
 const MIN_INK_EXTENT_RATIO = 0.04;
 
