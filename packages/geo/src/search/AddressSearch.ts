@@ -17,6 +17,7 @@ const HALF_PROXIMITY_BONUS_DISTANCE_M = 2000;
 
 /** Two records of one building may be this far apart. */
 const SAME_SITE_DISTANCE_M = 120;
+const SAME_LANDMARK_DISTANCE_M = 400;
 
 export class AddressSearch {
   private readonly parseQuery: (query: string) => ParsedToken[];
@@ -67,7 +68,11 @@ function selectDistinctMatches(matches: Match[]): Match[] {
 function isCertain(match: Match, allMatches: Match[]): boolean {
   const { kind } = match.candidate;
   const isWholeAndExact = ({ isExact, wholeFieldWeight }: Match): boolean => isExact && wholeFieldWeight > 0;
-  const rivals = allMatches.filter((other) => isWholeAndExact(other) && other.runCount <= match.runCount);
+  const rivals = allMatches.filter(
+    (other) =>
+      (isWholeAndExact(other) && other.runCount === match.runCount) ||
+      (other.isExact && other.runCount < match.runCount),
+  );
   return (
     (kind === EntryKind.ADDRESS || kind === EntryKind.PLACE) &&
     isWholeAndExact(match) &&
@@ -77,7 +82,10 @@ function isCertain(match: Match, allMatches: Match[]): boolean {
 
 /** True for two close entries, unless they have different addresses of their own. */
 function isSameSite(first: Match, second: Match): boolean {
-  if (getDistanceM(first.candidate, second.candidate) > SAME_SITE_DISTANCE_M) {
+  const isOneLandmark =
+    first.candidate.prominence + second.candidate.prominence > 0 && getNameKey(first) === getNameKey(second);
+  const maxDistanceM = isOneLandmark ? SAME_LANDMARK_DISTANCE_M : SAME_SITE_DISTANCE_M;
+  if (getDistanceM(first.candidate, second.candidate) > maxDistanceM) {
     return false;
   }
   const hasOwnAddresses = [first, second].every(({ candidate }) => candidate.kind === EntryKind.ADDRESS);

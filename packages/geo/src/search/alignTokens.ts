@@ -9,7 +9,7 @@ export interface TokenRun {
   similarities: number[];
 }
 
-const SIMILARITY = { exact: 1, completion: 0.8, correction: 0.7, none: 0 };
+const SIMILARITY = { exact: 1, minCompletion: 0.5, maxCompletion: 0.95, correction: 0.75, none: 0 };
 
 /**
  * Pairs query tokens with an entry's tokens, longest run first (greedy string tiling). Parts may come in any order,
@@ -76,7 +76,8 @@ function getSimilarity(queryToken: QueryToken | undefined, fieldToken: string | 
     return SIMILARITY.exact;
   }
   if (queryToken.completions.includes(fieldToken)) {
-    return SIMILARITY.completion;
+    const typedShare = queryToken.prefix!.length / fieldToken.length;
+    return SIMILARITY.minCompletion + (SIMILARITY.maxCompletion - SIMILARITY.minCompletion) * typedShare;
   }
   return queryToken.corrections.includes(fieldToken) ? SIMILARITY.correction : SIMILARITY.none;
 }

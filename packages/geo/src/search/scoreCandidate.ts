@@ -17,72 +17,105 @@ export interface Match {
   runCount: number;
 }
 
+interface RunSummary {
+  field: number;
+  tokenCount: number;
+  requiredCount: number;
+  exactRequiredCount: number;
+  requiredWeight: number;
+  similaritySum: number;
+  /** The tokens' weights, each multiplied by its similarity. */
+  earnedWeight: number;
+}
+
 interface FieldMatch {
   coverage: number;
-  weight: number;
-  isWhole: boolean;
+  wholeWeight: number;
 }
 
 const RUN_PENALTY = 1.5;
 const COVERAGE_BONUS = 5;
 const WHOLE_FIELD_BONUS = 2;
 
+/** A word that matches only the district earns this share of its weight. */
+const CONTEXT_WEIGHT_SHARE = 0.7;
+
 /** "Bedok Avenue 3, Block 10" has two runs. With three, the house number and the street's number may be swapped. */
 const MAX_WHOLE_FIELD_RUN_COUNT = 2;
 
+const NO_FIELD_MATCH: FieldMatch = { coverage: 0, wholeWeight: 0 };
+
 export function scoreCandidate(queryTokens: QueryToken[], candidate: Candidate): Match {
   const fields = decodeTokenFields(candidate.tokens);
-  const allRuns = alignTokens(queryTokens, fields);
+  const allRuns = alignTokens(queryTokens, fields).map((run) => summariseRun(queryTokens, run));
   // A lone "Singapore" is the country at the end of an address, even if the building's name has that word too.
-  const runs = allRuns.filter((run) => getRunTokens(queryTokens, run).some((token) => !token.isOptional));
-
-  const similarities = queryTokens.map(() => 0);
-  for (const run of runs) {
-    similarities.splice(run.queryStart, run.similarities.length, ...run.similarities);
-  }
+  const runs = allRuns.filter((run) => run.requiredCount > 0);
   const requiredTokens = queryTokens.filter((token) => !token.isOptional);
-  const matchedTokens = queryTokens.filter((token, position) => !token.isOptional && similarities[position]! > 0);
-  const lostWeight = queryTokens.reduce(
-    (sum, token, position) => sum + token.weight * (1 - similarities[position]!),
-    0,
-  );
 
   const fieldMatches = fields.slice(0, Field.CONTEXT).map((fieldTokens, field) => {
-    const fieldRuns = runs.some((run) => run.field === field) ? allRuns.filter((run) => run.field === field) : [];
-    return matchField(queryTokens, fieldTokens, fieldRuns);
+    const isInField = (run: RunSummary): boolean => run.field === field;
+    return runs.some(isInField) ? matchField(fieldTokens, allRuns.filter(isInField)) : NO_FIELD_MATCH;
   });
-  const getCoverage = (...fieldIndexes: number[]): number =>
-    Math.max(...fieldIndexes.map((field) => fieldMatches[field]!.coverage));
-  const nameCoverage = getCoverage(Field.NAME, Field.NAME_ZH);
-  const addressCoverage = getCoverage(Field.ADDRESS, Field.ADDRESS_ZH);
-  const wholeFieldWeight = Math.max(...fieldMatches.map(({ isWhole, weight }) => (isWhole ? weight : 0)));
+  const getCoverage = (field: number): number => fieldMatches[field]!.coverage;
+  const nameCoverage = Math.max(getCoverage(Field.NAME), getCoverage(Field.NAME_ZH));
+  const addressCoverage = Math.max(getCoverage(Field.ADDRESS), getCoverage(Field.ADDRESS_ZH));
+  const wholeFieldWeight = Math.max(...fieldMatches.map(({ wholeWeight }) => wholeWeight));
+
   const fieldBonus =
     COVERAGE_BONUS * Math.max(nameCoverage, addressCoverage, getCoverage(Field.POSTCODE)) +
     (wholeFieldWeight > 0 ? WHOLE_FIELD_BONUS : 0);
+  const lostWeight =
+    sumBy(queryTokens, (token) => token.weight) -
+    sumBy(runs, (run) => run.earnedWeight * (run.field >= Field.CONTEXT ? CONTEXT_WEIGHT_SHARE : 1));
+  const isEveryTokenMatched = sumBy(runs, (run) => run.requiredCount) === requiredTokens.length;
 
   return {
     candidate,
     score: fieldBonus - lostWeight - RUN_PENALTY * runs.length,
-    matchedShare: sumWeights(matchedTokens) / sumWeights(requiredTokens),
-    isExact: queryTokens.every((token, position) => token.isOptional || similarities[position] === 1),
+    matchedShare: isEveryTokenMatched
+      ? 1
+      : sumBy(runs, (run) => run.requiredWeight) / sumBy(requiredTokens, (token) => token.weight),
+    isExact: sumBy(runs, (run) => run.exactRequiredCount) === requiredTokens.length,
     wholeFieldWeight,
     isNameMatched: nameCoverage > 0 && nameCoverage >= addressCoverage,
     runCount: runs.length,
   };
 }
 
-function matchField(queryTokens: QueryToken[], fieldTokens: string[], runs: TokenRun[]): FieldMatch {
-  const tokens = runs.flatMap((run) => getRunTokens(queryTokens, run));
+function summariseRun(queryTokens: QueryToken[], { field, queryStart, similarities }: TokenRun): RunSummary {
+  const summary = {
+    field,
+    tokenCount: similarities.length,
+    requiredCount: 0,
+    exactRequiredCount: 0,
+    requiredWeight: 0,
+    similaritySum: 0,
+    earnedWeight: 0,
+  };
+  similarities.forEach((similarity, offset) => {
+    const { isOptional, weight } = queryTokens[queryStart + offset]!;
+    summary.similaritySum += similarity;
+    summary.earnedWeight += weight * similarity;
+    if (!isOptional) {
+      summary.requiredCount++;
+      summary.exactRequiredCount += Number(similarity === 1);
+      summary.requiredWeight += weight;
+    }
+  });
+  return summary;
+}
+
+function matchField(fieldTokens: string[], runs: RunSummary[]): FieldMatch {
+  const matchedCount = sumBy(runs, (run) => run.tokenCount);
   // People leave out the article of "The Sail".
-  const unmatchedCount = fieldTokens.length - tokens.length - Number(fieldTokens[0] === 'the');
-  const coverage = tokens.length === 0 ? 0 : tokens.length / (tokens.length + Math.max(0, unmatchedCount));
-  return { coverage, weight: sumWeights(tokens), isWhole: coverage === 1 && runs.length <= MAX_WHOLE_FIELD_RUN_COUNT };
+  const expectedCount = Math.max(matchedCount, fieldTokens.length - Number(fieldTokens[0] === 'the'));
+  const isWhole = matchedCount === expectedCount && runs.length <= MAX_WHOLE_FIELD_RUN_COUNT;
+  return {
+    coverage: sumBy(runs, (run) => run.similaritySum) / expectedCount,
+    wholeWeight: isWhole ? sumBy(runs, (run) => run.requiredWeight) : 0,
+  };
 }
 
-function getRunTokens(queryTokens: QueryToken[], { queryStart, similarities }: TokenRun): QueryToken[] {
-  return queryTokens.slice(queryStart, queryStart + similarities.length);
-}
-
-function sumWeights(tokens: QueryToken[]): number {
-  return tokens.reduce((sum, token) => sum + token.weight, 0);
+function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
 }

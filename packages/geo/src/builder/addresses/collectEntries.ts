@@ -7,6 +7,7 @@ import type { RoadSegment } from '../roads/splitRoads';
 import { getBilingualName, type BilingualName } from '../sources/osmNames';
 import type { AddressRow } from '../sources/readAddresses';
 import type { OsmPlace } from '../sources/readOsmExtract';
+import { expandNumberRanges, listNamelessRows } from './derivedAddresses';
 import { categorisePlace, isStation } from './placeCategories';
 
 interface EntrySources {
@@ -18,7 +19,7 @@ interface EntrySources {
 
 type NamedFeature = Pick<Entry, 'kind' | 'prominence' | 'name' | 'nameZh' | 'lat' | 'lng'>;
 
-const MAX_BORROWED_ADDRESS_DISTANCE_M = 50;
+const MAX_BORROWED_ADDRESS_DISTANCE_M = 70;
 const MAX_BORROWED_DISTRICT_DISTANCE_M = 600;
 
 /** Segments with one name that are further apart than this are listed as separate streets. */
@@ -48,7 +49,8 @@ export function collectEntries({ addresses, places, segments, bounds }: EntrySou
       postcode: '',
     };
   });
-  return [...addresses.map((row) => ({ kind: EntryKind.ADDRESS, prominence: 0, ...row })), ...featureEntries];
+  const addressRows = [...listNamelessRows(addresses), ...addresses, ...expandNumberRanges(addresses)];
+  return [...addressRows.map((row) => ({ kind: EntryKind.ADDRESS, prominence: 0, ...row })), ...featureEntries];
 }
 
 function createAddressFinder(addresses: AddressRow[]): (point: Coordinate) => AddressRow | undefined {

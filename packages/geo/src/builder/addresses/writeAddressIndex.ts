@@ -12,6 +12,9 @@ interface TokenisedEntry {
   titleLength: number;
 }
 
+/** Keeps the shops of a street, whose names are short, from displacing the street itself. */
+const ORDINARY_PLACE_EXTRA_LENGTH = 3;
+
 // Terms arrive already tokenised, and ranking uses `entries.tokens`, so FTS5 stores neither text nor positions.
 const CREATE_TABLES = `
   CREATE TABLE entries (
@@ -75,5 +78,9 @@ function tokeniseEntries(entries: Entry[]): TokenisedEntry[] {
 
 /** A search reads only its first matches. Of the entries that contain a query, the short ones match it best. */
 function sortByProbability(entries: TokenisedEntry[]): TokenisedEntry[] {
-  return entries.sort((a, b) => a.titleLength - a.entry.prominence - (b.titleLength - b.entry.prominence));
+  const getSortKey = ({ entry, titleLength }: TokenisedEntry): number => {
+    const isOrdinaryPlace = entry.kind === EntryKind.PLACE && entry.prominence === 0;
+    return titleLength + (isOrdinaryPlace ? ORDINARY_PLACE_EXTRA_LENGTH : -entry.prominence);
+  };
+  return entries.sort((a, b) => getSortKey(a) - getSortKey(b));
 }
