@@ -1,1 +1,53 @@
-export const auth = {};
+export const auth = {
+  brand: 'Oriole',
+  tagline: 'Anything, across town\nin 55 minutes.',
+  phone: {
+    title: 'Enter your mobile number',
+    message: 'We’ll text you a 6-digit code to sign in or create your account.',
+    label: 'Mobile number',
+    submit: 'Send code',
+    consent: 'By continuing you agree to our <terms>Terms</terms> and <privacy>Privacy Policy</privacy>.',
+  },
+  code: {
+    header: 'Verify your number',
+    title: 'Enter the 6-digit code',
+    sentTo: 'Sent to',
+    changeNumber: 'Change number',
+    label: 'Verification code',
+    submit: 'Verify',
+    notReceived: 'Didn’t get it?',
+    resendIn: 'Resend in {{time}}',
+    resend: 'Resend code',
+    resent: 'We’ve sent a new code.',
+    errorWithAttempts_one: '{{message}} {{count}} try left.',
+    errorWithAttempts_other: '{{message}} {{count}} tries left.',
+    lockedTitle: 'Too many wrong codes',
+    lockedMessage: 'You can ask for a new code in {{time}}.',
+  },
+  role: {
+    header: 'Welcome to Oriole',
+    title: 'How will you use Oriole?',
+    message: 'Pick one to set up your account. You can’t change it later.',
+    customer: {
+      title: 'Send goods',
+      message: 'Parcels, food, furniture and more.',
+    },
+    driver: {
+      title: 'Drive and earn',
+      message: 'Your own vehicle, your own hours.',
+    },
+  },
+  name: {
+    title: 'What’s your name?',
+    customerMessage: 'Your driver sees it at pickup.',
+    driverMessage: 'Use the name on your driving licence.',
+    label: 'Full name',
+    required: 'Enter your name.',
+    submit: 'Create account',
+  },
+  staff: {
+    title: 'Use the web console',
+    message: 'Staff accounts work on a computer, at {{url}}',
+    open: 'Open the console',
+  },
+};

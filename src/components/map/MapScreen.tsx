@@ -1,0 +1,106 @@
+import { tokens } from '@oriole/client/design';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MapPadding } from '@/services';
+import { OfflineBanner } from '../feedback/OfflineBanner';
+import { FocusedStatusBar } from '../layout/FocusedStatusBar';
+import { Footer } from '../layout/Footer';
+import { useBottomEdge } from '../layout/useBottomEdge';
+import { MapSheet, SHEET_HANDLE_HEIGHT } from './MapSheet';
+import { getSheetHeights, SHEET_POSITIONS } from './sheetHeights';
+import { StatusBarScrim } from './StatusBarScrim';
+
+const DEFAULT_COLLAPSED_HEIGHT = 96;
+const DEFAULT_MIN_MAP_SHARE = 0.36;
+const ESTIMATED_CONTENT_HEIGHT = 240;
+
+interface MapScreenProps {
+  /** Renders the map. `padding` is the part of it that the top bar and the sheet cover. */
+  map: (padding: MapPadding) => ReactNode;
+  topBar?: ReactNode;
+  /** Replaces the offline banner below the top bar. Null removes it. */
+  banner?: ReactNode;
+  /** Floats above the sheet's top right corner. */
+  mapAccessory?: ReactNode;
+  footer?: ReactNode;
+  collapsedHeight?: number;
+  /** The share of the window's height that the resting sheet leaves to the map. */
+  minMapShare?: number;
+  /** The sheet's content. */
+  children: ReactNode;
+}
+
+export function MapScreen({
+  map,
+  topBar,
+  banner = <OfflineBanner />,
+  mapAccessory,
+  footer,
+  collapsedHeight = DEFAULT_COLLAPSED_HEIGHT,
+  minMapShare = DEFAULT_MIN_MAP_SHARE,
+  children,
+}: MapScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { bottomInset } = useBottomEdge();
+  const windowHeight = useWindowDimensions().height;
+  const [areaHeight, setAreaHeight] = useState(windowHeight);
+  const [topBarHeight, setTopBarHeight] = useState(insets.top + tokens.size.header);
+  const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
+  const [sheetPosition, setSheetPosition] = useState<number>(SHEET_POSITIONS.resting);
+
+  const fullHeight = SHEET_HANDLE_HEIGHT + contentHeight;
+  const heights = getSheetHeights({
+    areaHeight,
+    fullHeight,
+    collapsedHeight: collapsedHeight + (footer ? 0 : bottomInset),
+    minMapHeight: windowHeight * minMapShare,
+    topBarHeight: topBarHeight + tokens.spacing.sm,
+  });
+  const [collapsed, resting] = heights;
+  // The expanded sheet hides the map, so the camera stays where it was for the resting one.
+  const coveredHeight = sheetPosition === SHEET_POSITIONS.collapsed ? collapsed : resting;
+
+  return (
+    <View className="flex-1 bg-background">
+      <FocusedStatusBar surface="light" />
+      <View onLayout={(event) => setAreaHeight(event.nativeEvent.layout.height)} className="flex-1 overflow-hidden">
+        {map({ top: Math.round(topBarHeight), right: 0, bottom: coveredHeight, left: 0 })}
+        <StatusBarScrim />
+        <View
+          pointerEvents="box-none"
+          onLayout={(event) => setTopBarHeight(event.nativeEvent.layout.height)}
+          className="gap-2 px-gutter"
+          style={{ paddingTop: insets.top + tokens.spacing.xs }}
+        >
+          {Boolean(topBar) && (
+            <View pointerEvents="box-none" className="flex-row items-center justify-between gap-2">
+              {topBar}
+            </View>
+          )}
+          {banner}
+        </View>
+        <View
+          pointerEvents="box-none"
+          className="absolute right-gutter gap-2"
+          style={{ bottom: coveredHeight + tokens.spacing.lg }}
+        >
+          {mapAccessory}
+        </View>
+        <MapSheet
+          heights={heights}
+          bottomInset={footer ? 0 : bottomInset + tokens.spacing.md}
+          onPositionChange={setSheetPosition}
+          onContentHeightChange={setContentHeight}
+        >
+          {children}
+        </MapSheet>
+      </View>
+      {Boolean(footer) && (
+        <Footer bottomInset={bottomInset} isRaised={fullHeight > coveredHeight + 1}>
+          {footer}
+        </Footer>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,90 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  useBottomSheet,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { colors, tokens } from '@oriole/client/design';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { SHEET_POSITIONS } from './sheetHeights';
+
+export const SHEET_HANDLE_HEIGHT = 20;
+
+const BACKGROUND_STYLE = {
+  backgroundColor: colors.light.background,
+  borderTopLeftRadius: tokens.radius.sheet,
+  borderTopRightRadius: tokens.radius.sheet,
+  boxShadow: tokens.shadow.sheet,
+};
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View pointerEvents="none" style={[style, BACKGROUND_STYLE]} />;
+}
+
+/** A tap does what dragging does, for users who cannot drag. */
+function SheetHandle(): ReactElement {
+  const { t } = useTranslation();
+  const { animatedIndex, snapToIndex } = useBottomSheet();
+
+  function toggleSheet(): void {
+    const isExpanded = animatedIndex.get() > SHEET_POSITIONS.resting;
+    snapToIndex(isExpanded ? SHEET_POSITIONS.resting : SHEET_POSITIONS.expanded);
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('common.resizeSheet')}
+      hitSlop={{ top: 28 }}
+      onPress={toggleSheet}
+      className="items-center pt-2"
+      style={{ height: SHEET_HANDLE_HEIGHT }}
+    >
+      <View className="rounded-pill bg-connector" style={tokens.size.sheetHandle} />
+    </Pressable>
+  );
+}
+
+interface MapSheetProps {
+  heights: [collapsed: number, resting: number, expanded: number];
+  bottomInset: number;
+  onPositionChange: (position: number) => void;
+  onContentHeightChange: (height: number) => void;
+  children: ReactNode;
+}
+
+export function MapSheet({
+  heights: [collapsed, resting, expanded],
+  bottomInset,
+  onPositionChange,
+  onContentHeightChange,
+  children,
+}: MapSheetProps): ReactElement {
+  const snapPoints = useMemo(() => [collapsed, resting, expanded], [collapsed, resting, expanded]);
+  return (
+    <BottomSheet
+      // The default makes the whole sheet one accessible element, which hides its content from screen readers.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      index={SHEET_POSITIONS.resting}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onChange={onPositionChange}
+    >
+      <BottomSheetScrollView>
+        <View
+          onLayout={(event) => onContentHeightChange(event.nativeEvent.layout.height)}
+          className="px-gutter"
+          style={{ paddingBottom: bottomInset }}
+        >
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,27 @@
+export const SHEET_POSITIONS = { collapsed: 0, resting: 1, expanded: 2 } as const;
+
+interface SheetMeasurements {
+  /** The height of the area that the map and the sheet share. */
+  areaHeight: number;
+  /** The height that shows the handle and all of the content. */
+  fullHeight: number;
+  collapsedHeight: number;
+  /** The part of the area that the resting sheet leaves to the map. */
+  minMapHeight: number;
+  /** The part of the area that the expanded sheet leaves to the top bar. */
+  topBarHeight: number;
+}
+
+/** The sheet's height at each of `SHEET_POSITIONS`, in ascending order. Short content makes some of them equal. */
+export function getSheetHeights({
+  areaHeight,
+  fullHeight,
+  collapsedHeight,
+  minMapHeight,
+  topBarHeight,
+}: SheetMeasurements): [collapsed: number, resting: number, expanded: number] {
+  const collapsed = Math.min(collapsedHeight, fullHeight);
+  const resting = Math.max(collapsed, Math.min(fullHeight, areaHeight - minMapHeight));
+  const expanded = Math.max(resting, Math.min(fullHeight, areaHeight - topBarHeight));
+  return [Math.round(collapsed), Math.round(resting), Math.round(expanded)];
+}

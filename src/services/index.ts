@@ -1,0 +1,3 @@
+export type * from './map/types';
+export { ServicesContext, useServices } from './ServicesContext';
+export type * from './types';
