@@ -26,10 +26,10 @@ import {
   BANK_ACCOUNT,
   finishJob,
   NEAR_PICKUP,
-  readOrder,
   requestWithdrawal,
   sendChatMessage,
 } from './testing/scenarios';
+import { getOrder } from '../orders/testing/storedData';
 
 setUpEmulatorTests();
 
@@ -84,7 +84,7 @@ describe('after real orders', () => {
     await customer.api.createTrackingLink({ orderId: completedOrderId, stopSeq: 1 });
     await sendChatMessage(customer, completedOrderId, 'Chat from the customer');
     await sendChatMessage(driver, completedOrderId, 'Chat from the driver');
-    await finishJob(driver, completedOrderId);
+    await finishJob({ customer, driver, orderId: completedOrderId });
     await customer.api.rateOrder({ orderId: completedOrderId, stars: 5, comment: 'Zelda thanks Yusuf' });
     await sendSupportMessage(customer, completedOrderId, 'Support text of the customer');
     await sendSupportMessage(driver, completedOrderId, 'Support text of the driver');
@@ -176,7 +176,7 @@ describe('with more orders than one run erases', () => {
   beforeEach(async () => {
     const orderId = await placeOrder(customer);
     await customer.api.cancelOrder({ orderId, reason: 'other' });
-    const order = await readOrder(orderId);
+    const order = await getOrder(orderId);
     const ids = Array.from({ length: ERASURE_PAGE_SIZE }, () => randomUUID());
     await Promise.all(ids.map((id) => collections.orders.doc(id).create({ ...order, id })));
   });

@@ -17,17 +17,8 @@ import {
   type SignedInUser,
 } from '../../../test/harness';
 import { createInProcessClient } from '../../../test/harness/inProcess';
-import {
-  assignOrder,
-  completeOrder,
-  listOfferResults,
-  NEAR_PICKUP,
-  readBalance,
-  readDriver,
-  readOrder,
-  requestWithdrawal,
-  startBankTransfer,
-} from './testing/scenarios';
+import { assignOrder, completeOrder, NEAR_PICKUP, requestWithdrawal, startBankTransfer } from './testing/scenarios';
+import { getBalance, getDriver, getOrder, listOfferResults } from '../orders/testing/storedData';
 
 setUpEmulatorTests();
 
@@ -113,11 +104,11 @@ describe('a deleted account', () => {
 
   test('keeps the prices and times of its orders', async () => {
     const orderId = await completeOrder(customer, await createDriver({ position: NEAR_PICKUP }));
-    const { total, fareLines, driverEarning, endedAt } = await readOrder(orderId);
+    const { total, fareLines, driverEarning, endedAt } = await getOrder(orderId);
 
     await customer.api.deleteAccount({});
 
-    expect(await readOrder(orderId)).toMatchObject({ state: 'completed', total, fareLines, driverEarning, endedAt });
+    expect(await getOrder(orderId)).toMatchObject({ state: 'completed', total, fareLines, driverEarning, endedAt });
   });
 });
 
@@ -152,7 +143,7 @@ describe('open money', () => {
 
     await closeSettlement();
 
-    expect(await readBalance(customer)).toBe(0);
+    expect(await getBalance(customer)).toBe(0);
   });
 
   test('cannot be settled twice', async () => {
@@ -182,7 +173,7 @@ describe('a new registration with the same phone number', () => {
 
     const newDriver = await registerAgain(driver, 'driver');
 
-    expect([(await readDriver(driver)).balance, (await readDriver(newDriver)).balance]).toEqual([0, -3000]);
+    expect([(await getDriver(driver)).balance, (await getDriver(newDriver)).balance]).toEqual([0, -3000]);
   });
 
   test("closes the debt's settlement", async () => {
@@ -195,21 +186,21 @@ describe('a new registration with the same phone number', () => {
     const driver = await deleteIndebtedDriver();
     await (await registerAgain(driver, 'customer')).api.deleteAccount({});
 
-    expect((await readDriver(await registerAgain(driver, 'driver'))).balance).toBe(-3000);
+    expect((await getDriver(await registerAgain(driver, 'driver'))).balance).toBe(-3000);
   });
 
   test('does not take over a debt that staff have collected', async () => {
     const driver = await deleteIndebtedDriver();
     await closeSettlement();
 
-    expect((await readDriver(await registerAgain(driver, 'driver'))).balance).toBe(0);
+    expect((await getDriver(await registerAgain(driver, 'driver'))).balance).toBe(0);
   });
 
   test('stays suspended', async () => {
     const driver = await createDriver({ driver: { status: 'suspended' } });
     await driver.api.deleteAccount({});
 
-    expect((await readDriver(await registerAgain(driver, 'driver'))).status).toBe('suspended');
+    expect((await getDriver(await registerAgain(driver, 'driver'))).status).toBe('suspended');
   });
 
   test('keeps its promo limit', async () => {

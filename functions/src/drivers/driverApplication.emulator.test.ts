@@ -9,7 +9,7 @@ import {
   setUpEmulatorTests,
   type SignedInUser,
 } from '../../../test/harness';
-import { readDriver } from '../account/testing/scenarios';
+import { getDriver } from '../orders/testing/storedData';
 
 const ANSWERS: TrainingAnswers = { loading: 'b', proof: 'a', cash: 'c', failed_delivery: 'b', road_safety: 'c' };
 const FAILING_ANSWERS: TrainingAnswers = { ...ANSWERS, loading: 'a', cash: 'a' };
@@ -42,7 +42,7 @@ describe('uploadDriverDocument', () => {
     const identityPath = await uploadDocument('identity');
     const licencePath = await uploadDocument('licence');
 
-    expect((await readDriver(driver)).docs).toEqual([licencePath, identityPath]);
+    expect((await getDriver(driver)).docs).toEqual([licencePath, identityPath]);
   });
 
   test.each([
@@ -94,7 +94,7 @@ describe('submitTrainingQuiz', () => {
 
     await driver.api.submitTrainingQuiz({ answers: FAILING_ANSWERS });
 
-    expect((await readDriver(driver)).training).toMatchObject({ hasPassed: true, correctCount: 5 });
+    expect((await getDriver(driver)).training).toMatchObject({ hasPassed: true, correctCount: 5 });
   });
 });
 
@@ -119,7 +119,7 @@ describe('submitDriverApplication', () => {
     test('stores the normalised plate and waits for staff', async () => {
       await submitApplication({ plate: ' gbk  ４８２１ t ' });
 
-      expect(await readDriver(driver)).toMatchObject({
+      expect(await getDriver(driver)).toMatchObject({
         plate: 'GBK 4821 T',
         plateKey: 'GBK4821T',
         status: 'pending',
@@ -133,11 +133,11 @@ describe('submitDriverApplication', () => {
 
     test('a replay changes nothing', async () => {
       await submitApplication();
-      const submittedDriver = await readDriver(driver);
+      const submittedDriver = await getDriver(driver);
 
       await submitApplication();
 
-      expect(await readDriver(driver)).toEqual(submittedDriver);
+      expect(await getDriver(driver)).toEqual(submittedDriver);
     });
 
     test('refuses another vehicle while staff review the application', async () => {
@@ -160,7 +160,7 @@ describe('submitDriverApplication', () => {
 
       await submitApplication();
 
-      expect(await readDriver(driver)).toMatchObject({ applicationState: 'submitted', reviewReason: null });
+      expect(await getDriver(driver)).toMatchObject({ applicationState: 'submitted', reviewReason: null });
     });
   });
 });

@@ -10,16 +10,14 @@ import {
   setUpEmulatorTests,
   type SignedInUser,
 } from '../../../test/harness';
+import { assignOrder, finishJob, NEAR_PICKUP, roundToWholeUnits } from '../account/testing/scenarios';
 import {
-  assignOrder,
-  finishJob,
+  getDriver,
+  getLocation,
+  getOrder,
   listNotificationTypes,
   listOfferResults,
-  NEAR_PICKUP,
-  readDriver,
-  readOrder,
-  roundToWholeUnits,
-} from '../account/testing/scenarios';
+} from '../orders/testing/storedData';
 
 setUpEmulatorTests();
 
@@ -32,7 +30,6 @@ beforeEach(async () => {
 
 const createApplicant = () => createDriver({ driver: { status: 'pending', applicationState: 'submitted' } });
 const createOnlineDriver = () => createDriver({ position: NEAR_PICKUP });
-const readLocation = async ({ id }: SignedInUser) => (await collections.driverLocations.doc(id).get()).data();
 
 function review(
   { id: driverId }: SignedInUser,
@@ -48,7 +45,7 @@ describe('setDriverOnline', () => {
 
     await driver.api.setDriverOnline({ online: true });
 
-    expect(await readLocation(driver)).toMatchObject({ vehicleTypeId: 'van', isOnline: true, isAvailable: true });
+    expect(await getLocation(driver)).toMatchObject({ vehicleTypeId: 'van', isOnline: true, isAvailable: true });
   });
 
   test('refuses a driver who is not approved', async () => {
@@ -81,7 +78,7 @@ describe('setDriverOnline', () => {
 
     await driver.api.setDriverOnline({ online: true });
 
-    expect(await readLocation(driver)).toMatchObject({ isAvailable: false, activeCustomerId: customer.id });
+    expect(await getLocation(driver)).toMatchObject({ isAvailable: false, activeCustomerId: customer.id });
   });
 });
 
@@ -95,7 +92,7 @@ describe('reviewDriver', () => {
 
     await review(driver, decision);
 
-    expect(await readDriver(driver)).toMatchObject(expectedFields);
+    expect(await getDriver(driver)).toMatchObject(expectedFields);
   });
 
   test('notifies the driver', async () => {
@@ -124,7 +121,7 @@ describe('reviewDriver', () => {
 
     await review(driver, 'reinstate');
 
-    expect((await readDriver(driver)).status).toBe(expectedStatus);
+    expect((await getDriver(driver)).status).toBe(expectedStatus);
   });
 
   test('a suspension withdraws the pending offer', async () => {
@@ -155,23 +152,23 @@ describe('reviewDriver', () => {
     });
 
     test('flags the order', async () => {
-      expect((await readOrder(orderId)).alerts).toEqual(['driver_suspended']);
+      expect((await getOrder(orderId)).alerts).toEqual(['driver_suspended']);
     });
 
     test("keeps the driver's position open to the customer", async () => {
-      expect((await readLocation(driver))?.activeCustomerId).toBe(customer.id);
+      expect((await getLocation(driver)).activeCustomerId).toBe(customer.id);
     });
 
     test('lets the driver finish, and then takes the driver offline', async () => {
-      await finishJob(driver, orderId);
+      await finishJob({ customer, driver, orderId });
 
-      expect(await readLocation(driver)).toMatchObject({ isOnline: false, isAvailable: false });
+      expect(await getLocation(driver)).toMatchObject({ isOnline: false, isAvailable: false });
     });
 
     test('loses its flag on reinstatement', async () => {
       await review(driver, 'reinstate');
 
-      expect((await readOrder(orderId)).alerts).toEqual([]);
+      expect((await getOrder(orderId)).alerts).toEqual([]);
     });
   });
 });
@@ -184,7 +181,7 @@ describe('recordDriverSettlement', () => {
     await staff.api.recordDriverSettlement(input);
     await staff.api.recordDriverSettlement(input);
 
-    expect((await readDriver(driver)).balance).toBe(-1500);
+    expect((await getDriver(driver)).balance).toBe(-1500);
     expect(listData(await collections.driverLedgerEntries(driver.id).get())).toMatchObject([{ amount: -1500 }]);
   });
 

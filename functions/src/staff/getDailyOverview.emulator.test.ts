@@ -11,7 +11,8 @@ import {
   setUpEmulatorTests,
   type SignedInUser,
 } from '../../../test/harness';
-import { assignOrder, completeOrder, finishJob, NEAR_PICKUP, readOrder } from '../account/testing/scenarios';
+import { assignOrder, completeOrder, finishJob, NEAR_PICKUP } from '../account/testing/scenarios';
+import { getOrder } from '../orders/testing/storedData';
 
 setUpEmulatorTests();
 
@@ -58,7 +59,7 @@ test('counts orders by outcome', async () => {
 test('takes revenue and match duration from the completed order alone', async () => {
   await customer.api.cancelOrder({ orderId: await placeOrder(customer), reason: 'other' });
   const orderId = await completeOrder(customer, await createDriver({ position: NEAR_PICKUP }));
-  const { total, driverEarning, matchDurationS } = await readOrder(orderId);
+  const { total, driverEarning, matchDurationS } = await getOrder(orderId);
 
   expect(await getDays(1)).toMatchObject([
     { grossRevenue: total, netRevenue: total - Number(driverEarning), meanMatchDurationS: matchDurationS },
@@ -70,7 +71,7 @@ test('a delivery of 56 minutes is outside the promise', async () => {
   await completeOrder(customer, driver);
   const slowOrderId = await assignOrder(customer, driver);
   await advanceClock(56 * MINUTE_MS);
-  await finishJob(driver, slowOrderId);
+  await finishJob({ customer, driver, orderId: slowOrderId });
 
   expect(await getDays(1)).toMatchObject([{ immediateCompletedCount: 2, withinPromiseCount: 1 }]);
 });

@@ -12,7 +12,8 @@ import {
   setUpEmulatorTests,
   type SignedInUser,
 } from '../../../test/harness';
-import { readOrder, roundToWholeUnits } from '../account/testing/scenarios';
+import { roundToWholeUnits } from '../account/testing/scenarios';
+import { getOrder } from '../orders/testing/storedData';
 
 setUpEmulatorTests();
 
@@ -35,7 +36,7 @@ describe('saveVehicleType', () => {
 
     await saveVan({ baseFare: 900 });
 
-    const [earlierOrder, nextOrder] = await Promise.all([earlierOrderId, await placeOrder(customer)].map(readOrder));
+    const [earlierOrder, nextOrder] = await Promise.all([earlierOrderId, await placeOrder(customer)].map(getOrder));
     expect(nextOrder.total - earlierOrder.total).toBe(400);
   });
 

@@ -9,7 +9,7 @@ import {
   setUpEmulatorTests,
   type SignedInUser,
 } from '../../../test/harness';
-import { listNotificationTypes, readOrder } from '../account/testing/scenarios';
+import { getOrder, listNotificationTypes } from '../orders/testing/storedData';
 
 setUpEmulatorTests();
 
@@ -118,13 +118,13 @@ describe('the open_support alert', () => {
   });
 
   test('is raised by a question about the order', async () => {
-    expect((await readOrder(orderId)).alerts).toEqual(['open_support']);
+    expect((await getOrder(orderId)).alerts).toEqual(['open_support']);
   });
 
   test('is cleared by the answer', async () => {
     await answer();
 
-    expect((await readOrder(orderId)).alerts).toEqual([]);
+    expect((await getOrder(orderId)).alerts).toEqual([]);
   });
 
   test('stays while another question is open', async () => {
@@ -132,6 +132,6 @@ describe('the open_support alert', () => {
 
     await answer();
 
-    expect((await readOrder(orderId)).alerts).toEqual(['open_support']);
+    expect((await getOrder(orderId)).alerts).toEqual(['open_support']);
   });
 });

@@ -10,14 +10,8 @@ import {
   type SignedInUser,
 } from '../../../test/harness';
 import { createInProcessClient, createTestServerContext } from '../../../test/harness/inProcess';
-import {
-  BANK_ACCOUNT,
-  listNotificationTypes,
-  readBalance,
-  requestWithdrawal,
-  roundToWholeUnits,
-  startBankTransfer,
-} from '../account/testing/scenarios';
+import { BANK_ACCOUNT, requestWithdrawal, roundToWholeUnits, startBankTransfer } from '../account/testing/scenarios';
+import { getBalance, listNotificationTypes } from '../orders/testing/storedData';
 import { BankTransferTopUpProvider } from './BankTransferTopUpProvider';
 
 setUpEmulatorTests();
@@ -42,7 +36,7 @@ describe('createTopUp', () => {
     const topUp = await customer.api.createTopUp(createInput());
 
     expect(topUp).toMatchObject({ type: 'topup', amount: 2000, status });
-    expect(await readBalance(customer)).toBe(expectedBalance);
+    expect(await getBalance(customer)).toBe(expectedBalance);
   });
 
   test('credits concurrent requests with one transactionId once', async () => {
@@ -51,7 +45,7 @@ describe('createTopUp', () => {
 
     await Promise.all([client.createTopUp(input), client.createTopUp(input), client.createTopUp(input)]);
 
-    expect(await readBalance(customer)).toBe(2000);
+    expect(await getBalance(customer)).toBe(2000);
   });
 
   test('a replay with another amount returns the first top-up', async () => {
@@ -70,7 +64,7 @@ describe('createTopUp', () => {
 
     await client.createTopUp(input);
 
-    expect(await readBalance(customer)).toBe(2000);
+    expect(await getBalance(customer)).toBe(2000);
   });
 
   test("refuses another customer's transactionId", async () => {
@@ -146,7 +140,7 @@ describe('resolveTopUp', () => {
     await resolve('succeeded', actionId);
     await resolve('succeeded', actionId);
 
-    expect(await readBalance(customer)).toBe(2000);
+    expect(await getBalance(customer)).toBe(2000);
   });
 
   test('concurrent confirmations by two staff members credit once', async () => {
@@ -156,14 +150,14 @@ describe('resolveTopUp', () => {
       clients.map((client) => client.resolveTopUp({ actionId: randomUUID(), transactionId, outcome: 'succeeded' })),
     );
 
-    expect(await readBalance(customer)).toBe(2000);
+    expect(await getBalance(customer)).toBe(2000);
   });
 
   test('a confirmation after a failure credits nothing', async () => {
     await resolve('failed');
 
     await expect(resolve('succeeded')).rejects.toMatchObject({ code: 'transaction_already_resolved' });
-    expect(await readBalance(customer)).toBe(0);
+    expect(await getBalance(customer)).toBe(0);
   });
 
   test.each(['succeeded', 'failed'] as const)('notifies the customer that the top-up %s', async (outcome) => {

@@ -9,14 +9,8 @@ import {
   type SignedInUser,
 } from '../../../test/harness';
 import { createInProcessClient } from '../../../test/harness/inProcess';
-import {
-  completeOrder,
-  listNotificationTypes,
-  NEAR_PICKUP,
-  readBalance,
-  readDriver,
-  requestWithdrawal,
-} from '../account/testing/scenarios';
+import { completeOrder, NEAR_PICKUP, requestWithdrawal } from '../account/testing/scenarios';
+import { getBalance, getDriver, listNotificationTypes } from '../orders/testing/storedData';
 
 setUpEmulatorTests();
 
@@ -31,7 +25,7 @@ describe('requestWithdrawal', () => {
     const withdrawal = await requestWithdrawal(customer, 3000);
 
     expect(withdrawal).toMatchObject({ amount: -3000, status: 'succeeded', payoutStatus: 'requested' });
-    expect(await readBalance(customer)).toBe(2000);
+    expect(await getBalance(customer)).toBe(2000);
   });
 
   test('debits a replay once', async () => {
@@ -39,7 +33,7 @@ describe('requestWithdrawal', () => {
 
     await requestWithdrawal(customer, 3000, id);
 
-    expect(await readBalance(customer)).toBe(2000);
+    expect(await getBalance(customer)).toBe(2000);
   });
 
   test('refuses more than the balance', async () => {
@@ -51,7 +45,7 @@ describe('requestWithdrawal', () => {
 
     await Promise.allSettled([requestWithdrawal(racingCustomer, 3000), requestWithdrawal(racingCustomer, 3000)]);
 
-    expect(await readBalance(customer)).toBe(2000);
+    expect(await getBalance(customer)).toBe(2000);
   });
 });
 
@@ -70,7 +64,7 @@ describe('resolveWithdrawal', () => {
   ] as const)('a %s withdrawal leaves a balance of %i', async (outcome, expectedBalance) => {
     await resolve(outcome);
 
-    expect(await readBalance(customer)).toBe(expectedBalance);
+    expect(await getBalance(customer)).toBe(expectedBalance);
   });
 
   test('a paid withdrawal cannot be rejected', async () => {
@@ -97,7 +91,7 @@ describe('getUnsettledDriverCash', () => {
   });
 
   test("lists what the collecting driver still owes for the customer's cash", async () => {
-    const { balance } = await readDriver(driver);
+    const { balance } = await getDriver(driver);
 
     expect(await staff.api.getUnsettledDriverCash({ transactionId })).toEqual({
       drivers: [{ driverId: driver.id, name: driver.name, amount: -balance }],
