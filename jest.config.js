@@ -83,7 +83,7 @@ module.exports = {
     {
       ...nodeOptions,
       displayName: 'node',
-      testMatch: ['<rootDir>/{packages,functions,web,scripts,dev,benchmarks}/**/*.test.ts?(x)'],
+      testMatch: ['<rootDir>/{packages,functions,web,scripts,dev,benchmarks,test/runner}/**/*.test.ts?(x)'],
       testPathIgnorePatterns: ['/node_modules/', EMULATOR_TEST_PATTERN],
     },
     createPhoneProject('ios'),

@@ -1,7 +1,9 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { LAUNCH_MARKETS, type MarketCatalog, type MarketDefinition } from '@oriole/domain';
-import { buildMarketDataset } from '@oriole/geo/builder';
-import { buildLaunchMarkets } from '../../scripts/markets/buildLaunchMarkets';
+import { buildLaunchMarkets, buildMarket } from '../../scripts/markets/buildLaunchMarkets';
+import { TILE_ASSETS_DIRECTORY } from '../../scripts/markets/marketPaths';
+import { writeTileAssets } from '../../scripts/markets/writeTileAssets';
 import { SAMPLE_MARKET } from '../seed/markets';
 import { seedDevData } from '../seed/seedDevData';
 import { LOOPBACK_HOST } from '../stackAddresses';
@@ -9,7 +11,7 @@ import type { BackgroundProcess } from './BackgroundProcess';
 import { EMULATOR_PORT_NAMES, spawnEmulators, waitForEmulators } from './emulators';
 import { spawnFrontend, waitForFrontend, type FrontendName } from './frontends';
 import { checkEmulatorPrerequisites, checkPortsAreFree } from './prerequisites';
-import { DATASETS_DIRECTORY, ROOT_DIRECTORY } from './stackConfig';
+import { ROOT_DIRECTORY } from './stackConfig';
 import { addCleanup } from './stackLifetime';
 import { startTaskRunner } from './taskRunner';
 
@@ -24,10 +26,11 @@ export interface StackOptions {
 }
 
 async function buildDatasets(markets: StackOptions['markets']): Promise<MarketDefinition[]> {
-  await buildMarketDataset({
-    sourceDirectory: path.join(ROOT_DIRECTORY, 'dev/sample-market'),
-    outputDirectory: path.join(DATASETS_DIRECTORY, SAMPLE_MARKET.id),
-  });
+  await buildMarket(SAMPLE_MARKET.id, path.join(ROOT_DIRECTORY, 'dev/sample-market'));
+  if (!existsSync(TILE_ASSETS_DIRECTORY)) {
+    // The phone's code imports the manifest, even when it lists no city.
+    await writeTileAssets(new Map());
+  }
   const launchMarketIds = markets === 'all' ? await buildLaunchMarkets() : [];
   return [...LAUNCH_MARKETS.filter(({ id }) => launchMarketIds.includes(id)), SAMPLE_MARKET];
 }
