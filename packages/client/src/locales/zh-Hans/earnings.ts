@@ -1,3 +1,45 @@
 import type { earnings as english } from '../en/earnings';
 
-export const earnings: typeof english = {};
+export const earnings: typeof english = {
+  title: '收入',
+  todayLabel: '今日收入：{{amount}}',
+  thisWeek: '本周 {{range}}',
+  rangePattern: 'M月d日',
+  previousWeek: '上一周',
+  nextWeek: '下一周',
+  jobs: '订单',
+  distance: '里程',
+  jobCount_one: '{{count}} 个订单',
+  jobCount_other: '{{count}} 个订单',
+  emptyTitle: '这周没有订单',
+  emptyMessage: '完成的订单都会显示在这里。',
+  showMore: '显示更多',
+  job: {
+    title: '订单详情',
+    fare: '运费',
+    commission: 'Oriole 佣金',
+    earning: '你的收入',
+    balanceChanges: '结余变动',
+    noBalanceChanges: '这个订单没有影响你的结余。',
+  },
+  balance: {
+    title: '结余',
+    owedToYou: 'Oriole 应付给你',
+    owedByYou: '应上缴的现金',
+    settled: '已结清',
+    explanation: '即你的收入扣除已收的现金。如要提现或上缴现金，请联系客服。',
+    cashHeld: '持有现金 {{amount}}，上限 {{limit}}',
+    cashLimit: '会让你超过上限的现金订单不会派给你。',
+    history: '记录',
+    emptyTitle: '暂无记录',
+    emptyMessage: '收入、现金和结算都会显示在这里。',
+  },
+  entries: {
+    earning: '收入',
+    cash_fare: '已收现金运费',
+    cod_collected: '已代收货款',
+    purchase: '代购垫款',
+    cancellation_pay: '取消订单补偿',
+    settlement: '结算',
+  },
+};

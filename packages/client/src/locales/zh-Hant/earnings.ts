@@ -1,3 +1,45 @@
 import type { earnings as english } from '../en/earnings';
 
-export const earnings: typeof english = {};
+export const earnings: typeof english = {
+  title: '收入',
+  todayLabel: '今日收入：{{amount}}',
+  thisWeek: '本週 {{range}}',
+  rangePattern: 'M月d日',
+  previousWeek: '上一週',
+  nextWeek: '下一週',
+  jobs: '訂單',
+  distance: '里程',
+  jobCount_one: '{{count}} 張訂單',
+  jobCount_other: '{{count}} 張訂單',
+  emptyTitle: '這週沒有訂單',
+  emptyMessage: '完成的訂單都會顯示在這裡。',
+  showMore: '顯示更多',
+  job: {
+    title: '訂單詳情',
+    fare: '車資',
+    commission: 'Oriole 佣金',
+    earning: '你的收入',
+    balanceChanges: '結餘變動',
+    noBalanceChanges: '這張訂單沒有影響你的結餘。',
+  },
+  balance: {
+    title: '結餘',
+    owedToYou: 'Oriole 應付給你',
+    owedByYou: '應繳回的現金',
+    settled: '已結清',
+    explanation: '即你的收入扣除已收的現金。如要提領或繳回現金，請聯絡客服。',
+    cashHeld: '持有現金 {{amount}}，上限 {{limit}}',
+    cashLimit: '會令你超過上限的現金訂單不會派給你。',
+    history: '紀錄',
+    emptyTitle: '尚無紀錄',
+    emptyMessage: '收入、現金及結算都會顯示在這裡。',
+  },
+  entries: {
+    earning: '收入',
+    cash_fare: '已收現金車資',
+    cod_collected: '已代收貨款',
+    purchase: '代購墊款',
+    cancellation_pay: '取消訂單補償',
+    settlement: '結算',
+  },
+};

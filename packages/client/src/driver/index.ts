@@ -1,0 +1,3 @@
+export * from './useDriver';
+export * from './useEarnings';
+export * from './writeDriverPosition';

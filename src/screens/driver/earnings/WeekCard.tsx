@@ -1,0 +1,135 @@
+import { tokens } from '@oriole/client/design';
+import { formatAmountInput, sumAmounts, type DayKey } from '@oriole/domain';
+import clsx from 'clsx';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton, Skeleton, SurfaceProvider, Text, Touchable } from '@/components';
+import type { EarningsDay, Week } from '@/features/earnings/earningsWeek';
+import { useDriverContext } from '../DriverContext';
+
+const MAX_BAR_HEIGHT = 120;
+const MIN_BAR_HEIGHT = 4;
+/** As a rounding unit, it leaves out the decimals that a bar has no room for. */
+const WHOLE_CURRENCY_UNIT = 100;
+const [GRADIENT_START_COLOR = '', GRADIENT_END_COLOR = ''] = tokens.gradient.balanceCard.colors;
+
+interface DayBarProps {
+  day: EarningsDay;
+  maxEarning: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function DayBar({ day: { earning, startAt }, maxEarning, isSelected, onPress }: DayBarProps): ReactElement {
+  const { formatAmount, formatDate, formatPattern } = useDriverContext().formatters;
+  const barClass = isSelected ? 'bg-brand' : 'bg-dark-chart-bar';
+
+  return (
+    <Touchable
+      aria-label={`${formatDate(startAt)}, ${formatAmount(earning)}`}
+      disabled={earning === 0}
+      onPress={onPress}
+      className="flex-1 items-center justify-end"
+    >
+      {earning > 0 && (
+        <Text
+          isTabular
+          variant="caption"
+          weight="semibold"
+          tone={isSelected ? 'brand' : 'muted'}
+          numberOfLines={1}
+          allowFontScaling={false}
+          className="mb-1"
+        >
+          {formatAmountInput(earning, WHOLE_CURRENCY_UNIT)}
+        </Text>
+      )}
+      <View
+        className={clsx('w-[30px] rounded-lg', earning > 0 ? barClass : 'bg-dark-track')}
+        style={{ height: Math.max(MIN_BAR_HEIGHT, (earning / maxEarning) * MAX_BAR_HEIGHT) }}
+      />
+      <Text
+        variant="caption"
+        weight={isSelected ? 'bold' : 'regular'}
+        tone={isSelected ? 'default' : 'muted'}
+        maxFontSizeMultiplier={1.2}
+        className="mt-2"
+      >
+        {formatPattern(startAt, 'EEE')}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface WeekCardProps {
+  week: Week;
+  days: EarningsDay[];
+  isLoaded: boolean;
+  isCurrentWeek: boolean;
+  selectedDayKey: DayKey | null;
+  onSelectDay: (dayKey: DayKey) => void;
+  onChangeWeek: (weekCount: -1 | 1) => void;
+}
+
+export function WeekCard({
+  week,
+  days,
+  isLoaded,
+  isCurrentWeek,
+  selectedDayKey,
+  onSelectDay,
+  onChangeWeek,
+}: WeekCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount, formatPattern } = useDriverContext().formatters;
+  const earnings = days.map(({ earning }) => earning);
+  const range = [week.firstDayStart, week.lastDayStart]
+    .map((time) => formatPattern(time, t('earnings.rangePattern')))
+    .join(' – ');
+
+  return (
+    <SurfaceProvider value="dark">
+      <LinearGradient
+        colors={[GRADIENT_START_COLOR, GRADIENT_END_COLOR]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={{ borderRadius: tokens.radius.balanceCard }}
+      >
+        <View className="flex-row items-center gap-2 px-5 pt-5">
+          <View accessible className="flex-1 gap-0.5">
+            <Text variant="bodySmall" weight="medium" tone="muted">
+              {isCurrentWeek ? t('earnings.thisWeek', { range }) : range}
+            </Text>
+            {isLoaded ? (
+              <Text isTabular variant="display" weight="heavy" numberOfLines={1} adjustsFontSizeToFit>
+                {formatAmount(sumAmounts(earnings))}
+              </Text>
+            ) : (
+              <Skeleton className="h-[38px] w-36" />
+            )}
+          </View>
+          <IconButton icon="chevron-back" label={t('earnings.previousWeek')} onPress={() => onChangeWeek(-1)} />
+          <IconButton
+            icon="chevron-forward"
+            label={t('earnings.nextWeek')}
+            isDisabled={isCurrentWeek}
+            onPress={() => onChangeWeek(1)}
+          />
+        </View>
+        <View className="h-[196px] flex-row px-3 pb-5">
+          {days.map((day) => (
+            <DayBar
+              key={day.dayKey}
+              day={day}
+              maxEarning={Math.max(1, ...earnings)}
+              isSelected={day.dayKey === selectedDayKey}
+              onPress={() => onSelectDay(day.dayKey)}
+            />
+          ))}
+        </View>
+      </LinearGradient>
+    </SurfaceProvider>
+  );
+}

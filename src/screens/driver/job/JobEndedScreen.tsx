@@ -1,0 +1,103 @@
+import { joinDetails } from '@oriole/client/formatting';
+import { countDropoffs, getCashDue, sumAmounts, type Job } from '@oriole/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, EmptyState, Notice, Screen, SuccessTick, Text, useAnnouncement } from '@/components';
+import type { DriverScreenProps } from '@/routes/driverRouteTypes';
+import { useDriverContext } from '../DriverContext';
+import { AmountRow } from '../shared/AmountRow';
+import { DriverBanners } from '../shared/DriverBanners';
+import { EarningBreakdown } from '../shared/EarningBreakdown';
+import { ReviewReasonCard } from '../shared/ReviewReasonCard';
+
+function getCollectedCash({ order, stops }: Job): number {
+  const completedStops = stops.filter(({ doneAt, failure }) => doneAt !== null && failure === null);
+  return sumAmounts(completedStops.map((stop) => getCashDue(order, stop)));
+}
+
+function CompletionSummary({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount, formatDistance } = useDriverContext().formatters;
+  const { order, stops } = job;
+  const collectedCash = getCollectedCash(job);
+
+  return (
+    <View className="grow justify-center gap-3">
+      <View className="mb-3 items-center gap-1">
+        <SuccessTick size={132} />
+        <Text role="heading" variant="title">
+          {t('jobs.ended.completed.title')}
+        </Text>
+        <Text isTabular variant="display" weight="heavy">
+          {formatAmount(order.driverEarning ?? 0)}
+        </Text>
+        <Text variant="bodySmall" tone="muted" className="text-center">
+          {joinDetails(
+            order.reference,
+            t('catalog.dropoffCount', { count: countDropoffs(stops) }),
+            formatDistance(order.distanceM),
+          )}
+        </Text>
+      </View>
+      <EarningBreakdown order={order} />
+      {collectedCash + (order.purchase?.cost ?? 0) > 0 && (
+        <Card className="gap-2.5">
+          {collectedCash > 0 && <AmountRow label={t('jobs.ended.cashCollected')} value={formatAmount(collectedCash)} />}
+          {order.purchase && (
+            <AmountRow label={t('earnings.entries.purchase')} value={formatAmount(order.purchase.cost)} />
+          )}
+        </Card>
+      )}
+    </View>
+  );
+}
+
+export function JobEndedScreen({ navigation }: DriverScreenProps<'JobEnded'>): ReactElement | null {
+  const { t } = useTranslation();
+  const { phase, closeJob } = useDriverContext().session;
+  useAnnouncement(phase.kind === 'ended' ? t(`jobs.ended.${phase.outcome}.title`) : null);
+
+  if (phase.kind !== 'ended') {
+    return null;
+  }
+  const { job, outcome } = phase;
+  const { id: orderId, reference: orderReference, cancelledBy, cancelReason } = job.order;
+
+  return (
+    <Screen
+      hasOfflineBanner={false}
+      contentClassName="gap-2"
+      footer={
+        <>
+          <Button label={t('jobs.backToJobs')} onPress={() => void closeJob(orderId)} />
+          {outcome !== 'completed' && (
+            <Button
+              variant="ghost"
+              label={t('onboarding.contactSupport')}
+              onPress={() =>
+                outcome === 'cancelled'
+                  ? navigation.navigate('SupportThread', { orderId, orderReference })
+                  : navigation.navigate('Help')
+              }
+            />
+          )}
+        </>
+      }
+    >
+      <DriverBanners />
+      {outcome === 'completed' ? (
+        <CompletionSummary job={job} />
+      ) : (
+        <EmptyState
+          artwork="parcels"
+          title={t(`jobs.ended.${outcome}.title`)}
+          message={t(`jobs.ended.${outcome}.message`)}
+        >
+          <ReviewReasonCard reason={cancelledBy === 'staff' ? cancelReason : null} />
+          <Notice tone="neutral" className="mt-2 self-stretch" message={t('jobs.ended.holdingGoods')} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
