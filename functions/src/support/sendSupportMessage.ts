@@ -59,9 +59,7 @@ export async function sendSupportMessage(
       return;
     }
     if (supportRequest.messages.length >= MAX_SUPPORT_MESSAGE_COUNT) {
-      throw new DomainError('invalid_input', `request ${requestId} has ${MAX_SUPPORT_MESSAGE_COUNT} messages`, {
-        fieldPath: 'requestId',
-      });
+      throw new DomainError('support_request_full', `request ${requestId} has ${MAX_SUPPORT_MESSAGE_COUNT} messages`);
     }
     const sentAt = context.clock.now();
     await saveSupportRequest(context, transaction, {

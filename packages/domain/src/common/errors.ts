@@ -19,6 +19,7 @@ export const ERROR_CODES = [
   'sms_unavailable',
   'role_already_selected',
   'account_has_active_order',
+  'support_request_full',
   // Addresses and routes
   'market_unavailable',
   'outside_service_area',

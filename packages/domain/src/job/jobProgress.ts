@@ -54,7 +54,7 @@ function matchesStep(action: JobAction<unknown>, step: JobStep): boolean {
   return action.type === step.type;
 }
 
-function findPurchaseRefusal({ purchaseRequest }: Order, purchase: { cost: number } | null): Refusal | null {
+export function findPurchaseRefusal({ purchaseRequest }: Order, purchase: { cost: number } | null): Refusal | null {
   if (purchaseRequest && !purchase) {
     return { code: 'purchase_required', message: 'purchase is required for an order with help_buy' };
   }

@@ -3,7 +3,8 @@ import { listJobRouteLines, useTracking } from '@oriole/client/orders';
 import { decodePolyline, findCurrentStop, getStopStatus, MINUTE_MS, type Coordinate, type Stop } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createStopMarker, MarketMap, type MapPadding } from '@/components';
+import { createStopMarker, MarketMap } from '@/components';
+import type { MapPadding } from '@/services';
 import { getStopBadge } from './stopBadges';
 import type { JobViewProps } from './types';
 

@@ -3,15 +3,8 @@ import { listJobRouteLines } from '@oriole/client/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  createPulseMarker,
-  createStopMarker,
-  IconBadge,
-  MapScreen,
-  MarketMap,
-  Text,
-  type MapPadding,
-} from '@/components';
+import { createPulseMarker, createStopMarker, IconBadge, MapScreen, MarketMap, Text } from '@/components';
+import type { MapPadding } from '@/services';
 import { CancelOrderButton } from './CancelOrderButton';
 import { MatchingStatus } from './MatchingStatus';
 import { OrderSummaryCard } from './OrderSummaryCard';

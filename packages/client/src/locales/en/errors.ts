@@ -17,6 +17,7 @@ export const errors = {
   sms_unavailable: 'We couldn’t send the code. Please try again.',
   role_already_selected: 'This account is already set up.',
   account_has_active_order: 'Finish or cancel your active orders first.',
+  support_request_full: 'This conversation is full. Start a new one from Help.',
   market_unavailable: 'Oriole isn’t available in this city right now.',
   outside_service_area: 'This address is outside our service area.',
   no_road_nearby: 'There’s no road near this spot. Move the pin closer to one.',

@@ -19,6 +19,7 @@ export const errors: typeof english = {
   sms_unavailable: '无法发送验证码，请重试。',
   role_already_selected: '此账户已完成设置。',
   account_has_active_order: '请先完成或取消进行中的订单。',
+  support_request_full: '此对话已达上限，请从“帮助”发起新对话。',
   market_unavailable: 'Oriole 目前未在此城市提供服务。',
   outside_service_area: '此地址不在服务范围内。',
   no_road_nearby: '此位置附近没有道路，请将图钉移近道路。',

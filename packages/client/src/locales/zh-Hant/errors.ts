@@ -19,6 +19,7 @@ export const errors: typeof english = {
   sms_unavailable: '無法傳送驗證碼，請再試一次。',
   role_already_selected: '此帳戶已完成設定。',
   account_has_active_order: '請先完成或取消進行中的訂單。',
+  support_request_full: '此對話已達上限，請從「協助」開啟新對話。',
   market_unavailable: 'Oriole 目前未在此城市提供服務。',
   outside_service_area: '此地址不在服務範圍內。',
   no_road_nearby: '此位置附近沒有道路，請將圖釘移近道路。',
