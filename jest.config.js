@@ -16,6 +16,7 @@ const UNTRANSPILED_PHONE_PACKAGES = [
   'immer',
   '@reduxjs',
   'react-redux',
+  'react-error-boundary',
 ];
 
 /** A test file with this suffix needs the Firebase emulators. */
@@ -55,7 +56,11 @@ const createPhoneOptions = (platform) => ({
   globalSetup: '<rootDir>/test/phone/compileStyles.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/setup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/setupAfterEnv.js'],
-  moduleNameMapper: { '\\.css$': '<rootDir>/test/phone/registerStyles.js', '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/phone/registerStyles.js',
+    '\\.svg$': '<rootDir>/test/phone/svgMock.js',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
   transform: {
     '\\.mjs$': 'babel-jest',
     '\\.(pmtiles|pbf|wav|mp3)$': 'jest-expo/src/preset/assetFileTransformer.js',

@@ -38,12 +38,14 @@ interface AccountScreenProps {
   /** The rows that only one role has. */
   extraSection?: ReactNode;
   isCityLocked?: boolean;
+  onBack?: () => void;
 }
 
 export function AccountScreen({
   signOutBlockedReason = null,
   extraSection,
   isCityLocked = false,
+  onBack,
 }: AccountScreenProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useCommonNavigation();
@@ -54,10 +56,10 @@ export function AccountScreen({
   }
 
   return (
-    <Screen title={t('profile.title')} contentClassName="gap-section">
+    <Screen title={t('profile.title')} onBack={onBack} contentClassName="gap-section">
       <AccountSummary user={user} onEdit={() => navigation.navigate('EditName')} />
       {extraSection}
-      <PreferencesSection user={user} isCityLocked={isCityLocked} />
+      <PreferencesSection isCityLocked={isCityLocked} />
       <ListGroup title={t('profile.support')}>
         <ListRow icon="help-buoy-outline" title={t('support.title')} onPress={() => navigation.navigate('Help')} />
         <ListRow

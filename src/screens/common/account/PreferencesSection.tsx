@@ -1,28 +1,22 @@
-import { LANGUAGE_NAMES, useUpdateProfile, type ProfileChanges } from '@oriole/client/account';
-import { useErrorMessage, useLanguage } from '@oriole/client/formatting';
-import { useMarkets } from '@oriole/client/markets';
-import type { User } from '@oriole/domain';
+import { LANGUAGE_NAMES } from '@oriole/client/account';
+import { useLanguage } from '@oriole/client/formatting';
+import { useCurrentMarket } from '@oriole/client/markets';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow, OptionSheet, showToast } from '@/components';
+import { ListGroup, ListRow } from '@/components';
 import { useNotificationPermission } from '@/features/notifications/useNotificationPermission';
 import { LanguageSheet } from '../LanguageSheet';
+import { CitySheet } from './CitySheet';
+import { useSaveProfile } from './useSaveProfile';
 
-export function PreferencesSection({ user, isCityLocked }: { user: User; isCityLocked: boolean }): ReactElement {
+export function PreferencesSection({ isCityLocked }: { isCityLocked: boolean }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const getErrorMessage = useErrorMessage();
-  const updateProfile = useUpdateProfile();
+  const market = useCurrentMarket().data;
+  const saveProfile = useSaveProfile();
   const notifications = useNotificationPermission();
   const [openSheet, setOpenSheet] = useState<'language' | 'city' | null>(null);
-  const cities = (useMarkets().data ?? []).map(({ id, name }) => ({ value: id, label: name[language] }));
-  const canChangeCity = !isCityLocked && cities.length > 0;
-
-  function saveChanges(changes: ProfileChanges): void {
-    updateProfile.mutate(changes, {
-      onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error) }),
-    });
-  }
+  const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <>
@@ -36,8 +30,8 @@ export function PreferencesSection({ user, isCityLocked }: { user: User; isCityL
         <ListRow
           icon="location-outline"
           title={t('profile.city')}
-          value={cities.find(({ value }) => value === user.marketId)?.label}
-          onPress={canChangeCity ? () => setOpenSheet('city') : undefined}
+          value={market?.name[language]}
+          onPress={isCityLocked ? undefined : () => setOpenSheet('city')}
         />
         <ListRow
           icon="notifications-outline"
@@ -48,18 +42,10 @@ export function PreferencesSection({ user, isCityLocked }: { user: User; isCityL
       </ListGroup>
       <LanguageSheet
         isVisible={openSheet === 'language'}
-        onChange={(selectedLanguage) => saveChanges({ language: selectedLanguage })}
-        onClose={() => setOpenSheet(null)}
+        onChange={(selectedLanguage) => saveProfile({ language: selectedLanguage })}
+        onClose={closeSheet}
       />
-      <OptionSheet
-        isVisible={openSheet === 'city'}
-        title={t('profile.city')}
-        hint={t('profile.cityHint')}
-        options={cities}
-        value={user.marketId}
-        onChange={(marketId) => saveChanges({ marketId })}
-        onClose={() => setOpenSheet(null)}
-      />
+      <CitySheet isVisible={openSheet === 'city'} onClose={closeSheet} />
     </>
   );
 }

@@ -1,0 +1,21 @@
+import type { KeyValueStorage } from '@oriole/client/core';
+
+export class MemoryStorage implements KeyValueStorage {
+  readonly items = new Map<string, string>();
+
+  async getItem(key: string) {
+    return this.items.get(key) ?? null;
+  }
+
+  async setItem(key: string, value: string) {
+    this.items.set(key, value);
+  }
+
+  async removeItem(key: string) {
+    this.items.delete(key);
+  }
+
+  async clear() {
+    this.items.clear();
+  }
+}
