@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="UTF-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <!-- A tracking link's token is in its path. -->
+    <meta name="referrer" content="strict-origin" />
+    <link rel="icon" href="../packages/client/assets/artwork/logo-mark.svg" />
+    <title>Oriole</title>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./src/main.ts"></script>
+  </body>
+</html>

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../controls/Button';
+import { Notice } from '../feedback/Notice';
+import { Dialog } from './Dialog';
+
+interface ConfirmDialogProps {
+  title: string;
+  description?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  /** Why the last attempt failed. */
+  error?: string | null;
+  onConfirm: () => unknown;
+  onClose: () => void;
+  /** Form fields. Enter in one of them confirms. */
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isLoading,
+  error,
+  onConfirm,
+  children,
+  ...dialogProps
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      {...dialogProps}
+      onSubmit={() => onConfirm()}
+      footer={
+        <>
+          <Button variant="secondary" onClick={dialogProps.onClose}>
+            {cancelLabel ?? t('common.cancel')}
+          </Button>
+          <Button type="submit" variant={isDestructive ? 'destructive' : 'primary'} isLoading={isLoading}>
+            {confirmLabel}
+          </Button>
+        </>
+      }
+    >
+      {(children || error) && (
+        <div className="space-y-4">
+          {children}
+          {error && <Notice tone="error">{error}</Notice>}
+        </div>
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,60 @@
+import { getFitBounds, MAP_ZOOM, type RouteLine } from '@oriole/client/map';
+import { toLngLat, type Coordinate, type Market } from '@oriole/domain';
+import type { MapRef } from '@vis.gl/react-maplibre';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+const MOVE_DURATION_MS = 700;
+/** The share of the map's width or height that the padding on one side may take. */
+const MAX_PADDING_RATIO = 0.35;
+
+export type MapCamera =
+  | { kind: 'fit'; coordinates: readonly Coordinate[]; lines?: readonly RouteLine[] }
+  | { kind: 'center'; center: Coordinate; zoom?: number };
+
+export interface MapPadding {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+function limitPadding(map: MapRef, { top, right, bottom, left }: MapPadding): MapPadding {
+  const maxX = map.getContainer().clientWidth * MAX_PADDING_RATIO;
+  const maxY = map.getContainer().clientHeight * MAX_PADDING_RATIO;
+  return {
+    top: Math.min(top, maxY),
+    right: Math.min(right, maxX),
+    bottom: Math.min(bottom, maxY),
+    left: Math.min(left, maxX),
+  };
+}
+
+/**
+ * Moves the map when the view that `camera` describes changes, so a re-render never undoes the user's panning.
+ * Returns a function that restores that view.
+ */
+export function useMapCamera(map: MapRef | null, market: Market, camera: MapCamera, padding: MapPadding): () => void {
+  const hasMoved = useRef(false);
+  const bounds = camera.kind === 'fit' ? getFitBounds(camera.coordinates, camera.lines) : null;
+  const center = toLngLat(camera.kind === 'center' ? camera.center : market.center);
+  const zoom = camera.kind === 'center' ? (camera.zoom ?? MAP_ZOOM.street) : MAP_ZOOM.city;
+  const viewKey = JSON.stringify([bounds, center, zoom, padding]);
+
+  function moveCamera(): void {
+    if (!map) {
+      return;
+    }
+    const duration = hasMoved.current ? MOVE_DURATION_MS : 0;
+    hasMoved.current = true;
+    if (bounds) {
+      map.fitBounds(bounds, { padding: limitPadding(map, padding), duration, linear: true });
+    } else {
+      map.easeTo({ center, zoom, duration });
+    }
+  }
+
+  const handleViewChange = useEffectEvent(moveCamera);
+  useEffect(() => handleViewChange(), [map, viewKey]);
+
+  return moveCamera;
+}

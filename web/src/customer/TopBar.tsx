@@ -1,0 +1,153 @@
+import { useUpdateProfile, type ProfileChanges } from '@oriole/client/account';
+import { useCurrentUser } from '@oriole/client/core';
+import { useErrorMessage, useLanguage } from '@oriole/client/formatting';
+import { useCurrentMarket, useMarkets } from '@oriole/client/markets';
+import { useWalletBalance } from '@oriole/client/wallet';
+import { formatInternationalPhone, formatMoney } from '@oriole/domain';
+import { clsx } from 'clsx';
+import {
+  cube,
+  cubeOutline,
+  helpBuoy,
+  helpBuoyOutline,
+  locationOutline,
+  logOutOutline,
+  receipt,
+  receiptOutline,
+  wallet,
+  walletOutline,
+} from 'ionicons/icons';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link, NavLink } from 'react-router';
+import { toast } from 'sonner';
+import { useSignOut } from '../auth/useSignOut';
+import { Avatar, Icon, LanguageActions, Logo, Menu, MenuAction } from '../components';
+import { paths } from './paths';
+
+const NAVIGATION_ITEMS = [
+  { path: paths.book, labelKey: 'orders.tabs.book', icon: cubeOutline, activeIcon: cube },
+  { path: paths.orders, labelKey: 'orders.tabs.orders', icon: receiptOutline, activeIcon: receipt },
+  { path: paths.wallet, labelKey: 'orders.tabs.wallet', icon: walletOutline, activeIcon: wallet },
+  { path: paths.help, labelKey: 'common.help', icon: helpBuoyOutline, activeIcon: helpBuoy },
+] as const;
+
+function useSaveProfile(): (changes: ProfileChanges) => void {
+  const getErrorMessage = useErrorMessage();
+  const { mutate } = useUpdateProfile();
+  return (changes) => mutate(changes, { onError: (error) => toast.error(getErrorMessage(error)) });
+}
+
+function CityMenu(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const saveProfile = useSaveProfile();
+  const markets = useMarkets().data ?? [];
+  const currentMarket = useCurrentMarket().data;
+  const cityName = currentMarket?.name[language];
+
+  return (
+    <Menu
+      label={cityName ? t('booking.route.city', { city: cityName }) : t('profile.city')}
+      triggerClassName="min-h-chip px-3 hover:bg-surface-muted"
+      trigger={
+        <>
+          <Icon icon={locationOutline} />
+          {cityName ?? t('profile.city')}
+        </>
+      }
+    >
+      {markets.map(({ id, name }) => (
+        <MenuAction key={id} isSelected={id === currentMarket?.id} onSelect={() => saveProfile({ marketId: id })}>
+          {name[language]}
+        </MenuAction>
+      ))}
+    </Menu>
+  );
+}
+
+function BalanceLink(): ReactElement | null {
+  const { t } = useTranslation();
+  const market = useCurrentMarket().data;
+  const balance = useWalletBalance(market?.currency).data;
+  if (!market || balance === undefined) {
+    return null;
+  }
+  const formattedBalance = formatMoney(balance, market);
+  return (
+    <Link
+      to={paths.wallet}
+      aria-label={t('booking.route.balance', { balance: formattedBalance })}
+      className="flex min-h-chip items-center gap-2 rounded-pill border px-3.5 font-semibold tabular-nums transition hover:bg-surface-muted max-sm:hidden"
+    >
+      <Icon icon={walletOutline} />
+      {formattedBalance}
+    </Link>
+  );
+}
+
+function AccountMenu(): ReactElement {
+  const { t } = useTranslation();
+  const saveProfile = useSaveProfile();
+  const signOut = useSignOut();
+  const { name = '', phone = '' } = useCurrentUser().data ?? {};
+
+  return (
+    <Menu label={t('profile.title')} trigger={<Avatar name={name} />} triggerClassName="hover:brightness-95">
+      <div className="max-w-72 px-3 py-2">
+        <p className="truncate text-body font-bold">{name}</p>
+        <p className="text-muted">{formatInternationalPhone(phone)}</p>
+      </div>
+      <div className="my-1.5 border-y py-1.5">
+        <LanguageActions onSelect={(language) => saveProfile({ language })} />
+      </div>
+      <MenuAction icon={logOutOutline} onSelect={signOut}>
+        {t('profile.signOut.action')}
+      </MenuAction>
+    </Menu>
+  );
+}
+
+export function TopBar(): ReactElement {
+  const { t } = useTranslation(['translation', 'web']);
+  return (
+    <header className="z-20 flex min-h-top-bar shrink-0 flex-wrap items-center gap-x-10 gap-y-2 border-b bg-background px-desktop-gutter py-2 max-sm:gap-x-2 print:hidden">
+      <a
+        href="#content"
+        className="absolute left-4 top-3 -translate-y-20 rounded-pill bg-foreground px-5 py-2.5 font-semibold text-inverse focus:translate-y-0"
+      >
+        {t('web:navigation.skipToContent')}
+      </a>
+      <Logo />
+      <nav
+        aria-label={t('web:navigation.label')}
+        className="flex gap-1.5 max-lg:order-last max-lg:w-full max-lg:overflow-x-auto"
+      >
+        {NAVIGATION_ITEMS.map(({ path, labelKey, icon, activeIcon }) => (
+          <NavLink
+            key={path}
+            to={path}
+            className={({ isActive }) =>
+              clsx(
+                'flex min-h-chip shrink-0 items-center gap-2 rounded-pill px-4 font-semibold transition',
+                isActive ? 'bg-brand' : 'text-secondary hover:bg-surface-muted',
+              )
+            }
+          >
+            {({ isActive }) => (
+              <>
+                <Icon icon={isActive ? activeIcon : icon} className="max-sm:hidden" />
+                {t(labelKey)}
+              </>
+            )}
+          </NavLink>
+        ))}
+      </nav>
+      <div className="ml-auto flex items-center gap-2">
+        <CityMenu />
+        <BalanceLink />
+        <AccountMenu />
+      </div>
+    </header>
+  );
+}

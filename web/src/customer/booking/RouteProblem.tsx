@@ -1,0 +1,37 @@
+import type { BookingPlan } from '@oriole/client/booking';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, LinkButton, Notice } from '../../components';
+import { paths } from '../paths';
+
+/** True when the customer must change the stops before a later step can work. */
+export function isRouteIncomplete({ draft, stops }: BookingPlan): boolean {
+  return !draft.pickup || draft.dropoffs.length === 0 || stops.some(({ error }) => error);
+}
+
+export function IncompleteRouteState(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      artwork="state-no-orders"
+      title={t('booking.route.incompleteTitle')}
+      message={t('booking.route.incompleteMessage')}
+    >
+      <LinkButton to={paths.book}>{t('booking.route.edit')}</LinkButton>
+    </EmptyState>
+  );
+}
+
+export function RouteErrorNotice({ plan }: { plan: BookingPlan }): ReactElement | null {
+  const { t } = useTranslation();
+  const retryButton = (
+    <Button variant="outline" size="small" onClick={() => plan.refetch()}>
+      {t('common.retry')}
+    </Button>
+  );
+  return plan.error ? (
+    <Notice tone="error" action={plan.canRetry && retryButton}>
+      {plan.error}
+    </Notice>
+  ) : null;
+}

@@ -1,0 +1,52 @@
+import { joinDetails, useFormatters } from '@oriole/client/formatting';
+import { describeStop, describeStopTimes, useProofs } from '@oriole/client/orders';
+import { getStopStatus, type Proof, type Stop } from '@oriole/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StopList, StoredImage, type StopListItem } from '../../components';
+import type { JobViewProps } from '../orders/useRequestedJob';
+
+function StopImages({ stop, proof }: { stop: Stop; proof: Proof | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const photoPath = proof?.photoUrl ?? stop.failure?.photoUrl;
+  return (
+    <div className="flex gap-2">
+      {photoPath && (
+        <StoredImage path={photoPath} label={t('orders.receipt.photo', { stop: stop.title })} className="size-16" />
+      )}
+      {proof?.signatureUrl && (
+        <StoredImage
+          path={proof.signatureUrl}
+          label={t('orders.receipt.signature', { stop: stop.title })}
+          className="h-16 w-32"
+        />
+      )}
+    </div>
+  );
+}
+
+export function ReceiptStops({ job: { order, stops }, market }: JobViewProps): ReactElement {
+  const { t } = useTranslation();
+  const context = { t, formatters: useFormatters(market) };
+  const proofs = useProofs(order.id).data ?? [];
+
+  const items = stops.map((stop): StopListItem => {
+    const proof = proofs.find(({ stopId }) => stopId === stop.id);
+    return {
+      ...stop,
+      status: getStopStatus(stop),
+      subtitle: (
+        <>
+          <p>{joinDetails(stop.unit, stop.address)}</p>
+          <p className="mt-1 text-secondary">
+            {stop.doneAt === null ? t('orders.receipt.notVisited') : describeStop(stop, proof, context)}
+          </p>
+          <p>{describeStopTimes(stop, context)}</p>
+        </>
+      ),
+      trailing: <StopImages stop={stop} proof={proof} />,
+    };
+  });
+
+  return <StopList stops={items} />;
+}

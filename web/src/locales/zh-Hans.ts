@@ -1,0 +1,162 @@
+import type { en } from './en';
+
+export const zhHans: typeof en = {
+  navigation: {
+    label: '主导航',
+    skipToContent: '跳至主要内容',
+  },
+  states: {
+    notifications: '通知',
+    reloadImage: '无法加载{{label}}，请重试',
+  },
+  map: {
+    zoomIn: '放大',
+    zoomOut: '缩小',
+    recentre: '重置视野',
+  },
+  clipboard: {
+    copy: '复制：{{label}}',
+    copied: '已复制',
+    failed: '浏览器不允许复制，请自行选中文字后复制。',
+  },
+  notFound: {
+    title: '找不到页面',
+    message: '请检查网址，或创建新的订单。',
+  },
+  account: {
+    driverTitle: '请使用手机 App 接单',
+    driverMessage: '这个号码是司机账户。请在手机的 Oriole App 查看任务和收入。',
+    driverRegistration: '这会创建寄件账户。如想成为司机，请改在手机 App 注册。',
+  },
+  booking: {
+    stepsLabel: '下单步骤',
+    steps: {
+      route: '路线',
+      options: '选项',
+      confirm: '确认',
+    },
+    stops: '站点',
+    stopActions: '{{title}}的选项',
+    moveUp: '上移',
+    moveDown: '下移',
+    dragToReorder: '拖动以调整顺序',
+    changeAddress: '搜索其他地址',
+    knownAddresses: '已保存和最近使用',
+    deliverEarliest: '尽快送达',
+    deliverAtSetTime: '指定送达时间',
+    deliveryTimeAt: '送达点 {{number}}：{{title}}',
+    paymentMethod: '支付方式',
+  },
+  import: {
+    title: '导入送达点',
+    description: '从电子表格添加最多 {{limit}} 个送达点，加入订单前可先核对。',
+    paste: '从电子表格粘贴',
+    pasteHint: '请连同标题行一起粘贴，或按此顺序排列：地址、姓名、电话、备注、代收金额。',
+    upload: '或上传 CSV 文件',
+    uploadHint: '拖放到这里或选择文件。UTF-8 编码，最大 1 MB。',
+    template: '下载模板',
+    check: '核对地址',
+    columns: {
+      address: '地址',
+      unit: '楼层单元',
+      contactName: '姓名',
+      contactPhone: '电话',
+      note: '备注',
+      codAmountText: '代收金额',
+    },
+    problems: {
+      too_large: '内容超过 1 MB。请只保留这个订单的数据后重试。',
+      wrong_encoding: '这个文件不是 UTF-8 文本。请在电子表格中另存为“CSV UTF-8”，或复制单元格后粘贴到上方。',
+      unreadable: '无法打开这个文件。请先在其他程序中关闭它，再重新选择。',
+      no_rows: '找不到送达点。请在标题行下方每行填写一个。',
+      no_address_column: '标题行没有地址列。请将其中一列命名为“地址”。',
+      too_many_rows: '共有 {{rowCount}} 行，但每个订单最多 {{limit}} 个送达点。请分成多个订单。',
+      unmatched_quote: '第 {{rowNumber}} 行有不成对的引号（"）。请删除后重试。',
+      extra_cells: '第 {{rowNumber}} 行的单元格多于列数。请为每列加上标题，并用引号括住含逗号的文字。',
+    },
+    reviewTitle: '核对送达点',
+    reviewDescription: '红色标记的内容可直接在表格中修改。',
+    dropoff: '送达点',
+    remove: '移除',
+    cellLabel: '{{header}}，送达点 {{number}}',
+    searching: '正在查找…',
+    addressErrors: {
+      missing: '请输入地址。',
+      no_match: '找不到地址。请检查是否有错字，或改用大厦名称。',
+    },
+    uncertain: '无法确定是哪个地址。请选择一个，或修改文字。',
+    chooseCandidate: '选择正确的地址…',
+    candidatesLabel: '可能的结果：{{label}}',
+    ignoredColumns: '以下列未导入：{{headers}}',
+    overLimit_one: '加上订单中已有的送达点会超过 {{limit}} 个。请移除 {{count}} 行。',
+    overLimit_other: '加上订单中已有的送达点会超过 {{limit}} 个。请移除 {{count}} 行。',
+    readyCount: '{{rowCount}} 个中 {{readyCount}} 个已就绪',
+    add_one: '添加 {{count}} 个送达点',
+    add_other: '添加 {{count}} 个送达点',
+  },
+  tracking: {
+    linkLabel: '送达点 {{number}} 的链接',
+  },
+  receipt: {
+    customer: '客户',
+    placedAt: '下单时间',
+    datePattern: 'yyyy年M月d日',
+    driver: '司机',
+    print: '打印收据',
+  },
+  wallet: {
+    readyToSpend: '现在即可使用。',
+    transferDetails: '转账信息',
+  },
+  help: {
+    newRequest: '新问题',
+  },
+  recipient: {
+    stages: {
+      booked: '已下单',
+      pickup: '取件',
+      onTheWay: '运送中',
+      delivered: '已送达',
+    },
+    statuses: {
+      scheduled: {
+        title: '已预约送货',
+        subtitle: '预计送达：{{time}}',
+      },
+      finding_driver: {
+        title: '正在寻找司机',
+        subtitle: '预计送达：{{time}}',
+      },
+      picking_up: {
+        title: '司机正在取件',
+        subtitle: '预计送达：{{time}}',
+      },
+      on_the_way: {
+        title: '{{duration}}后送达',
+        subtitle: '预计送达：{{time}}',
+      },
+      arrived: {
+        title: '司机已到达',
+        subtitle: '请与司机会合以收取件物。',
+      },
+      delivered: {
+        title: '已送达',
+        subtitle: '{{time}}',
+      },
+      failed: {
+        title: '未能送达',
+        subtitle: '货物将退回给 {{sender}}。请联系对方另行安排。',
+      },
+      cancelled: {
+        title: '送货已取消',
+        subtitle: '如仍需收货，请联系 {{sender}}。',
+      },
+    },
+    cashDue: '请准备 {{amount}} 现金交给司机。',
+    origin: '寄件人 {{sender}} · {{reference}}',
+    outdated: '正在重新连接。最后更新于{{time}}。',
+    loadFailedMessage: '请检查网络连接，我们会继续尝试。',
+    expiredTitle: '链接已失效',
+    expiredMessage: '追踪链接会在送货结束后失效。如需最新情况，请联系寄件人。',
+  },
+};

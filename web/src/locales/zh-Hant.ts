@@ -1,0 +1,162 @@
+import type { en } from './en';
+
+export const zhHant: typeof en = {
+  navigation: {
+    label: '主要導覽',
+    skipToContent: '跳至主要內容',
+  },
+  states: {
+    notifications: '通知',
+    reloadImage: '無法載入{{label}}，請再試一次',
+  },
+  map: {
+    zoomIn: '放大',
+    zoomOut: '縮小',
+    recentre: '重設視野',
+  },
+  clipboard: {
+    copy: '複製：{{label}}',
+    copied: '已複製',
+    failed: '瀏覽器不允許複製，請自行選取文字後複製。',
+  },
+  notFound: {
+    title: '找不到頁面',
+    message: '請檢查網址，或建立新的訂單。',
+  },
+  account: {
+    driverTitle: '請使用手機 App 接單',
+    driverMessage: '這個號碼是司機帳戶。請在手機的 Oriole App 查看工作和收入。',
+    driverRegistration: '這會建立寄件帳戶。如想成為司機，請改在手機 App 註冊。',
+  },
+  booking: {
+    stepsLabel: '下單步驟',
+    steps: {
+      route: '路線',
+      options: '選項',
+      confirm: '確認',
+    },
+    stops: '站點',
+    stopActions: '{{title}}的選項',
+    moveUp: '上移',
+    moveDown: '下移',
+    dragToReorder: '拖曳以調整順序',
+    changeAddress: '搜尋其他地址',
+    knownAddresses: '已儲存及最近使用',
+    deliverEarliest: '盡快送達',
+    deliverAtSetTime: '指定送達時間',
+    deliveryTimeAt: '送達點 {{number}}：{{title}}',
+    paymentMethod: '付款方式',
+  },
+  import: {
+    title: '匯入送達點',
+    description: '從試算表加入最多 {{limit}} 個送達點，加入訂單前可先核對。',
+    paste: '從試算表貼上',
+    pasteHint: '請連同標題列一起貼上，或依此順序排列：地址、姓名、電話、備註、代收金額。',
+    upload: '或上傳 CSV 檔案',
+    uploadHint: '拖放到這裡或選擇檔案。UTF-8 編碼，最大 1 MB。',
+    template: '下載範本',
+    check: '核對地址',
+    columns: {
+      address: '地址',
+      unit: '樓層單位',
+      contactName: '姓名',
+      contactPhone: '電話',
+      note: '備註',
+      codAmountText: '代收金額',
+    },
+    problems: {
+      too_large: '內容超過 1 MB。請只保留這張訂單的資料後再試。',
+      wrong_encoding: '這個檔案不是 UTF-8 文字。請在試算表另存為「CSV UTF-8」，或複製儲存格後貼到上方。',
+      unreadable: '無法開啟這個檔案。請先在其他程式關閉它，再重新選擇。',
+      no_rows: '找不到送達點。請在標題列下方每列填寫一個。',
+      no_address_column: '標題列沒有地址欄。請將其中一欄命名為「地址」。',
+      too_many_rows: '共有 {{rowCount}} 列，但每張訂單最多 {{limit}} 個送達點。請分成多張訂單。',
+      unmatched_quote: '第 {{rowNumber}} 列有不成對的引號（"）。請移除後再試。',
+      extra_cells: '第 {{rowNumber}} 列的儲存格多於欄數。請為每欄加上標題，並用引號括住含逗號的文字。',
+    },
+    reviewTitle: '核對送達點',
+    reviewDescription: '紅色標示的內容可直接在表格中修改。',
+    dropoff: '送達點',
+    remove: '移除',
+    cellLabel: '{{header}}，送達點 {{number}}',
+    searching: '正在查找…',
+    addressErrors: {
+      missing: '請輸入地址。',
+      no_match: '找不到地址。請檢查是否有錯字，或改用大廈名稱。',
+    },
+    uncertain: '無法確定是哪個地址。請選擇一個，或修改文字。',
+    chooseCandidate: '選擇正確的地址…',
+    candidatesLabel: '可能的結果：{{label}}',
+    ignoredColumns: '以下欄位未匯入：{{headers}}',
+    overLimit_one: '連同訂單中已有的送達點會超過 {{limit}} 個。請移除 {{count}} 列。',
+    overLimit_other: '連同訂單中已有的送達點會超過 {{limit}} 個。請移除 {{count}} 列。',
+    readyCount: '{{rowCount}} 個中 {{readyCount}} 個已就緒',
+    add_one: '加入 {{count}} 個送達點',
+    add_other: '加入 {{count}} 個送達點',
+  },
+  tracking: {
+    linkLabel: '送達點 {{number}} 的連結',
+  },
+  receipt: {
+    customer: '客戶',
+    placedAt: '下單時間',
+    datePattern: 'yyyy年M月d日',
+    driver: '司機',
+    print: '列印收據',
+  },
+  wallet: {
+    readyToSpend: '現在即可使用。',
+    transferDetails: '轉帳資料',
+  },
+  help: {
+    newRequest: '新問題',
+  },
+  recipient: {
+    stages: {
+      booked: '已下單',
+      pickup: '取件',
+      onTheWay: '運送中',
+      delivered: '已送達',
+    },
+    statuses: {
+      scheduled: {
+        title: '已預約送貨',
+        subtitle: '預計送達：{{time}}',
+      },
+      finding_driver: {
+        title: '正在尋找司機',
+        subtitle: '預計送達：{{time}}',
+      },
+      picking_up: {
+        title: '司機正在取件',
+        subtitle: '預計送達：{{time}}',
+      },
+      on_the_way: {
+        title: '{{duration}}後送達',
+        subtitle: '預計送達：{{time}}',
+      },
+      arrived: {
+        title: '司機已到達',
+        subtitle: '請與司機會合以收取件物。',
+      },
+      delivered: {
+        title: '已送達',
+        subtitle: '{{time}}',
+      },
+      failed: {
+        title: '未能送達',
+        subtitle: '貨物將退回給 {{sender}}。請聯絡對方另行安排。',
+      },
+      cancelled: {
+        title: '送貨已取消',
+        subtitle: '如仍需收貨，請聯絡 {{sender}}。',
+      },
+    },
+    cashDue: '請準備 {{amount}} 現金交給司機。',
+    origin: '寄件人 {{sender}} · {{reference}}',
+    outdated: '正在重新連線。最後更新於{{time}}。',
+    loadFailedMessage: '請檢查網絡連線，我們會繼續嘗試。',
+    expiredTitle: '連結已失效',
+    expiredMessage: '追蹤連結會在送貨結束後失效。如需最新情況，請聯絡寄件人。',
+  },
+};
