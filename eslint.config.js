@@ -37,7 +37,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
-    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    settings: { 'import/resolver': { node: { preserveSymlinks: false }, typescript: { project: 'tsconfig.json' } } },
     rules: {
       // TypeScript checks these, and much faster.
       'import/named': 'off',

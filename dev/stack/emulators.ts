@@ -21,6 +21,7 @@ export const EMULATOR_PORT_NAMES: (keyof StackPorts)[] = [
 ];
 
 const PROCESS_NAME = 'emulators';
+const LOAD_TIMEOUT_MS = 120_000;
 const LOAD_RESULT_PATTERN = /Loaded functions definitions|Failed to load function definition/g;
 
 function createFirebaseJson(host: string, ports: StackPorts): object {
@@ -50,7 +51,12 @@ async function startFunctionsWorker(): Promise<void> {
   if (listLoadResults().at(-1)?.startsWith('Failed')) {
     throw new Error(`The functions did not load; see ${getLogPath(PROCESS_NAME)}`);
   }
-  await fetchInboxMessages(LOOPBACK_HOST, getStackConfig().ports);
+  // Just after a reload, a request can still reach the old worker as it exits.
+  await waitUntil(() => fetchInboxMessages(LOOPBACK_HOST, getStackConfig().ports).catch(() => null), {
+    timeoutMs: LOAD_TIMEOUT_MS,
+    intervalMs: 250,
+    description: `the functions worker to start; see ${getLogPath(PROCESS_NAME)}`,
+  });
 }
 
 /** Spawns the Auth, Firestore and Functions emulators. `waitForEmulators` follows. */
@@ -79,7 +85,7 @@ export async function spawnEmulators(host: string): Promise<BackgroundProcess> {
       TMPDIR: temporaryDirectory,
       ORIOLE_ROOT_DIRECTORY: ROOT_DIRECTORY,
       ORIOLE_PORT_OFFSET: String(portOffset),
-      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      FUNCTIONS_DISCOVERY_TIMEOUT: String(LOAD_TIMEOUT_MS / 1000),
       // The CLI asks the registry for the latest firebase-functions at every load.
       npm_config_offline: 'true',
     },
@@ -97,7 +103,7 @@ export async function reloadServerSources(): Promise<void> {
   copyRules();
   if (await bundleDevFunctions()) {
     await waitUntil(() => listLoadResults().length > loadCount, {
-      timeoutMs: 120_000,
+      timeoutMs: LOAD_TIMEOUT_MS,
       intervalMs: 250,
       description: 'the functions to reload',
     });
