@@ -84,14 +84,14 @@ describe('progress', () => {
     expect(await getOrder(job.orderId)).toMatchObject({ isWithinPromise });
   });
 
-  test('a suspended driver can finish the job, and is not available afterwards', async () => {
+  test('a suspended driver can finish the job, and is offline afterwards', async () => {
     const job = await startJob();
     await getAdminContext().collections.drivers.doc(job.driver.id).update({ status: 'suspended' });
 
     await performSteps(job, STEP_COUNTS.completed);
 
     expect(await getOrder(job.orderId)).toMatchObject({ state: 'completed' });
-    expect(await getLocation(job.driver)).toMatchObject({ isAvailable: false });
+    expect(await getDriver(job.driver)).toMatchObject({ online: false });
   });
 });
 

@@ -13,8 +13,10 @@ export async function readAssignedDriver(context: TransactionContext, { driverId
 
 function setActiveOrder({ transaction, collections }: TransactionContext, driver: Driver, order: Order | null): void {
   const activeOrderId = order?.id ?? null;
-  transaction.update(collections.drivers.doc(driver.userId), { activeOrderId });
-  syncDriverLocation(transaction, { ...driver, activeOrderId }, order?.customerId ?? null);
+  // A driver who was suspended during the job stays online only until it ends.
+  const online = driver.online && driver.status === 'approved';
+  transaction.update(collections.drivers.doc(driver.userId), { activeOrderId, online });
+  syncDriverLocation(transaction, { ...driver, activeOrderId, online }, order?.customerId ?? null);
 }
 
 /** Stops the driver's offers, and lets the order's customer read the position. */

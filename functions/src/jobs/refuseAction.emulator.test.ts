@@ -138,6 +138,19 @@ describe('an order cancelled while the driver was offline', () => {
     expect((await getOrder(orderId)).alerts).toEqual(['refused_action']);
   });
 
+  test('keeps the cash but no signer or signature once the customer has deleted the account', async () => {
+    const job = await startJob({ stops: createStops({ codAmount: 2500 }) }, STEP_COUNTS.atFirstDropoff);
+    await cancelAsStaff(await createStaff(), job.orderId);
+    await job.customer.api.deleteAccount({});
+    const completion = createCompleteStop(1, { signature, signerName: 'Nadia Karim', isCashCollected: true });
+
+    await expect(submitAction(job, completion)).rejects.toMatchObject({ code: 'order_ended' });
+
+    expect(await listRefusedActions()).toMatchObject([
+      { cashAmount: 2500, action: { signerName: '', signature: null } },
+    ]);
+  });
+
   test('moves no money for the refused actions', async () => {
     const { driver } = await sendQueueAfterCancellation();
 

@@ -7,6 +7,7 @@ import {
   type JobAction,
   type Refusal,
 } from '@oriole/domain';
+import { anonymiseAction } from '../account/eraseOrderData';
 import { updateOrder, type TransactionContext } from '../orders/orderStore';
 import { openRefusedActionRequest, readRefusedActionRequest } from '../support/refusedActionRequest';
 import { storeActionImage, type JobSubmission } from './jobSubmission';
@@ -42,16 +43,17 @@ export async function storeRefusedAction(
   }
   const supportRequest = await readRefusedActionRequest(transaction, orderId, driverId);
 
-  const action = await convertActionImages(
-    submission.action,
-    ({ image }) => image && storeActionImage(context, submission, order, image),
+  // A late queue must not bring back the recipient's name and signature after the customer's account was erased.
+  const isErased = order.pickupPosition === null;
+  const action = await convertActionImages(submission.action, ({ image }) =>
+    image && !isErased ? storeActionImage(context, submission, order, image) : null,
   );
   transaction.create(collections.refusedActions.doc(actionId), {
     id: actionId,
     orderId,
     driverId,
     errorCode: refusal.code,
-    action,
+    action: isErased ? anonymiseAction(action) : action,
     cashAmount: getReportedCash(job, action),
     occurredAt,
     receivedAt,
