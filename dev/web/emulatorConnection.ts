@@ -1,5 +1,5 @@
 import type { FirebaseConnection } from '@oriole/client/core';
-import { connectAuthEmulator } from 'firebase/auth';
+import { connectAuthEmulator, signInWithCustomToken } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import { createFirebaseConnection } from '../../web/src/app/firebaseConnection';
@@ -9,5 +9,7 @@ export function createEmulatorConnection(functions: Functions): FirebaseConnecti
   const connection = createFirebaseConnection(functions);
   connectAuthEmulator(connection.auth, `http://${EMULATOR_HOST}:${EMULATOR_PORTS.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(connection.firestore, EMULATOR_HOST, EMULATOR_PORTS.firestore);
+  // Lets browser tests and screenshots skip the sign-in form, whose codes are rate limited.
+  Object.assign(window, { signInWithToken: (token: string) => signInWithCustomToken(connection.auth, token) });
   return connection;
 }

@@ -1,19 +1,16 @@
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { getStackConfig, ROOT_DIRECTORY } from '../stack/stackConfig';
-import { LOOPBACK_HOST } from '../stackAddresses';
 
-const { directory, ports, portOffset } = getStackConfig();
-const serverOptions = { host: LOOPBACK_HOST, port: ports.web, strictPort: true };
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+const STACK_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/stacks', process.env.VITE_PORT_OFFSET ?? '0');
 
+// The launcher passes --port and VITE_PORT_OFFSET, because Vite cannot load the workspaces' TypeScript in this file.
 export default defineConfig({
   root: import.meta.dirname,
-  cacheDir: path.join(directory, 'vite'),
+  cacheDir: path.join(STACK_DIRECTORY, 'vite'),
   plugins: [react()],
   css: { postcss: path.join(ROOT_DIRECTORY, 'web') },
-  define: { 'import.meta.env.VITE_PORT_OFFSET': JSON.stringify(String(portOffset)) },
-  server: serverOptions,
-  preview: serverOptions,
-  build: { outDir: path.join(directory, 'web'), emptyOutDir: true, assetsInlineLimit: 0 },
+  server: { host: '127.0.0.1', strictPort: true },
+  build: { outDir: path.join(STACK_DIRECTORY, 'web'), emptyOutDir: true, assetsInlineLimit: 0 },
 });

@@ -65,6 +65,7 @@ function MapView({
 
   return (
     <div
+      data-testid="map"
       aria-busy={!isIdle}
       className={clsx('relative isolate overflow-hidden', className)}
       style={{ backgroundColor: MAP_BACKGROUND_COLOR }}
