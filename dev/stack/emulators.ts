@@ -82,6 +82,7 @@ export async function spawnEmulators(host: string): Promise<BackgroundProcess> {
     ],
     cwd: directory,
     env: {
+      NODE_OPTIONS: `--require=${JSON.stringify(path.join(__dirname, 'disableKeepAlive.js'))}`,
       TMPDIR: temporaryDirectory,
       ORIOLE_ROOT_DIRECTORY: ROOT_DIRECTORY,
       ORIOLE_PORT_OFFSET: String(portOffset),

@@ -37,13 +37,13 @@ function spawnMetro(name: 'phone' | 'preview', lanAddress?: string): BackgroundP
 }
 
 function spawnVite(): BackgroundProcess {
-  const portOffset = String(getStackConfig().portOffset);
+  const { ports, portOffset } = getStackConfig();
   return new BackgroundProcess({
     name: 'web',
     command: getBinaryPath('vite'),
-    args: ['--config', 'dev/web/vite.config.mts'],
+    args: ['--config=dev/web/vite.config.mts', `--port=${ports.web}`],
     cwd: ROOT_DIRECTORY,
-    env: { ORIOLE_PORT_OFFSET: portOffset, VITE_PORT_OFFSET: portOffset },
+    env: { VITE_PORT_OFFSET: String(portOffset) },
   });
 }
 
