@@ -19,7 +19,7 @@ interface StopTerminal extends Terminal {
 const WRONG_WAY_TOLERANCE_M = 15;
 
 /** Pulling out and parking. A leg that is shorter than this in driving time adds only its driving time again. */
-const START_AND_STOP_DURATION_S = 90;
+const START_AND_STOP_DURATION_S = 110;
 
 export class Router {
   private readonly pathSearch: PathSearch;

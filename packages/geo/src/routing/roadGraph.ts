@@ -4,7 +4,7 @@ import type { Database } from 'better-sqlite3';
 export const SegmentFlag = {
   /** Open only from `segmentStartNodes` to `segmentEndNodes`. */
   ONE_WAY: 1,
-  /** A motorway or a tunnel. */
+  /** A motorway, an elevated expressway or a tunnel. */
   NO_STOPPING: 2,
   /** Open to traffic with a destination on it, but not to through traffic. */
   RESTRICTED: 4,
@@ -26,7 +26,7 @@ export interface Adjacency {
 
 /**
  * A node is a junction or a dead end, and a segment is the road between two nodes. A cost selects the route, and is
- * in seconds at free-flow speed. A duration is what the route takes in ordinary traffic.
+ * in seconds at the road class's routing speed. A duration is what the route takes in ordinary traffic.
  */
 export interface RoadGraph extends Adjacency {
   segmentStartNodes: Uint32Array;

@@ -6,6 +6,7 @@ import {
   matchAll,
   matchAnyTerm,
   matchTokens,
+  matchWholeName,
   type FtsExpression,
 } from './ftsExpressions';
 import { COARSE_CELL_DEGREES, getCellTerm, listSurroundingCells } from './grid';
@@ -20,12 +21,14 @@ const RELAXED_CANDIDATE_LIMIT = 12;
 /** A match must explain most of the query, or have a whole field that weighs more than any single word. */
 const MIN_MATCHED_SHARE = 0.6;
 const MIN_WHOLE_FIELD_WEIGHT = 9;
+const NEARLY_ALL_SHARE = 0.85;
 
 /** Relaxes the query step by step, and stops at the first step that explains it. Most queries need only the first. */
 export function findMatches(index: AddressIndex, tokens: ParsedToken[], near: Coordinate | null): Match[] {
   const matches = new MatchCollector(index, near);
 
   const exactQuery = resolveQuery(index, tokens);
+  matches.add(exactQuery, [matchWholeName(exactQuery)], CANDIDATE_LIMIT);
   matches.addMatchesOfAllTokens(exactQuery);
   if (matches.has(isFullMatch)) {
     return matches.list();
@@ -51,7 +54,7 @@ export function findMatches(index: AddressIndex, tokens: ParsedToken[], near: Co
   }
 
   matches.add(correctedQuery, listExpressionsWithoutOneToken(index, correctedQuery), RELAXED_CANDIDATE_LIMIT);
-  if (!matches.has((match) => match.wholeFieldWeight > 0 || match.matchedShare === 1)) {
+  if (!matches.has((match) => match.wholeFieldWeight > 0 || match.matchedShare >= NEARLY_ALL_SHARE)) {
     matches.add(correctedQuery, listLongestMatchingRuns(index, correctedQuery), RELAXED_CANDIDATE_LIMIT);
   }
   return matches.list();

@@ -1,7 +1,7 @@
 import type { AddressIndex } from './AddressIndex';
 import type { Query, QueryToken } from './resolveQuery';
 import { findHanCorrections } from './spelling';
-import { isHanToken } from './tokenise';
+import { getWholeNameTerm, isHanToken } from './tokenise';
 
 /** An FTS5 expression, or null for one that is known to match nothing. */
 export type FtsExpression = string | null;
@@ -9,9 +9,12 @@ export type FtsExpression = string | null;
 /** A street or district name ends at one of these, so the next character probably starts another name. */
 const HAN_NAME_SUFFIXES = '区市路街道';
 
+/** This many terms match so few entries that a further, costly clause gains nothing. */
+const SELECTIVE_CLAUSE_COUNT = 4;
+
 /** Quoting keeps a token such as AND or NEAR from being read as syntax. Tokens hold only letters and digits. */
 export function matchAnyTerm(terms: string[]): FtsExpression {
-  return terms.length === 0 ? null : `(${terms.map((term) => `"${term}"`).join(' OR ')})`;
+  return terms.length === 0 ? null : `(${[...new Set(terms)].map((term) => `"${term}"`).join(' OR ')})`;
 }
 
 export function matchAll(clauses: FtsExpression[]): FtsExpression {
@@ -23,6 +26,11 @@ export function matchTokens(query: Query, isIncluded: (token: QueryToken) => boo
   const clauses = listClauses(query, isIncluded);
   const isSingleHanCharacter = query.tokens.length === 1 && clauses.length === 0;
   return isSingleHanCharacter ? matchAnyTerm(query.tokens[0]!.completions) : matchAll(clauses);
+}
+
+export function matchWholeName({ tokens }: Query): FtsExpression {
+  const readings = [tokens, tokens.filter((token) => !token.isOptional)];
+  return matchAnyTerm(readings.map((reading) => getWholeNameTerm(reading.map(({ text }) => text))));
 }
 
 /** For each required token, an expression that matches without it. */
@@ -38,7 +46,7 @@ export function listExpressionsWithoutOneToken(index: AddressIndex, query: Query
       isHanPair(previous, omittedToken) &&
       isHanPair(omittedToken, next) &&
       !continuesHanName(beforePrevious, previous!);
-    if (!isSecondHanCharacter || clauses.includes(null)) {
+    if (!isSecondHanCharacter || clauses.includes(null) || clauses.length >= SELECTIVE_CLAUSE_COUNT) {
       return [matchAll(clauses)];
     }
     const replacements = findHanCorrections(index, previous!.text, next!.text);

@@ -25,6 +25,7 @@ export function normaliseText(text: string): string {
     .replace(/[\p{M}\p{Cf}']/gu, '')
     .toLowerCase()
     .replace(/\p{Script=Han}/gu, foldHanCharacter)
+    .replace(/(?<=\d)(?=[一二三四五六七八九十])/g, ' ')
     .replace(HAN_NUMBER_PATTERN, (numeral) => String(parseHanNumber(numeral)))
     .replace(/(?<=\d)\s+(?=[段巷弄号座期楼邻之])/g, '');
 }

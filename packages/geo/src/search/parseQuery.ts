@@ -62,11 +62,13 @@ export function createQueryParser(cityNames: string[]): (query: string) => Parse
       .flatMap((part, partIndex) => parsePart(part, partIndex % 2 === 1))
       .filter((token, index, all) => token.text !== 'station' || all[index - 1]?.text !== token.text)
       .slice(0, MAX_TOKEN_COUNT);
+    // 號 ends a house number, so nothing is left to complete.
+    const lastTypedToken = /\d号\W*$/.test(text) ? null : (splitTokens(text).at(-1) ?? null);
     const hasRequiredToken = tokens.some((token) => !token.isOptional);
     return tokens.map((token, index) => ({
       ...token,
       isOptional: token.isOptional && hasRequiredToken,
-      prefix: index === tokens.length - 1 ? splitTokens(text).at(-1)! : null,
+      prefix: index === tokens.length - 1 ? lastTypedToken : null,
     }));
   };
 }

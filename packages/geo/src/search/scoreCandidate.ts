@@ -109,7 +109,8 @@ function matchField(fieldTokens: string[], runs: RunSummary[]): FieldMatch {
   const matchedCount = sumBy(runs, (run) => run.tokenCount);
   // People leave out the article of "The Sail".
   const expectedCount = Math.max(matchedCount, fieldTokens.length - Number(fieldTokens[0] === 'the'));
-  const isWhole = matchedCount === expectedCount && runs.length <= MAX_WHOLE_FIELD_RUN_COUNT;
+  const isBareNumber = fieldTokens.length === 1 && /^\d{1,4}$/.test(fieldTokens[0]!);
+  const isWhole = matchedCount === expectedCount && runs.length <= MAX_WHOLE_FIELD_RUN_COUNT && !isBareNumber;
   return {
     coverage: sumBy(runs, (run) => run.similaritySum) / expectedCount,
     wholeWeight: isWhole ? sumBy(runs, (run) => run.requiredWeight) : 0,

@@ -1,3 +1,4 @@
+import { expandAbbreviation } from './abbreviations';
 import type { AddressIndex } from './AddressIndex';
 import type { ParsedToken } from './parseQuery';
 import { isWordToken } from './tokenise';
@@ -5,6 +6,7 @@ import { isWordToken } from './tokenise';
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const MIN_CORRECTED_LENGTH = 3;
 const MAX_CORRECTED_LENGTH = 24;
+const MIN_EXPANDED_LENGTH = 4;
 const MAX_SPLIT_LENGTH = 16;
 const MAX_RESPACED_VARIANT_COUNT = 3;
 const MAX_HAN_COMPLETION_COUNT = 100;
@@ -29,8 +31,11 @@ export function findCorrections(index: AddressIndex, token: string): string[] {
       edits.add(head + letter + tail.slice(1));
     }
   }
-  edits.delete(token);
-  return [...index.getTermCounts([...edits]).keys()];
+  // The index holds "gardens" as "garden". A short edit is not expanded, since it equals an abbreviation by chance.
+  const terms = [...edits].map((edit) =>
+    edit.length >= MIN_EXPANDED_LENGTH ? expandAbbreviation(edit).join(' ') : edit,
+  );
+  return [...index.getTermCounts(terms.filter((term) => term !== token)).keys()];
 }
 
 /** The Han characters that the index has between `previous` and `next`. */

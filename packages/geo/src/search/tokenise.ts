@@ -42,3 +42,8 @@ export function listIndexTerms(tokens: string[]): string[] {
     return nextToken && isHanToken(nextToken) ? token + nextToken : [];
   });
 }
+
+/** A term for a complete name. It finds "Lentor Villas" however many entries have both words. */
+export function getWholeNameTerm(tokens: string[]): string {
+  return `0name${tokens.join('')}`;
+}

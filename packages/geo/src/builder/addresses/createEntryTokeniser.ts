@@ -2,8 +2,14 @@ import { EntryKind, type Entry } from '../../search/entry';
 import { normaliseText } from '../../search/normaliseText';
 import { tokenise } from '../../search/tokenise';
 
-/** Returns a function that gives an entry's tokens, in the order of `Field`. */
-export function createEntryTokeniser(entries: Entry[]): (entry: Entry) => string[][] {
+interface EntryTokens {
+  /** In the order of `Field`. */
+  fields: string[][];
+  /** The Chinese address with its locality, where `fields` has the two apart. A query runs from one into the other. */
+  chineseAddressTokens: string[];
+}
+
+export function createEntryTokeniser(entries: Entry[]): (entry: Entry) => EntryTokens {
   const chineseLocalities = findChineseLocalities(entries);
   const districtTokens = new Map<string, string[]>();
 
@@ -21,11 +27,15 @@ export function createEntryTokeniser(entries: Entry[]): (entry: Entry) => string
 
     const names = [entry.name, entry.nameZh].map(tokeniseField);
     const addresses = [streetAddress, streetAddressZh].map(tokeniseField);
-    const areas = [entry.district, entry.districtZh, locality, localityZh].filter(Boolean).map(tokeniseDistrict);
+    const areas = [entry.district, entry.districtZh, locality, hasLocalityZh ? localityZh : '']
+      .filter(Boolean)
+      .map(tokeniseDistrict);
     // A borrowed address is only context, so that a search for that address finds its own row.
-    return entry.kind === EntryKind.ADDRESS
-      ? [...names, ...addresses, tokeniseField(entry.postcode), ...areas]
-      : [...names, [], [], [], ...addresses.map(removeHouseNumber), ...areas];
+    const fields =
+      entry.kind === EntryKind.ADDRESS
+        ? [...names, ...addresses, tokeniseField(entry.postcode), ...areas]
+        : [...names, [], [], [], ...addresses.map(removeHouseNumber), ...areas];
+    return { fields, chineseAddressTokens: hasLocalityZh ? tokeniseField(entry.addressZh) : [] };
   };
 }
 
@@ -38,7 +48,7 @@ function removeHouseNumber(tokens: string[]): string[] {
 }
 
 /** "4 On Wing Street, Tsuen Wan" is complete without "Tsuen Wan". */
-function splitLocality(address: string): [streetAddress: string, locality: string] {
+export function splitLocality(address: string): [streetAddress: string, locality: string] {
   const commaIndex = address.lastIndexOf(', ');
   return commaIndex === -1 ? [address, ''] : [address.slice(0, commaIndex), address.slice(commaIndex + 2)];
 }

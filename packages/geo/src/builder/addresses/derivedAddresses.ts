@@ -1,4 +1,5 @@
 import type { AddressRow } from '../sources/readAddresses';
+import { splitLocality } from './createEntryTokeniser';
 
 const NUMBER_RANGE_PATTERN = /^(\d+)[A-Z]?-(\d+)[A-Z]?(?= )/;
 
@@ -19,7 +20,7 @@ export function listNamelessRows(rows: AddressRow[]): AddressRow[] {
 
 /** People give one number of a building at "19-25 Village Terrace", so 19, 21, 23 and 25 each get a row. */
 export function expandNumberRanges(rows: AddressRow[]): AddressRow[] {
-  const knownKeys = new Set(rows.filter((row) => row.address).map(getAddressKey));
+  const knownKeys = new Set(rows.filter((row) => row.address).map(getStreetAddressKey));
   return rows.flatMap((row) => {
     const [range, first, last] = NUMBER_RANGE_PATTERN.exec(row.address) ?? [];
     if (!range) {
@@ -33,8 +34,8 @@ export function expandNumberRanges(rows: AddressRow[]): AddressRow[] {
         address: row.address.replace(range, String(houseNumber)),
         addressZh: row.addressZh.replace(range, String(houseNumber)),
       }))
-      .filter((expandedRow) => !knownKeys.has(getAddressKey(expandedRow)));
-    expandedRows.forEach((expandedRow) => knownKeys.add(getAddressKey(expandedRow)));
+      .filter((expandedRow) => !knownKeys.has(getStreetAddressKey(expandedRow)));
+    expandedRows.forEach((expandedRow) => knownKeys.add(getStreetAddressKey(expandedRow)));
     return expandedRows;
   });
 }
@@ -55,4 +56,8 @@ function hasName({ name, nameZh }: AddressRow): boolean {
 
 function getAddressKey({ address, addressZh, district, postcode }: AddressRow): string {
   return [address, addressZh, district, postcode].join('\n');
+}
+
+function getStreetAddressKey({ address, district }: AddressRow): string {
+  return `${splitLocality(address)[0]}\n${district}`;
 }

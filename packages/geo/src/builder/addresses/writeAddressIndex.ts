@@ -1,7 +1,7 @@
 import type { Database } from 'better-sqlite3';
 import { encodeTokenFields, EntryKind, Field, type Entry } from '../../search/entry';
 import { COARSE_CELL_DEGREES, FINE_CELL_DEGREES, getCell, getCellTerm } from '../../search/grid';
-import { listIndexTerms } from '../../search/tokenise';
+import { getWholeNameTerm, listIndexTerms } from '../../search/tokenise';
 import type { RoadSegment } from '../roads/splitRoads';
 import { createEntryTokeniser } from './createEntryTokeniser';
 
@@ -25,10 +25,11 @@ const CREATE_TABLES = `
   CREATE TABLE terms (term TEXT PRIMARY KEY, entryCount INTEGER) WITHOUT ROWID;
 `;
 
+// `terms` serves spelling and completion, so it leaves out the cell and whole-name terms.
 const FINISH_TABLES = `
   INSERT INTO entry_terms (entry_terms) VALUES ('optimize');
   CREATE VIRTUAL TABLE temp.vocabulary USING fts5vocab(main, entry_terms, row);
-  INSERT INTO terms SELECT term, doc FROM temp.vocabulary;
+  INSERT INTO terms SELECT term, doc FROM temp.vocabulary WHERE term NOT GLOB '0[cn]*';
   CREATE INDEX entries_by_cell ON entries (cell);
 `;
 
@@ -63,14 +64,15 @@ export function writeStreets(database: Database, segments: RoadSegment[]): numbe
 function tokeniseEntries(entries: Entry[]): TokenisedEntry[] {
   const tokeniseEntry = createEntryTokeniser(entries);
   return entries.map((entry) => {
-    const fields = tokeniseEntry(entry);
-    const terms = fields.map((tokens) => listIndexTerms(tokens).join(' '));
+    const { fields, chineseAddressTokens } = tokeniseEntry(entry);
+    const terms = [...fields, chineseAddressTokens].map((tokens) => listIndexTerms(tokens).join(' '));
+    const names = [fields[Field.NAME]!, fields[Field.NAME_ZH]!].filter((tokens) => tokens.length > 0);
     const titleFields =
       entry.kind === EntryKind.ADDRESS ? [Field.ADDRESS, Field.ADDRESS_ZH, Field.NAME] : [Field.NAME, Field.NAME_ZH];
     return {
       entry,
       tokens: encodeTokenFields(fields),
-      terms: [...terms, getCellTerm(getCell(entry, COARSE_CELL_DEGREES))].join(' '),
+      terms: [...terms, ...names.map(getWholeNameTerm), getCellTerm(getCell(entry, COARSE_CELL_DEGREES))].join(' '),
       titleLength: titleFields.map((field) => fields[field]!.length).find(Boolean) ?? 0,
     };
   });

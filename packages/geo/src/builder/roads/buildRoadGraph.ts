@@ -18,7 +18,7 @@ export function buildRoadGraph(connectedSegments: RoadSegment[], streetIds: numb
   const lengthsM = segments.map(({ path }) => new CheapRuler(path[0]![1], 'meters').lineDistance(path));
   const getTravelTimeS = (segment: number, speedKmh: number): number =>
     (lengthsM[segment]! * SECONDS_PER_METRE_AT_1_KMH) / speedKmh;
-  const costs = segments.map(({ profile }, segment) => getTravelTimeS(segment, profile.freeFlowKmh));
+  const costs = segments.map(({ profile }, segment) => getTravelTimeS(segment, profile.routingKmh));
 
   const publicNodes = new Set(
     segments.filter((segment) => !isRestricted(segment)).flatMap(({ startNode, endNode }) => [startNode, endNode]),

@@ -2,9 +2,9 @@ import { SegmentFlag } from '../../routing/roadGraph';
 import type { OsmTags } from '../sources/readOsmExtract';
 
 interface RoadSpeeds {
-  /** Selects the route. */
-  freeFlowKmh: number;
-  /** The mean in ordinary traffic, with signals and queues. It gives the duration. */
+  /** Selects the route. Fitted to reference fastest paths; only the ratios between road classes matter. */
+  routingKmh: number;
+  /** Gives the duration, signals and queues included. Fitted to door-to-door speeds in Singapore. */
   trafficKmh: number;
 }
 
@@ -15,20 +15,20 @@ export interface RoadProfile extends RoadSpeeds {
 }
 
 const SPEEDS_BY_HIGHWAY: Partial<Record<string, RoadSpeeds>> = {
-  motorway: { freeFlowKmh: 80, trafficKmh: 75 },
-  motorway_link: { freeFlowKmh: 50, trafficKmh: 45 },
-  trunk: { freeFlowKmh: 60, trafficKmh: 36 },
-  trunk_link: { freeFlowKmh: 50, trafficKmh: 28 },
-  primary: { freeFlowKmh: 55, trafficKmh: 27 },
-  primary_link: { freeFlowKmh: 50, trafficKmh: 22 },
-  secondary: { freeFlowKmh: 50, trafficKmh: 23 },
-  secondary_link: { freeFlowKmh: 45, trafficKmh: 20 },
-  tertiary: { freeFlowKmh: 45, trafficKmh: 21 },
-  tertiary_link: { freeFlowKmh: 45, trafficKmh: 20 },
-  unclassified: { freeFlowKmh: 40, trafficKmh: 19 },
-  residential: { freeFlowKmh: 40, trafficKmh: 19 },
-  living_street: { freeFlowKmh: 15, trafficKmh: 12 },
-  service: { freeFlowKmh: 15, trafficKmh: 13 },
+  motorway: { routingKmh: 78, trafficKmh: 85 },
+  motorway_link: { routingKmh: 45, trafficKmh: 60 },
+  trunk: { routingKmh: 60, trafficKmh: 48 },
+  trunk_link: { routingKmh: 50, trafficKmh: 36 },
+  primary: { routingKmh: 55, trafficKmh: 32 },
+  primary_link: { routingKmh: 50, trafficKmh: 24 },
+  secondary: { routingKmh: 50, trafficKmh: 24 },
+  secondary_link: { routingKmh: 45, trafficKmh: 20 },
+  tertiary: { routingKmh: 45, trafficKmh: 21 },
+  tertiary_link: { routingKmh: 45, trafficKmh: 20 },
+  unclassified: { routingKmh: 40, trafficKmh: 19 },
+  residential: { routingKmh: 40, trafficKmh: 19 },
+  living_street: { routingKmh: 15, trafficKmh: 12 },
+  service: { routingKmh: 15, trafficKmh: 13 },
 };
 
 /** From the most specific key to the least: the first one that a way has decides. */
@@ -47,10 +47,11 @@ export function getRoadProfile(tags: OsmTags): RoadProfile | null {
   }
 
   const isMotorway = tags.highway === 'motorway' || tags.highway === 'motorway_link' || tags.motorroad === 'yes';
+  const isElevatedExpressway = (tags.highway === 'trunk' || tags.highway === 'trunk_link') && isTagSet(tags.bridge);
   const isTunnel = isTagSet(tags.tunnel) && tags.tunnel !== 'building_passage';
   const flags =
     (isOneWay(tags) ? SegmentFlag.ONE_WAY : 0) |
-    (isMotorway || isTunnel ? SegmentFlag.NO_STOPPING : 0) |
+    (isMotorway || isElevatedExpressway || isTunnel ? SegmentFlag.NO_STOPPING : 0) |
     (RESTRICTED_ACCESS.includes(access) ? SegmentFlag.RESTRICTED : 0) |
     (isTagSet(tags.bridge) ? SegmentFlag.BRIDGE : 0);
   return { ...speeds, flags, isReversed: tags.oneway === '-1' || tags.oneway === 'reverse' };
