@@ -1,0 +1,77 @@
+import { MINUTE_MS, OFFER_LIFETIME_MS } from '@oriole/domain';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  acceptPendingOffer,
+  createDriverAt,
+  createFundedCustomer,
+} from '../../../../functions/src/orders/testing/scenarios';
+import { listOfferResults } from '../../../../functions/src/orders/testing/storedData';
+import { advanceClock, placeOrder, setUpEmulatorTests } from '../../../../test/harness';
+import { press } from '../../../../test/phone/interactions';
+import { launchApp } from '../../../../test/phone/launchApp';
+
+setUpEmulatorTests();
+
+async function receiveOffer() {
+  const [driver, rival] = await Promise.all([createDriverAt(300), createDriverAt(400)]);
+  const phone = await launchApp(driver);
+  await screen.findByText('Looking for jobs');
+  await placeOrder(await createFundedCustomer());
+  const { offerAlert } = phone.services.driver;
+  await waitFor(() => expect(offerAlert.activeNotification?.title).toBe('New job'));
+  return { driver, rival, phone, offerAlert };
+}
+
+test('accepting stops the sound and opens the job', async () => {
+  const { offerAlert } = await receiveOffer();
+
+  await press('Accept');
+
+  await screen.findByRole('button', { name: 'Arrived at pickup' });
+  expect(offerAlert.activeNotification).toBeNull();
+});
+
+test('declining stops the sound and returns to Jobs', async () => {
+  const { driver, offerAlert } = await receiveOffer();
+
+  await press('Decline');
+
+  await waitFor(async () => expect(await listOfferResults(driver)).toEqual(['declined']));
+  expect(await screen.findByText('Looking for jobs')).toBeOnTheScreen();
+  expect(offerAlert.activeNotification).toBeNull();
+});
+
+test('expiry stops the sound', async () => {
+  const { offerAlert } = await receiveOffer();
+
+  await advanceClock(OFFER_LIFETIME_MS);
+
+  await screen.findByText('Offer expired');
+  await waitFor(() => expect(offerAlert.activeNotification).toBeNull());
+});
+
+test('withdrawal stops the sound and says that the job is taken', async () => {
+  const { rival, offerAlert } = await receiveOffer();
+
+  await acceptPendingOffer(rival);
+
+  await screen.findByText('Job no longer available');
+  await waitFor(() => expect(offerAlert.activeNotification).toBeNull());
+});
+
+test('opens the job when the response to Accept is lost', async () => {
+  const { phone } = await receiveOffer();
+  await phone.setNetwork('losing_responses');
+
+  await press('Accept');
+
+  expect(await screen.findByRole('button', { name: 'Arrived at pickup' })).toBeOnTheScreen();
+});
+
+test('counts down in server time on a phone whose clock is 10 minutes behind', async () => {
+  await advanceClock(10 * MINUTE_MS);
+  await receiveOffer();
+
+  // By the phone's own clock, the countdown would stay at its maximum for 10 minutes.
+  expect(await screen.findByText(/^([1-9]|1[0-2]) s left$/)).toBeOnTheScreen();
+});
