@@ -1,4 +1,10 @@
-import { DomainError, type Driver, type NotificationType, type ParsedCallableInput } from '@oriole/domain';
+import {
+  DomainError,
+  isReviewDecisionAllowed,
+  type Driver,
+  type NotificationType,
+  type ParsedCallableInput,
+} from '@oriole/domain';
 
 type Review = Pick<ParsedCallableInput<'reviewDriver'>, 'decision' | 'reason'>;
 
@@ -7,20 +13,8 @@ export interface ReviewOutcome {
   notificationType: NotificationType | null;
 }
 
-function isDecisionAllowed({ status, applicationState }: Driver, decision: Review['decision']): boolean {
-  switch (decision) {
-    case 'approve':
-    case 'return':
-      return status === 'pending' && applicationState === 'submitted';
-    case 'suspend':
-      return status !== 'suspended';
-    case 'reinstate':
-      return status === 'suspended';
-  }
-}
-
 export function decideReviewOutcome(driver: Driver, { decision, reason }: Review): ReviewOutcome {
-  if (!isDecisionAllowed(driver, decision)) {
+  if (!isReviewDecisionAllowed(driver, decision)) {
     throw new DomainError(
       'invalid_driver_transition',
       `decision ${decision} does not apply to status ${driver.status} with applicationState ${driver.applicationState}`,

@@ -20,6 +20,7 @@ export * from './contract/orderCallables';
 export * from './contract/staffCallables';
 export * from './contract/walletCallables';
 export * from './driver/driver';
+export * from './driver/review';
 export * from './driver/training';
 export * from './job/jobAction';
 export * from './job/jobProgress';

@@ -7,6 +7,7 @@ import {
   signedAmountSchema,
   uuidSchema,
 } from '../common/schemas';
+import { REVIEW_DECISIONS } from '../driver/review';
 import { addOnSchema, vehicleTypeSchema } from '../market/market';
 import { promoSettingsSchema } from '../pricing/promo';
 import type { DailyOverview } from '../staff/staff';
@@ -22,7 +23,7 @@ export const staffCallables = {
     input: staffActionSchema
       .extend({
         driverId: documentIdSchema,
-        decision: z.enum(['approve', 'return', 'suspend', 'reinstate']),
+        decision: z.enum(REVIEW_DECISIONS),
         reason: optionalNoteSchema,
       })
       .refine(({ decision, reason }) => reason !== '' || decision === 'approve' || decision === 'reinstate', {
