@@ -83,7 +83,7 @@ export function CodeForm({
           <Button
             variant="ghost"
             size="small"
-            className="tabular-nums disabled:text-dark-muted disabled:opacity-100"
+            className="tabular-nums disabled:!text-dark-muted disabled:!opacity-100"
             isLoading={entry.isResending}
             disabled={isWaitingToResend}
             onClick={() => entry.resendCode(() => toast.success(t('auth.code.resent')))}

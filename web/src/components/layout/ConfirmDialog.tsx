@@ -2,11 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../controls/Button';
 import { Notice } from '../feedback/Notice';
-import { Dialog } from './Dialog';
+import { Dialog, type DialogProps } from './Dialog';
 
-interface ConfirmDialogProps {
-  title: string;
-  description?: string;
+interface ConfirmDialogProps extends Pick<DialogProps, 'title' | 'description' | 'width' | 'onClose'> {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -14,7 +12,6 @@ interface ConfirmDialogProps {
   /** Why the last attempt failed. */
   error?: string | null;
   onConfirm: () => unknown;
-  onClose: () => void;
   /** Form fields. Enter in one of them confirms. */
   children?: ReactNode;
 }

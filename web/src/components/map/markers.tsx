@@ -37,12 +37,18 @@ function Callout({ text, tone = 'neutral', position = 'above' }: CalloutProps): 
   return (
     <span
       className={clsx(
-        'absolute left-1/2 w-max max-w-48 -translate-x-1/2 truncate rounded-callout px-2.5 py-1.5 text-caption font-semibold shadow-callout',
+        'absolute left-1/2 flex w-0 justify-center',
         position === 'above' ? 'bottom-full mb-1.5' : 'top-full mt-1.5',
-        tone === 'error' ? 'bg-error text-inverse' : 'bg-background',
       )}
     >
-      {text}
+      <span
+        className={clsx(
+          'max-w-48 shrink-0 truncate rounded-callout px-2.5 py-1.5 text-caption font-semibold shadow-callout',
+          tone === 'error' ? 'bg-error text-inverse' : 'bg-background',
+        )}
+      >
+        {text}
+      </span>
     </span>
   );
 }

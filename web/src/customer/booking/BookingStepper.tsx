@@ -64,7 +64,7 @@ export function BookingStepper({ step }: { step: BookingStep }): ReactElement {
   }, [step]);
 
   return (
-    <div className="px-desktop-gutter pt-5">
+    <div className="relative z-10 -mb-2 bg-background px-desktop-gutter pb-2 pt-4">
       <PageTitle title={title} />
       <ol aria-label={t('web:booking.stepsLabel')} className="flex gap-2">
         {STEPS.map((listedStep) => (

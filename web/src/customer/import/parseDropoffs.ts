@@ -7,6 +7,7 @@ export const MAX_IMPORT_BYTES = 1024 * 1024;
 const DELIMITERS = ['\t', ',', ';', '|'];
 /** The header, and any title rows above it, lie within this many non-empty rows. */
 const HEADER_SEARCH_ROW_COUNT = 20;
+const TOTAL_PATTERN = /^((grand )?total|[合總总][計计])[:：]?$/i;
 const PHONE_PATTERN = /^\+?(\d[\s()-]*){8,}$/;
 
 /** One drop-off, as text that has not been validated. */
@@ -48,6 +49,10 @@ function cleanCell(cell: string): string {
     .replace(/^'(?=[+\d])/, '');
 }
 
+function isTotalRow(cells: string[]): boolean {
+  return TOTAL_PATTERN.test(cells.find(Boolean) ?? '');
+}
+
 function countKnownColumns(columns: Table['columns']): number {
   return columns.filter(Boolean).length;
 }
@@ -62,7 +67,7 @@ function readTable(text: string, delimiter: string): Table {
   const quoteErrorRowNumber = errors[0] ? (errors[0].row ?? 0) + 1 : null;
   const rows = data
     .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(cleanCell) }))
-    .filter(({ cells }) => cells.some(Boolean));
+    .filter(({ cells }) => cells.some(Boolean) && !isTotalRow(cells));
   const header = rows.slice(0, HEADER_SEARCH_ROW_COUNT).find(isHeader);
   if (!header) {
     return { headers: [], columns: TEMPLATE_COLUMNS, rows, quoteErrorRowNumber };
@@ -125,7 +130,8 @@ function toDropoff({ cells }: Row, { columns }: Table, countryCode: CountryCode)
     address: restorePostcode(address.trim(), countryCode),
     unit: getCell('unit'),
     contactName: getCell('contactName'),
-    contactPhone: getCell('contactPhone'),
+    // Some exports write a column of numbers with a decimal point.
+    contactPhone: getCell('contactPhone').replace(/^(\d+)\.0+$/, '$1'),
     note: getCell('note'),
     // A zero or a dash is how a spreadsheet shows that there is nothing to collect.
     codAmountText: getCell('codAmountText').replace(/^([A-Z]*\$)? ?(0([.,]0+)?|[-–—])$/, ''),

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StopList, StoredImage, type StopListItem } from '../../components';
 import type { JobViewProps } from '../orders/useRequestedJob';
 
-function StopImages({ stop, proof }: { stop: Stop; proof: Proof | undefined }): ReactElement {
+export function StopImages({ stop, proof }: { stop: Stop; proof: Proof | undefined }): ReactElement {
   const { t } = useTranslation();
   const photoPath = proof?.photoUrl ?? stop.failure?.photoUrl;
   return (

@@ -18,6 +18,7 @@ import {
 import { paths } from '../../paths';
 import { TopUpDialog } from '../../wallet/TopUpDialog';
 import { IncompleteRouteState, isRouteIncomplete, RouteErrorNotice } from '../RouteProblem';
+import { TotalPrice } from '../TotalPrice';
 import { OrderSummary } from './OrderSummary';
 
 interface PlacementProps {
@@ -71,17 +72,19 @@ function PlacementFooter({ plan, placement }: PlacementProps): ReactElement {
       {error && <Notice tone="error">{error}</Notice>}
       {isOffline && <Notice>{t('booking.confirm.offline')}</Notice>}
       {needsTopUp && <Notice>{t('booking.confirm.shortfall', { shortfall: formatAmount(shortfall) })}</Notice>}
-      <Button
-        variant={needsTopUp ? 'primary' : 'inverse'}
-        size="large"
-        className="w-full"
-        isLoading={placement.isPlacing}
-        disabled={needsTopUp ? isOffline : !placement.canPlace}
-        onClick={needsTopUp ? () => setTopUpShortfall(shortfall) : placement.placeOrder}
-      >
-        {t(needsTopUp ? 'booking.confirm.topUp' : 'booking.confirm.place')}
-      </Button>
-      <p className="text-center text-caption text-muted">{t('booking.confirm.freeCancellation')}</p>
+      <div className="flex items-center gap-4">
+        <TotalPrice fare={placement.fare} market={plan.market} />
+        <Button
+          variant={needsTopUp ? 'primary' : 'inverse'}
+          size="large"
+          className="flex-1"
+          isLoading={placement.isPlacing}
+          disabled={needsTopUp ? isOffline : !placement.canPlace}
+          onClick={needsTopUp ? () => setTopUpShortfall(shortfall) : placement.placeOrder}
+        >
+          {t(needsTopUp ? 'booking.confirm.topUp' : 'booking.confirm.place')}
+        </Button>
+      </div>
       {topUpShortfall !== null && (
         <TopUpDialog market={plan.market} shortfall={topUpShortfall} onClose={() => setTopUpShortfall(null)} />
       )}
@@ -126,6 +129,7 @@ export function ConfirmStep({ plan }: { plan: BookingPlan }): ReactElement {
             <OrderSummary plan={plan} booking={booking} />
             <PaymentChoices plan={plan} placement={placement} />
             <FareBreakdown fare={fare} market={plan.market} />
+            <p className="!mt-1 text-caption text-muted">{t('booking.confirm.freeCancellation')}</p>
             {walletCharge > fare.total && (
               <Notice tone="neutral">
                 {t('booking.confirm.walletCharge', { charge: formatAmount(walletCharge) })}

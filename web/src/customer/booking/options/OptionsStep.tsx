@@ -1,14 +1,14 @@
 import { describeStop, useDraftActions, type BookingPlan } from '@oriole/client/booking';
-import { useFormatters } from '@oriole/client/formatting';
 import { GOODS_CATEGORIES } from '@oriole/domain';
-import { calendarOutline, cube, flash } from 'ionicons/icons';
+import { cube } from 'ionicons/icons';
 import { useRef, useState, type ReactElement } from 'react';
 import { flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
-import { Button, PanelBody, PanelFooter, Select, Skeleton, StopBadge } from '../../../components';
+import { Button, PanelBody, PanelFooter, Select, StopBadge } from '../../../components';
 import { paths } from '../../paths';
 import { IncompleteRouteState, isRouteIncomplete, RouteErrorNotice } from '../RouteProblem';
+import { TotalPrice } from '../TotalPrice';
 import { Extras } from './Extras';
 import { PromoField } from './PromoField';
 import { TimeFields } from './TimeFields';
@@ -17,12 +17,12 @@ import { VehicleChoices } from './VehicleChoices';
 function RouteSummary({ plan }: { plan: BookingPlan }): ReactElement {
   const { t } = useTranslation();
   return (
-    <div className="flex items-start gap-3 rounded-card border px-4 py-3">
+    <div className="flex items-start gap-3 rounded-card border px-4 py-2.5">
       <ol className="min-w-0 flex-1">
         {plan.stops.map((stop) => (
           <li
             key={stop.id}
-            className="relative flex items-center gap-3 pt-4 before:absolute before:left-[11px] before:top-1 before:h-2 before:w-0.5 before:bg-connector first:pt-0 first:before:hidden"
+            className="relative flex items-center gap-3 pt-2 before:absolute before:left-[11px] before:top-0.5 before:h-1 before:w-0.5 before:bg-connector first:pt-0 first:before:hidden"
           >
             <StopBadge stop={stop} />
             <p className="truncate text-muted">
@@ -35,26 +35,6 @@ function RouteSummary({ plan }: { plan: BookingPlan }): ReactElement {
       <Link to={paths.book} className="rounded-plate py-0.5 font-semibold text-accent hover:underline">
         {t('booking.route.edit')}
       </Link>
-    </div>
-  );
-}
-
-function TotalPrice({ plan: { fare, market } }: { plan: BookingPlan }): ReactElement {
-  const { t } = useTranslation();
-  const { formatAmount } = useFormatters(market);
-  return (
-    <div role="status" className="min-w-44">
-      <p className="text-caption text-muted">{t('catalog.fare.total')}</p>
-      {fare ? (
-        <p className="text-title tabular-nums">
-          {formatAmount(fare.total)}
-          {fare.discount > 0 && (
-            <s className="ml-2 text-body-small font-normal text-muted">{formatAmount(fare.fareSubtotal)}</s>
-          )}
-        </p>
-      ) : (
-        <Skeleton className="mt-1 h-6 w-24" />
-      )}
     </div>
   );
 }
@@ -88,7 +68,7 @@ export function OptionsStep({ plan }: { plan: BookingPlan }): ReactElement {
         <div ref={fieldsRef} className="space-y-4">
           <VehicleChoices plan={plan} />
           <Extras plan={plan} issues={issues} />
-          <div className="grid grid-cols-2 gap-2 pt-1">
+          <div className="grid grid-cols-2 gap-2">
             <Select
               label={t('booking.options.category')}
               isLabelHidden
@@ -97,28 +77,15 @@ export function OptionsStep({ plan }: { plan: BookingPlan }): ReactElement {
               value={draft.category}
               onValueChange={(category) => setOptions({ category })}
             />
-            <Select
-              label={t('booking.options.when')}
-              isLabelHidden
-              icon={draft.scheduledAt === null ? flash : calendarOutline}
-              options={[
-                { value: 'now', label: t('booking.confirm.pickupNow') },
-                { value: 'later', label: t('booking.options.schedule') },
-              ]}
-              value={draft.scheduledAt === null ? 'now' : 'later'}
-              onValueChange={(value) =>
-                setOptions({ scheduledAt: value === 'now' ? null : plan.pickupTimeRange.suggestedAt })
-              }
-            />
-            <TimeFields plan={plan} />
             <PromoField plan={plan} />
+            <TimeFields plan={plan} />
           </div>
         </div>
       </PanelBody>
       <PanelFooter>
         <RouteErrorNotice plan={plan} />
         <div className="flex items-center gap-4">
-          <TotalPrice plan={plan} />
+          <TotalPrice fare={plan.fare} market={market} />
           <Button size="large" className="flex-1" disabled={!plan.route} onClick={reviewOrder}>
             {t('booking.options.next')}
           </Button>

@@ -1,11 +1,11 @@
 import { findIssue, useDraftActions, type BookingPlan } from '@oriole/client/booking';
 import { useFormatters } from '@oriole/client/formatting';
-import { timeOutline } from 'ionicons/icons';
+import { calendarOutline, flash, timeOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField, Select } from '../../../components';
 
-/** The pickup time of a scheduled order and the requested delivery times, as cells of a two-column grid. */
+/** When to pick up and when to deliver, as cells of a two-column grid. */
 export function TimeFields({ plan }: { plan: BookingPlan }): ReactElement {
   const { t } = useTranslation(['translation', 'web']);
   const { draft, market, issues, pickupTimeRange, deliveryTimeRanges } = plan;
@@ -22,11 +22,33 @@ export function TimeFields({ plan }: { plan: BookingPlan }): ReactElement {
 
   return (
     <>
+      <Select
+        label={t('booking.options.when')}
+        isLabelHidden
+        icon={draft.scheduledAt === null ? flash : calendarOutline}
+        options={[
+          { value: 'now', label: t('booking.confirm.pickupNow') },
+          { value: 'later', label: t('booking.options.schedule') },
+        ]}
+        value={draft.scheduledAt === null ? 'now' : 'later'}
+        onValueChange={(value) => setOptions({ scheduledAt: value === 'now' ? null : pickupTimeRange.suggestedAt })}
+      />
+      <Select
+        label={t('booking.options.deliveryTime')}
+        isLabelHidden
+        icon={timeOutline}
+        options={[
+          { value: 'earliest', label: t('web:booking.deliverEarliest') },
+          { value: 'requested', label: t('web:booking.deliverAtSetTime') },
+        ]}
+        value={hasDeliveryTimes ? 'requested' : 'earliest'}
+        onValueChange={selectDeliveryMode}
+      />
       {draft.scheduledAt !== null && (
         <DateTimeField
           label={t('booking.options.pickupTime')}
           hint={t('booking.options.scheduleHint')}
-          className="col-span-2 my-2"
+          className="col-span-2 mt-2"
           timeZone={market.timeZone}
           value={draft.scheduledAt}
           minimumAt={pickupTimeRange.minimumAt}
@@ -35,18 +57,6 @@ export function TimeFields({ plan }: { plan: BookingPlan }): ReactElement {
           onChange={(scheduledAt) => scheduledAt !== null && setOptions({ scheduledAt })}
         />
       )}
-      <Select
-        label={t('booking.options.deliveryTime')}
-        isLabelHidden
-        icon={timeOutline}
-        className={hasDeliveryTimes ? 'col-span-2' : undefined}
-        options={[
-          { value: 'earliest', label: t('web:booking.deliverEarliest') },
-          { value: 'requested', label: t('web:booking.deliverAtSetTime') },
-        ]}
-        value={hasDeliveryTimes ? 'requested' : 'earliest'}
-        onValueChange={selectDeliveryMode}
-      />
       {hasDeliveryTimes &&
         draft.dropoffs.map(({ id, title, requestedDeliveryAt }, index) => {
           const range = deliveryTimeRanges[index + 1];
@@ -56,7 +66,7 @@ export function TimeFields({ plan }: { plan: BookingPlan }): ReactElement {
               label={t('web:booking.deliveryTimeAt', { number: index + 1, title })}
               hint={range && t('booking.options.earliestAt', { time: formatDayAndTime(range.minimumAt) })}
               isOptional
-              className="col-span-2 my-2"
+              className="col-span-2 mt-2"
               timeZone={market.timeZone}
               value={requestedDeliveryAt}
               minimumAt={range?.minimumAt}

@@ -25,7 +25,7 @@ export function VehicleChoices({ plan }: { plan: BookingPlan }): ReactElement {
               checked={vehicleType.id === plan.vehicleType?.id}
               onChange={() => setOptions({ vehicleTypeId: vehicleType.id })}
             >
-              <Artwork name={`vehicle-${vehicleType.vehicleClass}`} className="-ml-1 -mt-2 h-[70px]" />
+              <Artwork name={`vehicle-${vehicleType.vehicleClass}`} className="-ml-1 -mt-2 h-16" />
               <span className="flex justify-between gap-2 text-body font-bold">
                 <span className="truncate">{localize(vehicleType.name)}</span>
                 <span className="tabular-nums">{price !== null && formatAmount(price)}</span>
