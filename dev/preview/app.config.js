@@ -1,3 +1,3 @@
-const { name, slug, version } = require('../../app.json').expo;
+const { name, slug, version, userInterfaceStyle } = require('../../app.json').expo;
 
-module.exports = { name, slug, version, platforms: ['web'] };
+module.exports = { name, slug, version, userInterfaceStyle, platforms: ['web'] };

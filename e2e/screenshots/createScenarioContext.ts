@@ -36,8 +36,8 @@ export function createScenarioContext(page: Page, variant: Variant, scenarioMark
     userOptions: { marketId: scenarioMarket.market.id, language: variant.language },
     openApp: (user, deviceState) => openPreview(page, user, deviceState),
 
-    async capture(name, { height = variant.viewport.height } = {}) {
-      await page.setViewportSize({ ...variant.viewport, height });
+    async capture(name, viewport) {
+      await page.setViewportSize({ ...variant.viewport, ...viewport });
       await waitUntilSettled(page);
       await page.screenshot({ path: getScreenshotPath(variant, name), caret: 'initial' });
       await page.setViewportSize(variant.viewport);

@@ -40,8 +40,8 @@ export interface ScenarioContext extends ScenarioMarket {
   userOptions: { marketId: string; language: Language };
   /** Loads the phone preview, signed in as `user` when one is given. */
   openApp: (user?: { customToken: string }, deviceState?: DeviceState) => Promise<void>;
-  /** Saves `screenshots/<variant>/<name>.png`. `height` stretches the viewport, to show a long page whole. */
-  capture: (name: string, options?: { height?: number }) => Promise<void>;
+  /** Saves `screenshots/<variant>/<name>.png`. `viewport` applies to this picture only, such as to show a long page whole. */
+  capture: (name: string, viewport?: Partial<Variant['viewport']>) => Promise<void>;
   /** Clicks the last visible control whose accessible name contains `name`. */
   press: (name: string | RegExp, role?: Parameters<Page['getByRole']>[0]) => Promise<void>;
   /** Holds back requests to a callable or to Firestore, to show a loading state. Returns the function that releases them. */

@@ -10,10 +10,10 @@ interface AvatarProps {
   tone?: 'brand' | 'soft';
 }
 
-/** The first letters of the last two words: `Tan Mei Ling` gives `ML`, and `陳美玲` gives `陳`. */
+/** The first letters of the first and last words: `Mei Ling Tan` gives `MT`, and `陳美玲` gives `陳`. */
 function getInitials(name: string): string {
-  const words = name.split(/\s+/).filter(Boolean).slice(-2);
-  return words.map((word) => [...word][0]?.toUpperCase()).join('');
+  const [firstWord = '', ...laterWords] = name.trim().split(/\s+/);
+  return [firstWord, ...laterWords.slice(-1)].map((word) => [...word][0]?.toUpperCase()).join('');
 }
 
 export function Avatar({ name, size = 48, tone = 'soft' }: AvatarProps): ReactElement {

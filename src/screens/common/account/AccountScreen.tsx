@@ -9,13 +9,15 @@ import { useServices } from '@/services';
 import { AccountExitSection } from './AccountExitSection';
 import { PreferencesSection } from './PreferencesSection';
 
+const LONG_NAME_LENGTH = 20;
+
 function AccountSummary({ user, onEdit }: { user: User; onEdit: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-4">
       <Avatar name={user.name} size={72} tone="brand" />
       <View className="flex-1">
-        <Text variant="titleSmall" numberOfLines={3}>
+        <Text variant={user.name.length > LONG_NAME_LENGTH ? 'body' : 'titleSmall'} weight="bold">
           {user.name}
         </Text>
         <Text tone="muted">{formatInternationalPhone(user.phone)}</Text>

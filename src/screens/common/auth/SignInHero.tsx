@@ -16,12 +16,12 @@ export function SignInHero(): ReactElement {
   const isShortWindow = height < SHORT_WINDOW_HEIGHT;
 
   return (
-    <View className="-mb-11 grow overflow-hidden bg-brand">
+    <View className="-mb-7 grow overflow-hidden bg-brand">
       <View className="absolute bottom-0">
         <Hero aria-hidden width={width} height={width / HERO_ASPECT_RATIO} />
       </View>
       <View
-        className={isShortWindow ? 'gap-1.5 px-gutter pb-[176px]' : 'gap-4 px-gutter pb-[240px]'}
+        className={isShortWindow ? 'gap-1.5 px-gutter pb-[180px]' : 'gap-4 px-gutter pb-[240px]'}
         style={{ paddingTop: insets.top + 10 }}
       >
         <View className="flex-row items-center gap-2">

@@ -35,7 +35,7 @@ export const common = {
     title: 'No connection',
     banner: 'You’re seeing what was last saved.',
     stateTitle: 'You’re not connected',
-    stateMessage: 'This will load once you’re back online.',
+    stateMessage: 'Check your internet, then try again.',
   },
   discard: {
     title: 'Discard what you typed?',

@@ -26,7 +26,7 @@ export const profile = {
   deletion: {
     action: 'Delete account',
     title: 'This can’t be undone',
-    blockedTitle: 'You can’t delete your account yet',
+    blockedTitle: 'You can’t delete it yet',
     erasedTitle: 'What we erase',
     erased: 'Your name, number, addresses, chats, photos and signatures.',
     keptTitle: 'What we keep',

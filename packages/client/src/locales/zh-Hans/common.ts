@@ -37,7 +37,7 @@ export const common: typeof english = {
     title: '没有网络连接',
     banner: '当前显示上次保存的内容。',
     stateTitle: '当前没有联网',
-    stateMessage: '恢复联网后即可加载。',
+    stateMessage: '请检查网络后再试一次。',
   },
   discard: {
     title: '要放弃已输入的内容吗？',

@@ -37,7 +37,7 @@ export const common: typeof english = {
     title: '沒有網路連線',
     banner: '目前顯示上次儲存的內容。',
     stateTitle: '目前沒有連線',
-    stateMessage: '恢復連線後便會載入。',
+    stateMessage: '請檢查網路後再試一次。',
   },
   discard: {
     title: '要捨棄已輸入的內容嗎？',
