@@ -1,5 +1,5 @@
 import { TEXT_LIMITS, type Coordinate, type Language, type Place } from '@oriole/domain';
-import { HAN_PATTERN, toSimplifiedChinese } from './normaliseText';
+import { toSimplifiedChinese } from './normaliseText';
 
 export const EntryKind = {
   /** A row of the address file. */
@@ -41,7 +41,7 @@ export function localiseText(english: string, chinese: string, language: Languag
   if (language === 'en') {
     return english || chinese;
   }
-  return language === 'zh-Hans' && HAN_PATTERN.test(chinese) ? toSimplifiedChinese(chinese) : chinese || english;
+  return language === 'zh-Hans' && chinese ? toSimplifiedChinese(chinese) : chinese || english;
 }
 
 export function formatEntry(entry: Entry, language: Language, isNameFirst: boolean): Place {

@@ -1,7 +1,5 @@
 import { Converter } from 'opencc-js/t2cn';
 
-export const HAN_PATTERN = /\p{Script=Han}/u;
-
 /** Variants that people type for one another, and that OpenCC keeps apart. */
 const HAN_VARIANTS: Partial<Record<string, string>> = { 邨: '村', 窰: '窑', 著: '着', 褔: '福' };
 const HAN_DIGITS = '〇一二三四五六七八九';

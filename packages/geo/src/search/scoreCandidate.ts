@@ -9,7 +9,7 @@ export interface Match {
   score: number;
   /** The share of the required tokens' weight that the entry matches, exactly or not. */
   matchedShare: number;
-  /** True when the entry has every required token as it was typed. */
+  /** True when the entry has every required token as it was typed, and its address's tokens in their order. */
   isExact: boolean;
   /** The weight of the query tokens that spell out a whole name, address or postcode of the entry; else 0. */
   wholeFieldWeight: number;
@@ -67,6 +67,9 @@ export function scoreCandidate(queryTokens: QueryToken[], candidate: Candidate):
   const lostWeight =
     sumBy(queryTokens, (token) => token.weight) -
     sumBy(runs, (run) => run.earnedWeight * (run.field >= Field.CONTEXT ? CONTEXT_WEIGHT_SHARE : 1));
+  const isAddressScrambled = [Field.ADDRESS, Field.ADDRESS_ZH].some(
+    (field) => runs.filter((run) => run.field === field).length > MAX_WHOLE_FIELD_RUN_COUNT,
+  );
   const isEveryTokenMatched = sumBy(runs, (run) => run.requiredCount) === requiredTokens.length;
 
   return {
@@ -75,7 +78,7 @@ export function scoreCandidate(queryTokens: QueryToken[], candidate: Candidate):
     matchedShare: isEveryTokenMatched
       ? 1
       : sumBy(runs, (run) => run.requiredWeight) / sumBy(requiredTokens, (token) => token.weight),
-    isExact: sumBy(runs, (run) => run.exactRequiredCount) === requiredTokens.length,
+    isExact: sumBy(runs, (run) => run.exactRequiredCount) === requiredTokens.length && !isAddressScrambled,
     wholeFieldWeight,
     isNameMatched: nameCoverage > 0 && nameCoverage >= addressCoverage,
     runCount: runs.length,

@@ -1,5 +1,4 @@
 import { expandAbbreviation } from './abbreviations';
-import { HAN_PATTERN } from './normaliseText';
 
 /** A Taiwanese section, lane or alley such as 225巷, an ordinal, a number, a Han character or a word. */
 const TOKEN_PATTERN = /\d+(?:[段巷弄]|(?:st|nd|rd|th)\b)?|\p{Script=Han}|[^\P{L}\p{Script=Han}]+/gu;
@@ -25,22 +24,25 @@ export function isNumberToken(token: string): boolean {
 }
 
 export function isHanToken(token: string): boolean {
-  return !isNumberToken(token) && HAN_PATTERN.test(token);
+  return /^\p{Script=Han}/u.test(token);
 }
 
 export function isWordToken(token: string): boolean {
-  return !isNumberToken(token) && !HAN_PATTERN.test(token);
+  return !isNumberToken(token) && !isHanToken(token);
 }
 
 /** The terms that the full-text index holds. Chinese has no spaces, so each adjacent pair of characters is a term. */
 export function listIndexTerms(tokens: string[]): string[] {
-  return tokens.flatMap((token, index) => {
-    if (!isHanToken(token)) {
-      return token;
+  const terms: string[] = [];
+  let previousHanToken = '';
+  for (const token of tokens) {
+    const isHan = isHanToken(token);
+    if (!isHan || previousHanToken) {
+      terms.push(isHan ? previousHanToken + token : token);
     }
-    const nextToken = tokens[index + 1];
-    return nextToken && isHanToken(nextToken) ? token + nextToken : [];
-  });
+    previousHanToken = isHan ? token : '';
+  }
+  return terms;
 }
 
 /** A term for a complete name. It finds "Lentor Villas" however many entries have both words. */

@@ -16,17 +16,21 @@ interface TokenisedEntry {
 const ORDINARY_PLACE_EXTRA_LENGTH = 3;
 
 // Terms arrive already tokenised, and ranking uses `entries.tokens`, so FTS5 stores neither text nor positions.
+// FTS5 seeks to a page and then scans it, so small pages make the intersection of frequent terms far faster.
 const CREATE_TABLES = `
   CREATE TABLE entries (
     id INTEGER PRIMARY KEY, kind INTEGER, prominence INTEGER, lat REAL, lng REAL, cell INTEGER, tokens TEXT,
     name TEXT, nameZh TEXT, address TEXT, addressZh TEXT, district TEXT, districtZh TEXT, postcode TEXT
   );
   CREATE VIRTUAL TABLE entry_terms USING fts5(terms, content='', detail=none, columnsize=0, tokenize=ascii);
+  INSERT INTO entry_terms (entry_terms, rank) VALUES ('pgsz', 64);
   CREATE TABLE terms (term TEXT PRIMARY KEY, entryCount INTEGER) WITHOUT ROWID;
+  CREATE TEMP TABLE staged_terms (id INTEGER PRIMARY KEY, terms TEXT);
 `;
 
 // `terms` serves spelling and completion, so it leaves out the cell and whole-name terms.
 const FINISH_TABLES = `
+  INSERT INTO entry_terms (rowid, terms) SELECT id, terms FROM staged_terms;
   INSERT INTO entry_terms (entry_terms) VALUES ('optimize');
   CREATE VIRTUAL TABLE temp.vocabulary USING fts5vocab(main, entry_terms, row);
   INSERT INTO terms SELECT term, doc FROM temp.vocabulary WHERE term NOT GLOB '0[cn]*';
@@ -36,7 +40,7 @@ const FINISH_TABLES = `
 export function writeAddressIndex(database: Database, entries: Entry[]): void {
   database.exec(CREATE_TABLES);
   const insertEntry = database.prepare('INSERT INTO entries VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
-  const insertTerms = database.prepare('INSERT INTO entry_terms (rowid, terms) VALUES (?, ?)');
+  const insertTerms = database.prepare('INSERT INTO staged_terms VALUES (?, ?)');
 
   sortByProbability(tokeniseEntries(entries)).forEach(({ entry, tokens, terms }, index) => {
     const { kind, prominence, lat, lng, name, nameZh, address, addressZh, district, districtZh, postcode } = entry;

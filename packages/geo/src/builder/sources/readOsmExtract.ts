@@ -43,7 +43,10 @@ export function readOsmExtract(filePath: string): Promise<OsmExtract> {
       elements.forEach((element) => addElement(extract, namedWays, element));
     });
     parser.end(bytes);
-    await finished(parser);
+    // The parser's own message for an incomplete block is only "input format error".
+    await finished(parser).catch((cause: unknown) => {
+      throw new Error('the file is truncated or in another format', { cause });
+    });
 
     for (const { tags, nodeIds } of namedWays) {
       const positions = [...new Set(nodeIds)].map((id) => extract.nodePositions.get(id)).filter((value) => !!value);
