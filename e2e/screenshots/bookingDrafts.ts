@@ -1,10 +1,11 @@
-import { EMPTY_DRAFT, type BookingDraft, type DraftStop } from '../../packages/client/src/booking/draft';
+import type { Client } from '@oriole/client/core';
 import type { Place } from '@oriole/domain';
 import { bookingSlice } from '../../packages/client/src/booking/bookingSlice';
+import { EMPTY_DRAFT, type BookingDraft, type DraftStop } from '../../packages/client/src/booking/draft';
 import { createCustomer, createStopFixture, offsetPosition, type SignedInUser } from '../../test/harness';
 import type { DeviceState, ScenarioContext } from './scenario';
 
-declare const oriolePreview: { services: { client: { store: { dispatch: (action: unknown) => void } } } };
+declare const oriolePreview: { services: { client: Client } };
 
 const CONTACT_NAMES = [
   'Mei Ling',
@@ -60,4 +61,9 @@ export async function openBookTab(
 export async function loadDraft({ page, market }: ScenarioContext, draft: BookingDraft): Promise<void> {
   const action = bookingSlice.actions.draftReplaced({ marketId: market.id, draft });
   await page.evaluate((draftAction) => oriolePreview.services.client.store.dispatch(draftAction), action);
+}
+
+/** Returns the Book tab to its state before the first catalog arrives. */
+export async function resetCatalog({ page }: ScenarioContext): Promise<void> {
+  await page.evaluate(() => oriolePreview.services.client.queryClient.resetQueries({ queryKey: ['catalog'] }));
 }

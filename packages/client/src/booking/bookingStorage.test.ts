@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createDraftFixture } from '../../../../test/fixtures/drafts';
-import { MemoryStorage } from '../../../../test/fixtures/MemoryStorage';
+import { MemoryStorage } from '../../../../test/phone/MemoryStorage';
 import { sessionSlice } from '../core/session';
 import { createStore, type AppStore } from '../provider/store';
 import { bookingSlice, selectMarketBooking } from './bookingSlice';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DomainError } from '@oriole/domain';
-import { MemoryStorage } from '../../../../test/fixtures/MemoryStorage';
+import { MemoryStorage } from '../../../../test/phone/MemoryStorage';
 import {
   connectClientApp,
   createCustomer,

@@ -1,6 +1,7 @@
 import { describeAddOnDetails, describeStop, type BookingPlan } from '@oriole/client/booking';
 import { tokens } from '@oriole/client/design';
 import { joinDetails, useFormatters } from '@oriole/client/formatting';
+import { sumCodAmounts } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,6 +39,7 @@ export function OrderSummary({ plan }: { plan: BookingPlan }): ReactElement {
   const { t } = useTranslation();
   const { market, stops, booking } = plan;
   const formatters = useFormatters(market);
+  const codStops = stops.filter(({ codAmount }) => codAmount !== null);
   const addOnDetails = booking ? describeAddOnDetails(booking, t, formatters) : [];
 
   return (
@@ -52,9 +54,9 @@ export function OrderSummary({ plan }: { plan: BookingPlan }): ReactElement {
             stop={{ kind: stop.kind, number: stop.seq }}
             title={stop.title}
             subtitle={joinDetails(
-              describeStop(stop),
               stop.requestedDeliveryAt !== null &&
                 t('booking.confirm.deliverAt', { time: formatters.formatDayAndTime(stop.requestedDeliveryAt) }),
+              describeStop(stop),
             )}
             trailing={
               stop.codAmount !== null && (
@@ -70,6 +72,11 @@ export function OrderSummary({ plan }: { plan: BookingPlan }): ReactElement {
           />
         ))}
       </View>
+      {codStops.length > 1 && (
+        <Text variant="caption" tone="secondary" className="text-right">
+          {t('booking.addOns.codTotal', { total: formatters.formatAmount(sumCodAmounts(codStops) ?? 0) })}
+        </Text>
+      )}
       {addOnDetails.length > 0 && <Divider />}
       {addOnDetails.map(({ addOnId, text }) => (
         <View key={addOnId} accessible className="flex-row items-center gap-3">

@@ -9,27 +9,36 @@ interface AddOnInputsProps {
   plan: BookingPlan;
 }
 
+/** A field, not a stepper: floors above 20 are common in these cities. */
+function parseFloor(text: string): number {
+  return Math.min(Number(text.normalize('NFKC').replace(/\D/g, '')), MAX_FLOOR);
+}
+
 export function MovingInputs({ plan: { draft, market } }: AddOnInputsProps): ReactElement {
   const { t } = useTranslation();
   const { setOptions } = useDraftActions(market.id);
   const { moving } = draft;
   return (
-    <View className="gap-2">
+    <View className="flex-row gap-3">
       {(['pickup', 'dropoff'] as const).map((end) => (
-        <Card key={end} isPadded={false} className="px-4 py-1">
-          <NumberStepper
+        <View key={end} className="flex-1">
+          <TextField
             label={t(`booking.addOns.${end}Floor`)}
-            value={moving[end].floor}
-            min={0}
-            max={MAX_FLOOR}
-            onChange={(floor) => setOptions({ moving: { ...moving, [end]: { ...moving[end], floor } } })}
+            inputMode="numeric"
+            placeholder="0"
+            selectTextOnFocus
+            value={moving[end].floor === 0 ? '' : String(moving[end].floor)}
+            onChangeText={(text) =>
+              setOptions({ moving: { ...moving, [end]: { ...moving[end], floor: parseFloor(text) } } })
+            }
           />
           <Checkbox
             label={t(`booking.addOns.${end}Lift`)}
             isChecked={moving[end].hasLift}
             onChange={(hasLift) => setOptions({ moving: { ...moving, [end]: { ...moving[end], hasLift } } })}
+            className="-mb-2 px-1"
           />
-        </Card>
+        </View>
       ))}
     </View>
   );

@@ -22,15 +22,17 @@ export function CategorySection({ plan: { draft, market } }: { plan: BookingPlan
           >
             <Icon name={CATEGORY_ICONS[category]} size={22} />
             {/* The negative margin lends the card's padding to the longest label. */}
-            <Text
-              variant="bodySmall"
-              weight="semibold"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              className="-mx-2.5 text-center"
-            >
-              {t(`catalog.categories.${category}`)}
-            </Text>
+            <View className="-mx-2.5 self-stretch">
+              <Text
+                variant="bodySmall"
+                weight="semibold"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                className="text-center"
+              >
+                {t(`catalog.categories.${category}`)}
+              </Text>
+            </View>
             {category === draft.category && (
               <View className="absolute right-1 top-1">
                 <Icon name="checkmark-circle" />

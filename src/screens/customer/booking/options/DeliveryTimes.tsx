@@ -22,6 +22,10 @@ function DeliveryTimeRow({ plan, stop, isOnlyDropoff = false }: DeliveryTimeRowP
   const range = plan.deliveryTimeRanges[stop.seq];
   const issue = findIssue(plan.issues, 'deliveryTime', stop.id);
 
+  const time =
+    stop.requestedDeliveryAt === null ? t('booking.options.earliest') : formatDayAndTime(stop.requestedDeliveryAt);
+  const openPicker = range && (() => setIsPickerVisible(true));
+
   function selectTime(requestedDeliveryAt: EpochMs | null): void {
     updateStop(stop.id, { requestedDeliveryAt });
     setIsPickerVisible(false);
@@ -29,16 +33,16 @@ function DeliveryTimeRow({ plan, stop, isOnlyDropoff = false }: DeliveryTimeRowP
 
   return (
     <View>
-      <ListRow
-        leading={
-          isOnlyDropoff ? <Icon name="alarm-outline" size={22} /> : <StopBadge kind="dropoff" number={stop.seq} />
-        }
-        title={isOnlyDropoff ? t('booking.options.deliveryTime') : stop.title}
-        value={
-          stop.requestedDeliveryAt === null ? t('booking.options.earliest') : formatDayAndTime(stop.requestedDeliveryAt)
-        }
-        onPress={range && (() => setIsPickerVisible(true))}
-      />
+      {isOnlyDropoff ? (
+        <ListRow icon="alarm-outline" title={t('booking.options.deliveryTime')} value={time} onPress={openPicker} />
+      ) : (
+        <ListRow
+          leading={<StopBadge kind="dropoff" number={stop.seq} />}
+          title={stop.title}
+          subtitle={time}
+          onPress={openPicker}
+        />
+      )}
       <FieldError message={issue} className="pb-3" />
       {range && (
         <DateTimeSheet

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ChoiceCard, FieldError, Radio, SectionHeader, Skeleton, Text, VehicleArtwork } from '@/components';
 
-const ARTWORK_WIDTH_PER_WINDOW_WIDTH = 0.24;
+const ARTWORK_WIDTH_PER_WINDOW_WIDTH = 0.22;
 
 function VehicleCard({ plan, quote }: { plan: BookingPlan; quote: VehicleQuote }): ReactElement {
   const { t } = useTranslation();
@@ -36,15 +36,7 @@ function VehicleCard({ plan, quote }: { plan: BookingPlan; quote: VehicleQuote }
         width={(width * ARTWORK_WIDTH_PER_WINDOW_WIDTH) / Math.max(1, fontScale)}
       />
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text weight="bold">{name}</Text>
-          {plan.isLoading && <Skeleton className="h-4 w-14" />}
-          {price !== null && (
-            <Text weight="bold" isTabular>
-              {price}
-            </Text>
-          )}
-        </View>
+        <Text weight="bold">{name}</Text>
         <Text variant="caption" tone="secondary">
           {weight}
         </Text>
@@ -52,6 +44,12 @@ function VehicleCard({ plan, quote }: { plan: BookingPlan; quote: VehicleQuote }
           {size}
         </Text>
       </View>
+      {plan.isLoading && <Skeleton className="h-4 w-14" />}
+      {price !== null && (
+        <Text weight="bold" isTabular maxFontSizeMultiplier={1.4}>
+          {price}
+        </Text>
+      )}
       <Radio isSelected={isSelected} />
     </ChoiceCard>
   );

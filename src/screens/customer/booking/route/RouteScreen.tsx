@@ -5,10 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  createStopMarker,
   MapButton,
   MapScreen,
   MarketMap,
+  OfflineBanner,
   ProgressBar,
   QueryState,
   Screen,
@@ -19,10 +19,11 @@ import {
 } from '@/components';
 import { RecoveredOrderDialog } from '../RecoveredOrderDialog';
 import { RouteFooter } from './RouteFooter';
+import { listRouteMarkers } from './routeMarkers';
 import { RouteTopBar } from './RouteTopBar';
 import { StopList } from './StopList';
 
-const MIN_MAP_SHARE = 0.32;
+const MIN_MAP_SHARE = 0.38;
 
 function RouteSkeleton(): ReactElement {
   return (
@@ -43,14 +44,6 @@ function RoutePlanner({ catalog }: { catalog: MarketCatalog }): ReactElement {
   const formatters = useFormatters(market);
   const [cameraRevision, setCameraRevision] = useState(0);
 
-  const markers = stops.map(({ id, lat, lng, kind, seq }) =>
-    createStopMarker({
-      id,
-      coordinate: { lat, lng },
-      stop: { kind, number: seq },
-      callout: kind === 'pickup' ? t('catalog.stopKinds.pickup') : undefined,
-    }),
-  );
   const routeSummary = route ? (
     <Text variant="bodySmall" weight="semibold" isTabular aria-live="polite" className="max-w-[48%] text-right">
       {describeRoute(route, formatters)}
@@ -67,13 +60,14 @@ function RoutePlanner({ catalog }: { catalog: MarketCatalog }): ReactElement {
     <MapScreen
       minMapShare={MIN_MAP_SHARE}
       topBar={<RouteTopBar market={market} />}
+      banner={!plan.canRetry && <OfflineBanner />}
       map={(padding) => (
         <MarketMap
           market={market}
           padding={padding}
           camera={{ kind: 'fit', coordinates: stops, revision: cameraRevision }}
           lines={lines}
-          markers={markers}
+          markers={listRouteMarkers(stops)}
           accessibilityLabel={t('booking.route.map')}
         />
       )}

@@ -65,7 +65,7 @@ export function SortableStopRow({ stop, plan, isEditing }: SortableStopRowProps)
       <StopRow
         stop={{ kind, number: seq, status: error ? 'failed' : 'pending' }}
         title={title}
-        subtitle={error ?? subtitle}
+        subtitle={isEditing ? stop.contactName : subtitle}
         accessibilityLabel={joinDetails(getStopLabel(stop, t), title, subtitle, error)}
         isFirst={kind === 'pickup'}
         isLast={id === plan.draft.dropoffs.at(-1)?.id}

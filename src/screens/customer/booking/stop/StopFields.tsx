@@ -83,6 +83,7 @@ export function StopFields({ form, market, kind }: StopFieldsProps): ReactElemen
           control={control}
           name="unit"
           label={t('booking.stop.unit')}
+          placeholder={t('booking.stop.unitPlaceholder')}
           autoCorrect={false}
           className="flex-1"
           {...getNextFieldProps(kind === 'dropoff' ? 'codAmountText' : 'note')}

@@ -47,22 +47,24 @@ function SuggestionRow({ market, suggestion, text, onPress }: SuggestionRowProps
     >
       <IconBadge name={SUGGESTION_ICONS[kind]} tone={kind === 'result' ? 'neutral' : 'warning'} />
       <View className="flex-1">
-        <Text numberOfLines={2}>
-          {splitByMatch(title, text).map((part, index) => (
-            <Text key={index} weight={part.isMatch ? 'bold' : 'medium'}>
-              {part.text}
-            </Text>
-          ))}
-        </Text>
+        <View className="flex-row items-baseline gap-2">
+          <Text numberOfLines={2} className="flex-1">
+            {splitByMatch(title, text).map((part, index) => (
+              <Text key={index} weight={part.isMatch ? 'bold' : 'medium'}>
+                {part.text}
+              </Text>
+            ))}
+          </Text>
+          <Text variant="caption" tone="muted" isTabular>
+            {distance}
+          </Text>
+        </View>
         {subtitle !== '' && (
           <Text variant="bodySmall" tone="muted" numberOfLines={2}>
             {subtitle}
           </Text>
         )}
       </View>
-      <Text variant="caption" tone="muted" isTabular>
-        {distance}
-      </Text>
     </Touchable>
   );
 }
