@@ -41,7 +41,7 @@ export function getControlFrameClasses(hasError: boolean): string {
 }
 
 export const CONTROL_CLASSES =
-  'w-full min-w-0 flex-1 self-stretch bg-transparent !outline-none placeholder:text-muted dark:placeholder:text-dark-muted';
+  'w-full min-w-0 flex-1 self-stretch text-ellipsis bg-transparent !outline-none placeholder:text-muted dark:placeholder:text-dark-muted';
 
 /** Connects a label, a hint and an error to the control that `children` renders. */
 export function Field({

@@ -116,6 +116,15 @@ describe('cells', () => {
     expect(listDropoffs(parseLines('Address', typedAddress))).toMatchObject([{ address }]);
   });
 
+  test.each([
+    ['68 Orchard Road, #04-12, Singapore 238839', '#04-12'],
+    ['Flat A, 12/F, Lucky Building, Nathan Road', 'Flat A 12/F'],
+    ['台北市信義區松智路1號5樓之2', '5樓之2'],
+    ['The Shops at 12F Flatiron Road', ''],
+  ])('takes the unit from the address %s', (address, unit) => {
+    expect(listDropoffs(parseLines('Address', `"${address}"`))).toMatchObject([{ address, unit }]);
+  });
+
   test('leaves a five-digit postcode in Taiwan unchanged', () => {
     expect(listDropoffs(parseDropoffText('Address\n11049', 'TW'))).toMatchObject([{ address: '11049' }]);
   });

@@ -1,5 +1,6 @@
 import { MAX_DROPOFF_COUNT, type CountryCode } from '@oriole/domain';
 import Papa from 'papaparse';
+import { findUnit, restorePostcode } from './addressText';
 import { identifyColumns, TEMPLATE_COLUMNS, type ImportColumn } from './importColumns';
 
 export const MAX_IMPORT_BYTES = 1024 * 1024;
@@ -117,18 +118,14 @@ function findTableProblem({ columns, rows, quoteErrorRowNumber }: Table): Import
   return overlongRow ? { code: 'extra_cells', rowNumber: overlongRow.rowNumber } : null;
 }
 
-/** Singapore's postcodes have six digits, and a spreadsheet drops a leading zero. */
-function restorePostcode(address: string, countryCode: CountryCode): string {
-  return countryCode === 'SG' ? address.replace(/(?<![\d#-])\d{5}$/, '0$&') : address;
-}
-
 function toDropoff({ cells }: Row, { columns }: Table, countryCode: CountryCode): DropoffCells {
   const getCell = (column: ImportColumn): string => cells[columns.indexOf(column)] ?? '';
   const postcode = getCell('postcode');
-  const address = getCell('address').includes(postcode) ? getCell('address') : `${getCell('address')} ${postcode}`;
+  const typedAddress = getCell('address');
+  const address = typedAddress.includes(postcode) ? typedAddress : `${typedAddress} ${postcode}`;
   return {
     address: restorePostcode(address.trim(), countryCode),
-    unit: getCell('unit'),
+    unit: getCell('unit') || findUnit(typedAddress),
     contactName: getCell('contactName'),
     // Some exports write a column of numbers with a decimal point.
     contactPhone: getCell('contactPhone').replace(/^(\d+)\.0+$/, '$1'),

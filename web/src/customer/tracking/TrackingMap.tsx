@@ -1,6 +1,6 @@
 import { useFormatters } from '@oriole/client/formatting';
 import { listJobRouteLines, useTracking } from '@oriole/client/orders';
-import { findCurrentStop, getStopStatus, isJobState, MINUTE_MS, type Stop } from '@oriole/domain';
+import { findCurrentStop, getStopStatus, isJobState, type Stop } from '@oriole/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MarketMap, PulseMarker, StopMarker, VehicleMarker } from '../../components';
@@ -10,7 +10,7 @@ export function TrackingMap({ job, market }: JobViewProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters(market);
   const { order, stops } = job;
-  const { driverPosition, arrivals } = useTracking(job, market, MINUTE_MS / 4);
+  const { driverPosition, arrivals } = useTracking(job, market);
   // The camera ignores the driver's position, so that it stays still while the vehicle moves.
   const plannedLines = useMemo(() => listJobRouteLines(stops, null), [stops]);
   const lines = useMemo(() => listJobRouteLines(stops, driverPosition), [stops, driverPosition]);

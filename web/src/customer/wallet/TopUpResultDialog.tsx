@@ -7,7 +7,7 @@ import { Button, Dialog, EmptyState } from '../../components';
 import { CopyButton } from '../CopyButton';
 
 const STATUS_ARTWORK = {
-  succeeded: 'state-delivered',
+  succeeded: 'state-empty-wallet',
   pending: 'state-review-pending',
   failed: 'state-error',
 } as const;

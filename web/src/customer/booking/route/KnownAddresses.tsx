@@ -1,9 +1,10 @@
 import { useAddressSearch, type AddressSuggestion } from '@oriole/client/booking';
 import type { Market } from '@oriole/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section } from '../../../components';
+import { Button, Section } from '../../../components';
 import { SuggestionContent } from './AddressSearch';
+import { SavedAddressesDialog } from './SavedAddressesDialog';
 
 const MAX_ADDRESS_COUNT = 6;
 
@@ -14,14 +15,21 @@ interface KnownAddressesProps {
 
 /** The first saved and recent addresses. The search field finds the others. */
 export function KnownAddresses({ market, onSelect }: KnownAddressesProps): ReactElement | null {
-  const { t } = useTranslation('web');
+  const { t } = useTranslation(['translation', 'web']);
+  const [isEditing, setIsEditing] = useState(false);
   const { suggestions } = useAddressSearch({ market, text: '', near: null });
 
-  if (suggestions.length === 0) {
+  const editButton = suggestions.some(({ kind }) => kind === 'saved') && (
+    <Button variant="ghost" size="small" className="-my-2 -mr-3" onClick={() => setIsEditing(true)}>
+      {t('common.edit')}
+    </Button>
+  );
+
+  if (suggestions.length === 0 && !isEditing) {
     return null;
   }
   return (
-    <Section title={t('booking.knownAddresses')} className="pt-2">
+    <Section title={t('web:booking.knownAddresses')} accessory={editButton} className="pt-2">
       <ul className="-mx-2.5">
         {suggestions.slice(0, MAX_ADDRESS_COUNT).map((suggestion) => (
           <li key={suggestion.key}>
@@ -35,6 +43,7 @@ export function KnownAddresses({ market, onSelect }: KnownAddressesProps): React
           </li>
         ))}
       </ul>
+      {isEditing && <SavedAddressesDialog marketId={market.id} onClose={() => setIsEditing(false)} />}
     </Section>
   );
 }
