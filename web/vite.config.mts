@@ -2,8 +2,8 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig, loadEnv, type Plugin } from 'vite';
-import launchMarkets from '../packages/domain/src/market/markets.json';
-import { parseWebSettings } from './src/app/settings';
+import launchMarkets from '../packages/domain/src/market/markets.json' with { type: 'json' };
+import { parseWebSettings } from './src/app/settings.mts';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 

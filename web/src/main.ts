@@ -2,7 +2,7 @@ import { FUNCTIONS_REGION } from '@oriole/domain';
 import { initializeApp } from 'firebase/app';
 import { getFunctions } from 'firebase/functions';
 import { renderApp } from './app/renderApp';
-import { parseWebSettings } from './app/settings';
+import { parseWebSettings } from './app/settings.mts';
 
 const settings = parseWebSettings(import.meta.env);
 const app = initializeApp({

@@ -1,4 +1,4 @@
-import { parseWebSettings } from './settings';
+import { parseWebSettings } from './settings.mts';
 
 const SETTINGS = {
   VITE_FIREBASE_API_KEY: 'key',
