@@ -4,5 +4,23 @@
  */
 export const INDEX_EXCEPTIONS = [
   // Equality filters only: Firestore merges the single-field indexes.
+  'accountSettlements: currency, status',
+  'driverLocations: isOnline, marketId',
+  'drivers: applicationState, marketId, status',
+  'images: orderId, ownerId',
+  'offers: driverId, orderId',
+  'offers: driverId, result',
+  'orders: alerts contains, marketId',
+  'orders: customerId, id',
+  'orders: customerId, state',
+  'orders: marketId, state',
+  'supportRequests: id, userId',
+  'supportRequests: marketId, status',
+  'supportRequests: orderId, userId',
   'users: phone, status',
+  'walletTransactions: currency, payoutStatus',
+  'walletTransactions: currency, status',
+  'walletTransactions: payoutStatus, userId',
+  'walletTransactions: status, userId',
+  'walletTransactions: type, userId',
 ];
