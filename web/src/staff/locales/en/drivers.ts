@@ -1,0 +1,111 @@
+export const drivers = {
+  drivers: {
+    back: 'All drivers',
+    city: 'City',
+    currentJob: 'Current job',
+    joinedAt: 'Joined',
+    submittedAt: 'Applied',
+    tabs: {
+      review: 'To review',
+      approved: 'Approved',
+      owing: 'Holding cash',
+      incomplete: 'Still applying',
+      suspended: 'Suspended',
+    },
+    statuses: {
+      draft: 'Not submitted',
+      submitted: 'Awaiting review',
+      returned: 'Returned',
+      offline: 'Offline',
+      online: 'Online',
+      onJob: 'On a job',
+      suspended: 'Suspended',
+    },
+    empty: {
+      review: {
+        title: 'No applications to review',
+        message: 'A driver appears here after sending their documents and passing the training.',
+      },
+      approved: {
+        title: 'No approved drivers yet',
+        message: 'Approve an application, and the driver can go online.',
+      },
+      owing: {
+        title: 'No cash outstanding',
+        message: 'Drivers who have cash to hand in appear here, largest amount first.',
+      },
+      incomplete: {
+        title: 'No unfinished applications',
+        message: 'Drivers who haven’t sent their application, or had it returned, appear here.',
+      },
+      suspended: {
+        title: 'Nobody is suspended',
+        message: 'A suspended driver stays here until you reinstate them.',
+      },
+    },
+    notFound: {
+      title: 'Driver not found',
+      message: 'Check the link, or search by phone or plate.',
+    },
+    documents: {
+      title: 'Documents',
+      licence: 'Driving licence',
+      identity: 'Identity card',
+      missing: 'No photo',
+    },
+    training: {
+      title: 'Training',
+      notTaken: 'Not taken',
+      passed: 'Passed, {{correctCount}} of {{questionCount}}',
+      failed: 'Failed, {{correctCount}} of {{questionCount}}',
+    },
+  },
+  review: {
+    approve: {
+      action: 'Approve',
+      title: 'Approve {{name}}?',
+      description: 'They can go online and take jobs straight away. Check that both documents match their name.',
+      done: '{{name}} is approved',
+    },
+    return: {
+      action: 'Return application',
+      title: 'Return {{name}}’s application?',
+      description: 'They can correct it and send it again.',
+      done: 'Application returned to {{name}}',
+    },
+    suspend: {
+      action: 'Suspend',
+      title: 'Suspend {{name}}?',
+      description: 'They get no more offers until you reinstate them.',
+      done: '{{name}} is suspended',
+    },
+    reinstate: {
+      action: 'Reinstate',
+      title: 'Reinstate {{name}}?',
+      description: 'The suspension ends. A driver who was never approved still needs a review.',
+      done: '{{name}} is reinstated',
+    },
+    reasonHint: 'The driver reads this in the app.',
+    activeJob: 'They’re on a job and can finish it. The order gets an alert on the live board.',
+    suspendedBecause: 'Suspended: {{reason}}',
+    returnedBecause: 'Application returned: {{reason}}',
+  },
+  ledger: {
+    title: 'Ledger',
+    entry: 'Entry',
+    owedByDriver: 'Cash to hand in',
+    owedToDriver: 'Oriole owes the driver',
+    cashLimit: 'Cash limit: {{amount}}',
+  },
+  settlement: {
+    action: 'Record settlement',
+    title: 'Settle with {{name}}',
+    description: 'Record money that has already changed hands. An entry can’t be removed.',
+    direction: 'Who paid',
+    received: 'The driver handed in cash',
+    paid: 'Oriole paid the driver',
+    balanceBefore: 'Balance now',
+    balanceAfter: 'Balance afterwards',
+    done: 'Settlement recorded',
+  },
+};

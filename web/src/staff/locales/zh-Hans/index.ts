@@ -1,0 +1,7 @@
+import { drivers } from './drivers';
+import { finance } from './finance';
+import { operations } from './operations';
+import { pricing } from './pricing';
+import { shell } from './shell';
+
+export const zhHans = { ...drivers, ...finance, ...operations, ...pricing, ...shell };

@@ -1,0 +1,106 @@
+import { useLiveQuery } from '@oriole/client/core';
+import { collectionPaths, type ImagePath, type RefusedAction } from '@oriole/domain';
+import { collection, query, where } from 'firebase/firestore';
+import type { ReactElement } from 'react';
+import { Section, StoredImage } from '../../components';
+import { useStaffTranslate, type StaffTranslate } from '../locales';
+import { FactList, type Fact } from '../shared/FactList';
+import { useScopedMarket } from '../shared/MarketScope';
+import { UserName } from '../shared/users';
+
+const EVENT_TYPES = {
+  arrive: 'arrived',
+  pick_up: 'picked_up',
+  complete_stop: 'stop_completed',
+  fail_stop: 'stop_failed',
+} as const;
+
+/** The shared error messages address the driver, so these codes have their own wording for staff. */
+const REFUSAL_CAUSES = [
+  'order_ended',
+  'job_not_assigned',
+  'action_out_of_sequence',
+  'signature_required',
+  'signature_blank',
+  'cash_confirmation_required',
+  'purchase_required',
+  'purchase_exceeds_budget',
+  'invalid_image',
+] as const;
+
+function listImages(action: RefusedAction['action'], t: StaffTranslate): { path: ImagePath | null; label: string }[] {
+  switch (action.type) {
+    case 'arrive':
+      return [];
+    case 'pick_up':
+      return [{ path: action.purchase?.receipt ?? null, label: t('orders.receipt.purchaseReceipt') }];
+    case 'complete_stop':
+      return [
+        { path: action.signature, label: t('staff:refused.signature') },
+        { path: action.photo, label: t('staff:refused.photo') },
+      ];
+    case 'fail_stop':
+      return [{ path: action.photo, label: t('staff:refused.photo') }];
+  }
+}
+
+function RefusedActionCard({ refusal }: { refusal: RefusedAction }): ReactElement {
+  const t = useStaffTranslate();
+  const { formatters } = useScopedMarket();
+  const { action, errorCode, cashAmount } = refusal;
+  const cause = REFUSAL_CAUSES.find((code) => code === errorCode) ?? 'invalid_input';
+  const facts: Fact[] = [
+    { label: t('staff:refused.cause'), value: t(`staff:refused.causes.${cause}`) },
+    { label: t('staff:people.roles.driver'), value: <UserName userId={refusal.driverId} /> },
+    { label: t('staff:refused.occurredAt'), value: formatters.formatDayAndTime(refusal.occurredAt) },
+    { label: t('staff:refused.cash'), value: cashAmount > 0 && formatters.formatAmount(cashAmount) },
+    {
+      label: t('staff:order.purchaseCost'),
+      value: action.type === 'pick_up' && action.purchase && formatters.formatAmount(action.purchase.cost),
+    },
+    { label: t('staff:refused.signer'), value: action.type === 'complete_stop' && action.signerName },
+    {
+      label: t('staff:fields.reasonLabel'),
+      value: action.type === 'fail_stop' && t(`catalog.failureReasons.${action.reason}`),
+    },
+    { label: t('staff:refused.note'), value: action.type === 'fail_stop' && action.note },
+  ];
+  const stopSeq = action.type === 'pick_up' ? 0 : action.stopSeq;
+  const stop = stopSeq === 0 ? t('catalog.stopKinds.pickup') : t('catalog.stopKinds.dropoff', { number: stopSeq });
+
+  return (
+    <li className="space-y-2 rounded-inset border p-3">
+      <p className="font-semibold">{t(`staff:events.${EVENT_TYPES[action.type]}`, { stop })}</p>
+      <FactList facts={facts} />
+      <div className="flex gap-2 empty:hidden">
+        {listImages(action, t).map(
+          ({ path, label }) => path && <StoredImage key={label} path={path} label={label} className="h-16 w-24" />,
+        )}
+      </div>
+    </li>
+  );
+}
+
+/** The steps that a driver took and the server refused, with the proof and the cash that they reported. */
+export function RefusedActions({ orderId }: { orderId: string }): ReactElement | null {
+  const t = useStaffTranslate();
+  const { data: refusals = [] } = useLiveQuery<RefusedAction>({
+    queryKey: ['refusedActions', orderId],
+    createQuery: (firestore) =>
+      query(collection(firestore, collectionPaths.refusedActions), where('orderId', '==', orderId)),
+  });
+  if (refusals.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('staff:refused.title')}>
+      <ol className="space-y-2">
+        {refusals
+          .toSorted((a, b) => a.occurredAt - b.occurredAt)
+          .map((refusal) => (
+            <RefusedActionCard key={refusal.id} refusal={refusal} />
+          ))}
+      </ol>
+    </Section>
+  );
+}
