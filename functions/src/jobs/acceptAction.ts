@@ -7,12 +7,10 @@ import {
   isJobLate,
   SECOND_MS,
   updateAlerts,
-  type Driver,
   type EpochMs,
   type ImagePath,
   type Job,
   type JobAction,
-  type Market,
   type NotificationType,
   type OrderAlert,
   type OrderEventType,
@@ -21,7 +19,7 @@ import {
 import { notifyUser } from '../notifications/notifyUser';
 import { postMovements } from '../orders/orderMoney';
 import { recordEvent, saveStop, updateOrder, type TransactionContext } from '../orders/orderStore';
-import { completeOrder } from './completeOrder';
+import { completeOrder, readPayee } from './completeOrder';
 import { storeActionImage, type JobSubmission } from './jobSubmission';
 
 const EVENT_TYPES: Record<JobAction['type'], OrderEventType> = {
@@ -83,10 +81,14 @@ function getAlertsAfterAction(
 export async function acceptAction(
   context: TransactionContext,
   submission: JobSubmission,
-  { job, stop, driver, market }: { job: Job; stop: Stop; driver: Driver; market: Market },
+  job: Job,
+  stop: Stop,
 ): Promise<void> {
   const { actionId, driverId, occurredAt, receivedAt } = submission;
   const { order } = job;
+  const isLastAction = submission.action.type === 'complete_stop' && stop === job.stops.at(-1);
+  const payee = isLastAction ? await readPayee(context, driverId, order) : null;
+
   const action = await convertActionImages(submission.action, ({ image }, role) => {
     if (!image) {
       throw new Error(`action ${actionId} was accepted with an invalid ${role}`);
@@ -107,12 +109,12 @@ export async function acceptAction(
     ...postMovements(context, order, movements, { eventId: actionId, createdAt: receivedAt }),
     alerts: getAlertsAfterAction(job, nextStop, submission),
   };
-  const completion = nextStop ? {} : completeOrder(context, submission, { order: updatedOrder, driver, market });
+  const completion = payee ? completeOrder(context, submission, updatedOrder, payee) : {};
   updateOrder(context, order, { ...updatedOrder, ...completion });
 
   const event = { id: actionId, type: EVENT_TYPES[action.type], actorId: driverId, stopSeq: stop.seq };
   recordEvent(context, order.id, { ...event, occurredAt, receivedAt });
-  const type = getNotificationType(action, nextStop === null);
+  const type = getNotificationType(action, isLastAction);
   if (type) {
     notifyUser(context.transaction, order.customerId, { type, order, stopSeq: stop.seq, createdAt: receivedAt });
   }

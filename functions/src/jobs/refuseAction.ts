@@ -22,7 +22,7 @@ function getReportedCash({ order, stops }: Job, action: JobAction<unknown>): num
 
 async function hasHeldOrder(context: TransactionContext, { orderId, driverId }: JobSubmission): Promise<boolean> {
   const driverEvents = context.collections.orderEvents(orderId).where('actorId', '==', driverId).limit(1);
-  return !(await context.transaction.get(driverEvents)).empty;
+  return !(await driverEvents.get()).empty;
 }
 
 /**

@@ -6,27 +6,26 @@ import {
   throwIfRefused,
   type CallableOutput,
   type Job,
-  type Market,
   type Refusal,
   type User,
 } from '@oriole/domain';
 import { readMarket, type CallableRequest, type ServerContext } from '../core';
 import { isActionRecorded, readJob, runInTransaction, type TransactionContext } from '../orders/orderStore';
 import { acceptAction } from './acceptAction';
-import { readDriver } from './driverAssignment';
 import { inspectSubmission, type JobSubmission } from './jobSubmission';
 import { storeRefusedAction } from './refuseAction';
 
-function findSubmissionRefusal(
+async function findSubmissionRefusal(
+  context: ServerContext,
   { driverId, action, imageRefusal }: JobSubmission,
   job: Job,
-  market: Market,
-): Refusal | null {
+): Promise<Refusal | null> {
   if (job.order.driverId !== driverId) {
     return { code: 'job_not_assigned', message: `order ${job.order.id} is not assigned to driver ${driverId}` };
   }
-  const purchaseCost = action.type === 'pick_up' ? (action.purchase?.cost ?? 0) : 0;
-  return findJobActionRefusal(job, action) ?? findRoundingRefusal(purchaseCost, market) ?? imageRefusal;
+  const purchase = action.type === 'pick_up' ? action.purchase : null;
+  const costRefusal = purchase && findRoundingRefusal(purchase.cost, await readMarket(context, job.order.marketId));
+  return findJobActionRefusal(job, action) ?? costRefusal ?? imageRefusal;
 }
 
 async function readEarlierRefusal(
@@ -46,22 +45,20 @@ async function processSubmission(
   submission: JobSubmission,
   user: User,
 ): Promise<Refusal | null> {
-  const [wasAccepted, earlierRefusal, job, driver] = await Promise.all([
+  const [wasAccepted, earlierRefusal, job] = await Promise.all([
     isActionRecorded(context, submission, user),
     readEarlierRefusal(context, submission),
     readJob(context, submission.orderId),
-    readDriver(context, user.id),
   ]);
   if (wasAccepted || earlierRefusal) {
     return earlierRefusal;
   }
-  const market = await readMarket(context, job.order.marketId);
-  const refusal = findSubmissionRefusal(submission, job, market);
+  const refusal = await findSubmissionRefusal(context, submission, job);
   const stop = findCurrentStop(job.stops);
   if (refusal) {
     await storeRefusedAction(context, submission, job, refusal);
   } else if (stop) {
-    await acceptAction(context, submission, { job, stop, driver, market });
+    await acceptAction(context, submission, job, stop);
   }
   return refusal;
 }

@@ -1,8 +1,9 @@
 import { epochMsSchema, uuidSchema, type EpochMs, type MatchingState } from '@oriole/domain';
 import { z } from 'zod';
-import { declareTask, listData, logError, readMarket, requireData, type ServerContext } from '../core';
+import { declareTask, logError, readMarket, requireData, type ServerContext } from '../core';
+import { fetchStops } from '../orders/orderStore';
 import { expireOffers, isOrderTimedOut, startScheduledMatching, timeOutMatching } from './matchingDeadlines';
-import { runMatchingRound } from './matchingRound';
+import { runMatchingRound, type MatchingRound } from './matchingRound';
 import { getMatchingStates } from './matchingStore';
 
 /** Bounds the work of one call under contention. `recoverOverdueOrders` resumes whatever is still due. */
@@ -29,39 +30,51 @@ async function runDueStep(context: ServerContext, state: MatchingState, now: Epo
   } else if (isOrderTimedOut(order, now)) {
     await timeOutMatching(context, orderId, now);
   } else if (order.state === 'matching') {
-    const [market, stops] = await Promise.all([
-      readMarket(context, order.marketId),
-      context.collections.stops(orderId).orderBy('seq').get(),
-    ]);
-    return runMatchingRound(context, { order, stops: listData(stops), market, state }, now);
+    const [market, stops] = await Promise.all([readMarket(context, order.marketId), fetchStops(context, order)]);
+    return runMatchingRound(context, { order, stops, market, state }, now);
   }
   return fetchMatchingState(context, orderId);
 }
 
-/**
- * Does everything that the order's stored deadlines make due, then schedules a task for the next deadline.
- * It trusts no caller about what is due, so a repeated, late or obsolete task is harmless.
- * A task passes its `dueAt`, because the queue's clock may be slightly ahead of this instance's.
- */
-export async function advanceMatching(
-  context: ServerContext,
-  { orderId, dueAt = 0 }: { orderId: string; dueAt?: EpochMs },
-): Promise<void> {
-  let state = await fetchMatchingState(context, orderId);
+/** Does everything that `initialState` makes due, then schedules a task for the next deadline. */
+async function runDueSteps(context: ServerContext, initialState: MatchingState | null, notBefore = 0): Promise<void> {
+  let state = initialState;
   for (let stepCount = 0; state && state.dueAt !== null; stepCount += 1) {
-    const now = Math.max(context.clock.now(), dueAt);
-    if (state.dueAt > now || stepCount === MAX_STEP_COUNT) {
-      const options = { id: `${orderId}-${state.dueAt}`, runAt: state.dueAt };
-      return context.taskScheduler.schedule(advanceMatchingTask, { orderId, dueAt: state.dueAt }, options);
+    const { orderId, dueAt } = state;
+    const now = Math.max(context.clock.now(), notBefore);
+    if (dueAt > now || stepCount === MAX_STEP_COUNT) {
+      const options = { id: `${orderId}-${dueAt}`, runAt: dueAt };
+      return context.taskScheduler.schedule(advanceMatchingTask, { orderId, dueAt }, options);
     }
     state = await runDueStep(context, state, now);
   }
 }
 
-/** For a callable whose own change has committed: a failure here is left to `recoverOverdueOrders`. */
-export async function resumeMatching(context: ServerContext, orderId: string): Promise<void> {
+/**
+ * Acts on the order's stored deadlines only, so a repeated, late or obsolete task is harmless.
+ * A task passes its `dueAt`, because the queue's clock may be slightly ahead of this instance's.
+ */
+export async function advanceMatching(
+  context: ServerContext,
+  { orderId, dueAt }: { orderId: string; dueAt?: EpochMs },
+): Promise<void> {
+  await runDueSteps(context, await fetchMatchingState(context, orderId), dueAt);
+}
+
+/**
+ * For a callable whose own change has committed: a failure here is left to `recoverOverdueOrders`.
+ * Placement passes the documents that it has just written as `firstRound`, which saves reading them back.
+ */
+export async function resumeMatching(
+  context: ServerContext,
+  orderId: string,
+  firstRound?: MatchingRound,
+): Promise<void> {
   try {
-    await advanceMatching(context, { orderId });
+    const state = firstRound
+      ? await runMatchingRound(context, firstRound, context.clock.now())
+      : await fetchMatchingState(context, orderId);
+    await runDueSteps(context, state);
   } catch (error) {
     logError('Inline matching failed', error, { orderId });
   }

@@ -1,5 +1,4 @@
 import {
-  getDistanceM,
   hasSeenOrder,
   isEligibleDriver,
   MAX_PENDING_OFFER_COUNT,
@@ -10,14 +9,16 @@ import {
   type EpochMs,
   type Market,
   type MatchingState,
-  type NearbyDriver,
   type Order,
 } from '@oriole/domain';
-import { geohashQueryBounds } from 'geofire-common';
-import { listData, type ServerContext } from '../core';
+import type { ServerContext } from '../core';
+import {
+  chooseFirstQueryRadiusM,
+  fetchNearbyDrivers,
+  INITIAL_QUERY_RADIUS_M,
+  type PositionedDriver,
+} from './nearbyDrivers';
 import { filterOfferableDrivers } from './offerableDrivers';
-
-const INITIAL_QUERY_RADIUS_M = 500;
 
 /** How many drivers are checked and routed at once. */
 const BATCH_SIZE = 2 * MAX_PENDING_OFFER_COUNT;
@@ -35,36 +36,20 @@ export interface CandidateSearch {
   now: EpochMs;
 }
 
-type PositionedDriver = NearbyDriver & Coordinate;
-
-function listQueryRadii(radiusM: number): number[] {
-  const queryRadii = [];
-  for (let queryRadiusM = INITIAL_QUERY_RADIUS_M; queryRadiusM < radiusM; queryRadiusM *= 2) {
-    queryRadii.push(queryRadiusM);
+function listQueryRadii(firstRadiusM: number, lastRadiusM: number): number[] {
+  const radii = [];
+  for (let radiusM = firstRadiusM; radiusM < lastRadiusM; radiusM *= 2) {
+    radii.push(radiusM);
   }
-  return [...queryRadii, radiusM];
+  return [...radii, lastRadiusM];
 }
 
-/** Returns the available drivers in the geohash cells that cover the circle, so some lie outside it. */
-async function queryAvailableDrivers(
-  { collections }: ServerContext,
-  { order, pickup }: CandidateSearch,
-  queryRadiusM: number,
-): Promise<PositionedDriver[]> {
-  const query = collections.driverLocations
-    .where('marketId', '==', order.marketId)
-    .where('vehicleTypeId', '==', order.vehicleTypeId)
-    .where('isAvailable', '==', true)
-    .orderBy('geohash');
-  const ranges = geohashQueryBounds([pickup.lat, pickup.lng], queryRadiusM);
-  const snapshots = await Promise.all(ranges.map(([start, end]) => query.startAt(start).endAt(end).get()));
-  return snapshots.flatMap(listData).flatMap(({ userId, lastLat: lat, lastLng: lng, lastSeenAt }) => {
-    if (lat === undefined || lng === undefined || !lastSeenAt) {
-      return [];
-    }
-    const distanceM = getDistanceM(pickup, { lat, lng });
-    return [{ driverId: userId, lat, lng, distanceM, lastSeenAt: lastSeenAt.toMillis() }];
-  });
+/**
+ * A driver outside the query's circle may be farther than one whom the query missed. In a narrowed query that
+ * difference is a street or two, and admitting the driver saves a wider query in a dense area.
+ */
+function getAdmittedRadiusM(queryRadiusM: number): number {
+  return Math.max(queryRadiusM, Math.min(MAX_DETOUR_FACTOR * queryRadiusM, INITIAL_QUERY_RADIUS_M));
 }
 
 async function routeOfferableDrivers(
@@ -91,19 +76,19 @@ function hasEnoughCandidates(candidates: Candidate[], state: MatchingState, quer
 
 /**
  * Returns the drivers who should get an offer, best first. The query radius doubles until it holds enough of them,
- * so the documents read depend on the local density and not on the size of the fleet.
+ * so the number of documents read does not grow with the fleet.
  * It takes no locks: the transaction that sends the offers checks each driver again.
  */
 export async function findCandidates(context: ServerContext, search: CandidateSearch): Promise<Candidate[]> {
   const { state, now } = search;
   const candidates: Candidate[] = [];
   const checkedDriverIds = new Set<string>();
-  for (const queryRadiusM of listQueryRadii(search.radiusM)) {
-    const drivers = (await queryAvailableDrivers(context, search, queryRadiusM)).filter(
-      (driver) => !checkedDriverIds.has(driver.driverId) && isEligibleDriver(driver, state, queryRadiusM, now),
+  for (const queryRadiusM of listQueryRadii(await chooseFirstQueryRadiusM(context, search), search.radiusM)) {
+    const admittedRadiusM = getAdmittedRadiusM(queryRadiusM);
+    const drivers = (await fetchNearbyDrivers(context, search, queryRadiusM)).filter(
+      (driver) => !checkedDriverIds.has(driver.driverId) && isEligibleDriver(driver, state, admittedRadiusM, now),
     );
-    // A driver who moves between two parallel queries can be in both results.
-    const queue = rankNearbyDrivers([...new Map(drivers.map((driver) => [driver.driverId, driver])).values()], state);
+    const queue = rankNearbyDrivers(drivers, state);
     do {
       const batch = queue.splice(0, BATCH_SIZE);
       batch.forEach(({ driverId }) => checkedDriverIds.add(driverId));

@@ -41,6 +41,15 @@ describe('the first round', () => {
     expect(await listAllOfferResults(drivers)).toEqual([['pending'], ['pending'], ['pending'], []]);
   });
 
+  test('finds the nearest drivers where 70 more are within a kilometre', async () => {
+    const nearestDrivers = await createDriversAt(0, 10, 20);
+    await createDriversAt(...Array.from({ length: 70 }, (_, index) => 500 + 5 * index));
+
+    await placeOrder(await createFundedCustomer());
+
+    expect(await listAllOfferResults(nearestDrivers)).toEqual([['pending'], ['pending'], ['pending']]);
+  });
+
   test('passes over the closest driver when a river lies between', async () => {
     const pickup = { title: '18 Kim Swee Street', subtitle: '', lat: 1.905547, lng: 105.502688 };
     // 430 m away and 5.5 km by road, against 830 m away and 1 km by road.

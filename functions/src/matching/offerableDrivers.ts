@@ -1,5 +1,5 @@
 import { findAssignmentRefusal, type Driver, type Market, type NearbyDriver, type Order } from '@oriole/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core';
 import { getOfferLocks } from './matchingStore';
 
@@ -13,14 +13,14 @@ export async function filterOfferableDrivers<Item extends NearbyDriver>(
   if (drivers.length === 0) {
     return [];
   }
-  const driverReferences = drivers.map(({ driverId }) => context.collections.drivers.doc(driverId));
-  const lockReferences = drivers.map(({ driverId }) => getOfferLocks(context).doc(driverId));
-  const [driverSnapshots, lockSnapshots] = await Promise.all([
-    transaction?.getAll(...driverReferences) ?? context.firestore.getAll(...driverReferences),
-    transaction?.getAll(...lockReferences) ?? context.firestore.getAll(...lockReferences),
-  ]);
+  const references: DocumentReference[] = [
+    ...drivers.map(({ driverId }) => context.collections.drivers.doc(driverId)),
+    ...drivers.map(({ driverId }) => getOfferLocks(context).doc(driverId)),
+  ];
+  const snapshots = await (transaction?.getAll(...references) ?? context.firestore.getAll(...references));
+  const lockSnapshots = snapshots.slice(drivers.length);
   return drivers.filter((_, driverIndex) => {
-    const driver = driverSnapshots[driverIndex]?.data() as Driver | undefined;
+    const driver = snapshots[driverIndex]?.data() as Driver | undefined;
     return driver && !lockSnapshots[driverIndex]?.exists && findAssignmentRefusal(driver, order, market) === null;
   });
 }

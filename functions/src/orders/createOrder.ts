@@ -9,14 +9,25 @@ import {
 } from '@oriole/domain';
 import { readMarketCatalog, type CallableRequest, type ServerContext } from '../core';
 import { resumeMatching } from '../matching/advanceMatching';
+import type { MatchingRound } from '../matching/matchingRound';
 import { saveMatchingState } from '../matching/matchingStore';
 import { debitWallet, readWallet } from '../wallet/walletLedger';
 import { buildOrder, getFirstRoundAt, type Placement } from './buildOrder';
 import { recordEvent, requireCustomer, runInTransaction, saveStop, type TransactionContext } from './orderStore';
 import { readUsablePromo, reservePromoUse } from './promoUses';
 
+interface PlacedOrder {
+  order: Order;
+  /** Absent for a scheduled order and for a replay. */
+  firstRound?: MatchingRound;
+}
+
 /** Returns the new order, or the stored one when a concurrent request with the same id committed first. */
-async function placeOrder(context: TransactionContext, placement: Placement, expectedTotal: number): Promise<Order> {
+async function placeOrder(
+  context: TransactionContext,
+  placement: Placement,
+  expectedTotal: number,
+): Promise<PlacedOrder> {
   const { transaction, collections } = context;
   const { orderId, booking, customer, catalog, now } = placement;
   const [orderSnapshot, customerSnapshot, wallet] = await Promise.all([
@@ -27,7 +38,7 @@ async function placeOrder(context: TransactionContext, placement: Placement, exp
   ]);
   const storedOrder = orderSnapshot.data();
   if (storedOrder) {
-    return storedOrder;
+    return { order: storedOrder };
   }
   if (customerSnapshot.data()?.status !== 'active') {
     throw new DomainError('account_deleted', `user ${customer.id} is deleted`);
@@ -50,15 +61,17 @@ async function placeOrder(context: TransactionContext, placement: Placement, exp
   }
   transaction.create(collections.orders.doc(orderId), order);
   stops.forEach((stop) => saveStop(context, stop));
-  saveMatchingState(context, createMatchingState(orderId, getFirstRoundAt(placement)));
+  const state = saveMatchingState(context, createMatchingState(orderId, getFirstRoundAt(placement)));
   recordEvent(context, orderId, { id: 'placed', type: 'placed', actorId: customer.id, receivedAt: now });
-  return order;
+  return order.state === 'matching'
+    ? { order, firstRound: { order, stops, market: catalog.market, state } }
+    : { order };
 }
 
 async function findOrPlaceOrder(
   context: ServerContext,
   { input, user }: CallableRequest<'createOrder'>,
-): Promise<Order> {
+): Promise<PlacedOrder> {
   const { orderId, booking, expectedTotal } = input;
   const [orderSnapshot, catalog] = await Promise.all([
     context.collections.orders.doc(orderId).get(),
@@ -67,7 +80,7 @@ async function findOrPlaceOrder(
   // A replay skips the checks: the price, the promo or the earliest pickup time may have changed since.
   const storedOrder = orderSnapshot.data();
   if (storedOrder) {
-    return storedOrder;
+    return { order: storedOrder };
   }
   const route = context.marketDatasets.getDataset(booking.marketId).planRoute(booking.stops);
   const now = context.clock.now();
@@ -80,8 +93,8 @@ export async function createOrder(
   context: ServerContext,
   request: CallableRequest<'createOrder'>,
 ): Promise<CallableOutput<'createOrder'>> {
-  const order = await findOrPlaceOrder(context, request);
+  const { order, firstRound } = await findOrPlaceOrder(context, request);
   requireCustomer(order, request.user);
-  await resumeMatching(context, order.id);
+  await resumeMatching(context, order.id, firstRound);
   return { orderId: order.id, reference: order.reference };
 }

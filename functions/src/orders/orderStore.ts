@@ -1,14 +1,15 @@
 import {
   canTransition,
   DomainError,
+  getStopId,
   type Job,
   type Order,
   type OrderEvent,
   type Stop,
   type User,
 } from '@oriole/domain';
-import type { Transaction } from 'firebase-admin/firestore';
-import { listData, requireData, type ServerContext } from '../core';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { requireData, type ServerContext } from '../core';
 
 /** The context inside one Firestore transaction, in which every read must precede the first write. */
 export interface TransactionContext extends ServerContext {
@@ -29,13 +30,19 @@ export async function readOrder({ transaction, collections }: TransactionContext
   return requireData(await transaction.get(collections.orders.doc(orderId)));
 }
 
-export async function readStops({ transaction, collections }: TransactionContext, orderId: string): Promise<Stop[]> {
-  return listData(await transaction.get(collections.stops(orderId).orderBy('seq')));
+function listStopReferences({ collections }: ServerContext, { id, stopSummaries }: Order): DocumentReference<Stop>[] {
+  return stopSummaries.map((_, seq) => collections.stops(id).doc(getStopId(id, seq)));
 }
 
+export async function fetchStops(context: ServerContext, order: Order): Promise<Stop[]> {
+  const snapshots = await context.firestore.getAll(...listStopReferences(context, order));
+  return snapshots.map((snapshot) => requireData(snapshot) as Stop);
+}
+
+/** Reads the stops by id, which locks only those documents. A query would lock an index range. */
 export async function readJob(context: TransactionContext, orderId: string): Promise<Job> {
-  const [order, stops] = await Promise.all([readOrder(context, orderId), readStops(context, orderId)]);
-  return { order, stops };
+  const order = await readOrder(context, orderId);
+  return { order, stops: (await context.transaction.getAll(...listStopReferences(context, order))).map(requireData) };
 }
 
 export function requireCustomer(order: Order, user: User): void {

@@ -13,8 +13,8 @@ import {
   type SharedTrackingStatus,
   type Stop,
 } from '@oriole/domain';
-import { listData, readMarket, requireData, type CallableRequest, type ServerContext } from '../core';
-import { ENDED_EVENT_ID } from '../orders/orderStore';
+import { readMarket, requireData, type CallableRequest, type ServerContext } from '../core';
+import { ENDED_EVENT_ID, fetchStops } from '../orders/orderStore';
 import { getTrackingLinks } from './trackingLinks';
 
 /** Long enough for the recipient to see how the order ended. */
@@ -79,12 +79,8 @@ export async function getSharedTracking(
   if (!link) {
     throw new DomainError('tracking_link_expired', 'token matches no tracking link');
   }
-  const [orderSnapshot, stopsSnapshot] = await Promise.all([
-    collections.orders.doc(link.orderId).get(),
-    collections.stops(link.orderId).orderBy('seq').get(),
-  ]);
-  const order = requireData(orderSnapshot);
-  const stops = listData(stopsSnapshot);
+  const order = requireData(await collections.orders.doc(link.orderId).get());
+  const stops = await fetchStops(context, order);
   const stop = stops[link.stopSeq];
   if (!stop || (await hasLinkExpired(context, order))) {
     throw new DomainError('tracking_link_expired', `order ${order.id} has ended`);
