@@ -7,6 +7,8 @@ import { DATASET_FILES, DATASET_FORMAT_VERSION, readMetadata, writeMetadata } fr
 import { getBounds, isInBounds, isInServiceArea } from '../dataset/serviceArea';
 import { writeRoadGraph } from '../routing/roadGraph';
 import { collectEntries, listCityNames } from './addresses/collectEntries';
+import { createEntryTokeniser } from './addresses/createEntryTokeniser';
+import { createNeighbourhoodFinder } from './addresses/createNeighbourhoodFinder';
 import { writeAddressIndex, writeStreets } from './addresses/writeAddressIndex';
 import { numberNodes } from './roads/adjacency';
 import { buildRoadGraph } from './roads/buildRoadGraph';
@@ -61,13 +63,16 @@ async function buildDatabase(sourceDirectory: string, sourceHash: string): Promi
     throw new SourceFileError(extractPath, `no connected drivable road lies inside ${SOURCE_FILES.boundary}`);
   }
 
+  const entries = collectEntries({ addresses, places: extract.places, segments, bounds });
+  const tokeniseEntry = createEntryTokeniser(entries, createNeighbourhoodFinder(extract.places, addresses));
+
   const database = new Database(':memory:');
   try {
     database.transaction(() => {
       const cityNames = listCityNames(extract.places);
       writeMetadata(database, { formatVersion: DATASET_FORMAT_VERSION, sourceHash, serviceArea, cityNames });
       writeRoadGraph(database, buildRoadGraph(segments, writeStreets(database, segments)));
-      writeAddressIndex(database, collectEntries({ addresses, places: extract.places, segments, bounds }));
+      writeAddressIndex(database, entries, tokeniseEntry);
     })();
     return database.serialize();
   } finally {

@@ -134,12 +134,18 @@ describe('input that is no address', () => {
 });
 
 describe('isCertain', () => {
-  test.each(['560010', 'Blk 10 AMK Ave 3 #08-04', 'Compass Plaza', '永和區中山路1號', '海欣路2號', '2 Hoi Yan Road'])(
-    'is true for %s, which identifies one address',
-    (query) => {
-      expect(search(query)[0].isCertain).toBe(true);
-    },
-  );
+  test.each([
+    '560010',
+    'Blk 10 AMK Ave 3 #08-04',
+    'Compass Plaza',
+    '永和區中山路1號',
+    '海欣路2號',
+    '2 Hoi Yan Road',
+    '2 Hoi Yan Road, Tung Wan',
+    '東灣海欣路2號',
+  ])('is true for %s, which identifies one address', (query) => {
+    expect(search(query)[0].isCertain).toBe(true);
+  });
 
   test.each([
     ['a corrected word', '14A Jalan Merpatti'],

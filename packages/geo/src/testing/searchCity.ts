@@ -48,6 +48,7 @@ export const SEARCH_CITY = {
     { name: 'Café Élan', amenity: 'cafe', offset: [1500, 2000] },
     { name: 'Level 33', amenity: 'restaurant', offset: [2000, 2000] },
     { name: 'Opposite Heron Gardens', highway: 'bus_stop', offset: [2500, 2000] },
+    { name: 'Tung Wan', 'name:zh': '東灣', place: 'suburb', offset: [2300, 400] },
     { name: 'Testopolis', place: 'city', offset: [3000, 2000] },
     ...CHAIN_BRANCHES,
   ],

@@ -1,21 +1,25 @@
+import type { Coordinate } from '@oriole/domain';
 import { EntryKind, type Entry } from '../../search/entry';
 import { normaliseText } from '../../search/normaliseText';
 import { tokenise } from '../../search/tokenise';
 
-interface EntryTokens {
+export interface EntryTokens {
   /** In the order of `Field`. */
   fields: string[][];
   /** The Chinese address with its locality, where `fields` has the two apart. A query runs from one into the other. */
   chineseAddressTokens: string[];
 }
 
-export function createEntryTokeniser(entries: Entry[]): (entry: Entry) => EntryTokens {
+export function createEntryTokeniser(
+  entries: Entry[],
+  findNeighbourhoods: (point: Coordinate) => string[],
+): (entry: Entry) => EntryTokens {
   const chineseLocalities = findChineseLocalities(entries);
-  const districtTokens = new Map<string, string[]>();
+  const areaTokens = new Map<string, string[]>();
 
-  function tokeniseDistrict(district: string): string[] {
-    const tokens = districtTokens.get(district) ?? tokeniseField(district);
-    districtTokens.set(district, tokens);
+  function tokeniseArea(areaName: string): string[] {
+    const tokens = areaTokens.get(areaName) ?? tokeniseField(areaName);
+    areaTokens.set(areaName, tokens);
     return tokens;
   }
 
@@ -27,9 +31,9 @@ export function createEntryTokeniser(entries: Entry[]): (entry: Entry) => EntryT
 
     const names = [entry.name, entry.nameZh].map(tokeniseField);
     const addresses = [streetAddress, streetAddressZh].map(tokeniseField);
-    const areas = [entry.district, entry.districtZh, locality, hasLocalityZh ? localityZh : '']
-      .filter(Boolean)
-      .map(tokeniseDistrict);
+    const neighbourhoods = entry.kind === EntryKind.AREA ? [] : findNeighbourhoods(entry);
+    const areaNames = [entry.district, entry.districtZh, locality, hasLocalityZh ? localityZh : '', ...neighbourhoods];
+    const areas = [...new Set(areaNames)].filter(Boolean).map(tokeniseArea);
     // A borrowed address is only context, so that a search for that address finds its own row.
     const fields =
       entry.kind === EntryKind.ADDRESS

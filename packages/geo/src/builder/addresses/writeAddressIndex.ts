@@ -3,7 +3,7 @@ import { encodeTokenFields, EntryKind, Field, type Entry } from '../../search/en
 import { COARSE_CELL_DEGREES, FINE_CELL_DEGREES, getCell, getCellTerm } from '../../search/grid';
 import { getWholeNameTerm, listIndexTerms } from '../../search/tokenise';
 import type { RoadSegment } from '../roads/splitRoads';
-import { createEntryTokeniser } from './createEntryTokeniser';
+import type { EntryTokens } from './createEntryTokeniser';
 
 interface TokenisedEntry {
   entry: Entry;
@@ -37,12 +37,16 @@ const FINISH_TABLES = `
   CREATE INDEX entries_by_cell ON entries (cell);
 `;
 
-export function writeAddressIndex(database: Database, entries: Entry[]): void {
+export function writeAddressIndex(
+  database: Database,
+  entries: Entry[],
+  tokeniseEntry: (entry: Entry) => EntryTokens,
+): void {
   database.exec(CREATE_TABLES);
   const insertEntry = database.prepare('INSERT INTO entries VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const insertTerms = database.prepare('INSERT INTO staged_terms VALUES (?, ?)');
 
-  sortByProbability(tokeniseEntries(entries)).forEach(({ entry, tokens, terms }, index) => {
+  sortByProbability(tokeniseEntries(entries, tokeniseEntry)).forEach(({ entry, tokens, terms }, index) => {
     const { kind, prominence, lat, lng, name, nameZh, address, addressZh, district, districtZh, postcode } = entry;
     const id = index + 1;
     const texts = [name, nameZh, address, addressZh, district, districtZh, postcode];
@@ -65,8 +69,7 @@ export function writeStreets(database: Database, segments: RoadSegment[]): numbe
   });
 }
 
-function tokeniseEntries(entries: Entry[]): TokenisedEntry[] {
-  const tokeniseEntry = createEntryTokeniser(entries);
+function tokeniseEntries(entries: Entry[], tokeniseEntry: (entry: Entry) => EntryTokens): TokenisedEntry[] {
   return entries.map((entry) => {
     const { fields, chineseAddressTokens } = tokeniseEntry(entry);
     const terms = [...fields, chineseAddressTokens].map((tokens) => listIndexTerms(tokens).join(' '));

@@ -72,8 +72,7 @@ function addElement(extract: OsmExtract, namedWays: OsmWay[], element: OsmElemen
 }
 
 function getMeanPosition(positions: LngLat[]): Coordinate {
-  return {
-    lng: positions.reduce((sum, [lng]) => sum + lng, 0) / positions.length,
-    lat: positions.reduce((sum, [, lat]) => sum + lat, 0) / positions.length,
-  };
+  const getMean = (values: number[]): number =>
+    Number((values.reduce((sum, value) => sum + value, 0) / values.length).toFixed(6));
+  return { lng: getMean(positions.map(([lng]) => lng)), lat: getMean(positions.map(([, lat]) => lat)) };
 }
