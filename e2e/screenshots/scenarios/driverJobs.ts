@@ -173,7 +173,7 @@ export const scenarios: Scenario[] = [
       await capture('driver-job-to-pickup');
       await press(t('common.resizeSheet'));
       await capture('driver-job-instructions');
-      await press(t('jobs.active.more'));
+      await page.getByRole('button', { name: t('jobs.active.more'), exact: true }).click();
       await capture('driver-job-options');
       await press(t('jobs.release.title'));
       await press(t('jobs.release.reasons.goods_do_not_fit'), 'radio');

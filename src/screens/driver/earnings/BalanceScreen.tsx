@@ -73,12 +73,12 @@ function BalanceSummary(): ReactElement {
 
 function EntryRow({ entry: { type, amount, orderReference, createdAt } }: { entry: DriverLedgerEntry }): ReactElement {
   const { t } = useTranslation();
-  const { formatDayAndTime, formatSignedAmount } = useDriverContext().formatters;
+  const { formatDay, formatSignedAmount } = useDriverContext().formatters;
   return (
     <ListRow
       leading={<IconBadge name={ENTRY_ICONS[type]} tone={amount > 0 ? 'success' : 'neutral'} />}
       title={t(`earnings.entries.${type}`)}
-      subtitle={joinDetails(formatDayAndTime(createdAt), orderReference)}
+      subtitle={joinDetails(formatDay(createdAt), orderReference)}
       trailing={
         <Text isTabular weight="semibold" tone={amount > 0 ? 'success' : 'default'}>
           {formatSignedAmount(amount)}

@@ -110,8 +110,14 @@ export function WeekCard({
               <Skeleton className="h-[38px] w-36" />
             )}
           </View>
-          <IconButton icon="chevron-back" label={t('earnings.previousWeek')} onPress={() => onChangeWeek(-1)} />
           <IconButton
+            variant="secondary"
+            icon="chevron-back"
+            label={t('earnings.previousWeek')}
+            onPress={() => onChangeWeek(-1)}
+          />
+          <IconButton
+            variant="secondary"
             icon="chevron-forward"
             label={t('earnings.nextWeek')}
             isDisabled={isCurrentWeek}

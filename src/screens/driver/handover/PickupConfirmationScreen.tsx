@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountField, Button, Screen, useDiscardGuard } from '@/components';
 import type { DriverScreenProps } from '@/routes/driverRouteTypes';
 import { useActiveJob, useDriverContext } from '../DriverContext';
-import { Instruction } from '../job/JobInstructions';
+import { Instruction, JobInstructions } from '../job/JobInstructions';
 import { useActionSubmission } from '../shared/useActionSubmission';
 import { CashCard } from './CashCard';
 import { PhotoField } from './PhotoField';
@@ -107,6 +107,7 @@ export function PickupConfirmationScreen({ navigation }: DriverScreenProps<'Pick
           />
         </>
       )}
+      {!purchaseRequest && <JobInstructions order={order} />}
       {discardDialog}
     </Screen>
   );

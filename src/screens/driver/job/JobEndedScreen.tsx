@@ -11,8 +11,9 @@ import { DriverBanners } from '../shared/DriverBanners';
 import { EarningBreakdown } from '../shared/EarningBreakdown';
 import { ReviewReasonCard } from '../shared/ReviewReasonCard';
 
+/** The status comes from the order, because the driver may no longer read the stops once it has ended. */
 function getCollectedCash({ order, stops }: Job): number {
-  const completedStops = stops.filter(({ doneAt, failure }) => doneAt !== null && failure === null);
+  const completedStops = stops.filter(({ seq }) => order.stopSummaries[seq]?.status === 'done');
   return sumAmounts(completedStops.map((stop) => getCashDue(order, stop)));
 }
 

@@ -1,6 +1,6 @@
 import { useServerTime } from '@oriole/client/core';
 import { listJobRouteLines } from '@oriole/client/orders';
-import { estimateStopArrivals, getStopStatus, SECOND_MS } from '@oriole/domain';
+import { estimateStopArrivals, getStopStatus, SECOND_MS, type Coordinate, type JobStep } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { createStopMarker, MarketMap } from '@/components';
 import type { MapPadding } from '@/services';
@@ -11,6 +11,16 @@ import { useCoarsePosition } from '../shared/useCoarsePosition';
 
 const ESTIMATE_REFRESH_MS = 15 * SECOND_MS;
 
+/** The road that is still ahead, or only the stop once the driver has arrived. */
+function listFramedCoordinates({ type, stop }: JobStep, position: Coordinate | null): Coordinate[] {
+  if (type !== 'arrive') {
+    return [stop];
+  }
+  const roadAhead = listJobRouteLines([stop], position).filter(({ kind }) => kind !== 'travelled');
+  const roadCoordinates = roadAhead.flatMap(({ path }) => path.map(([lng, lat]) => ({ lat, lng })));
+  return [position ?? stop, ...roadCoordinates, stop];
+}
+
 /** Frames the driver and the current stop. Later stops stay off the map until their turn. */
 export function JobMap({ padding, revision }: { padding: MapPadding; revision: number }): ReactElement {
   const { market, formatters } = useDriverContext();
@@ -18,7 +28,7 @@ export function JobMap({ padding, revision }: { padding: MapPadding; revision: n
   const now = useServerTime(ESTIMATE_REFRESH_MS);
   const vehicle = useOwnVehicle();
   const position = vehicle?.coordinate ?? null;
-  const cameraPosition = useCoarsePosition(vehicle?.coordinate);
+  const cameraPosition = useCoarsePosition(vehicle?.coordinate) ?? null;
 
   const arrivalAt = estimateStopArrivals(order, stops, position, now)[step.stop.seq] ?? now;
   const stopMarker = createStopMarker({
@@ -32,8 +42,13 @@ export function JobMap({ padding, revision }: { padding: MapPadding; revision: n
     <MarketMap
       market={market}
       padding={padding}
-      camera={{ kind: 'fit', coordinates: cameraPosition ? [cameraPosition, step.stop] : [step.stop], revision }}
-      lines={listJobRouteLines([step.stop], position)}
+      camera={{
+        kind: 'fit',
+        coordinates: listFramedCoordinates(step, cameraPosition),
+        shouldFitLines: false,
+        revision,
+      }}
+      lines={step.type === 'arrive' ? listJobRouteLines([step.stop], position) : []}
       markers={[stopMarker]}
       vehicle={vehicle}
     />

@@ -1,10 +1,11 @@
+import { tokens } from '@oriole/client/design';
 import { getStopStatus, type Stop } from '@oriole/domain';
 import clsx from 'clsx';
 import type { TFunction } from 'i18next';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StopBadge, Text } from '@/components';
+import { Icon, StopBadge, Text } from '@/components';
 import { getStopBadge } from '../shared/stopBadge';
 
 /** With more stops, the labels no longer fit a 360 dp screen. */
@@ -25,9 +26,24 @@ function getConnectorClass(stop: Stop, currentStop: Stop): string {
   return stop.seq === currentStop.seq ? 'bg-brand' : 'bg-hairline';
 }
 
+function UpcomingBadge({ stop, size }: { stop: Stop; size: number }): ReactElement {
+  return (
+    <View className="items-center justify-center rounded-pill bg-secondary" style={{ width: size, height: size }}>
+      {stop.kind === 'return' ? (
+        <Icon name="return-down-back" size={size * 0.6} tone="secondary" />
+      ) : (
+        <Text variant="caption" weight="semibold" tone="secondary" allowFontScaling={false}>
+          {stop.seq}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 export function JobStepper({ stops, currentStop }: { stops: Stop[]; currentStop: Stop }): ReactElement {
   const { t } = useTranslation();
   const hasLabels = stops.length <= MAX_LABELLED_STOP_COUNT;
+  const badgeSize = hasLabels ? tokens.size.stopBadge : SMALL_BADGE_SIZE;
   const label = t('jobs.active.progress', {
     stop: getShortLabel(currentStop, t),
     doneCount: currentStop.seq,
@@ -48,9 +64,11 @@ export function JobStepper({ stops, currentStop }: { stops: Stop[]; currentStop:
             />
           )}
           <View className={clsx('items-center gap-1', hasLabels && 'w-12')}>
-            <View className={clsx(stop.seq > currentStop.seq && 'opacity-40')}>
-              <StopBadge {...getStopBadge(stop, getStopStatus(stop))} size={hasLabels ? undefined : SMALL_BADGE_SIZE} />
-            </View>
+            {stop.seq > currentStop.seq ? (
+              <UpcomingBadge stop={stop} size={badgeSize} />
+            ) : (
+              <StopBadge {...getStopBadge(stop, getStopStatus(stop))} size={badgeSize} />
+            )}
             {hasLabels && (
               <Text
                 variant="caption"

@@ -6,7 +6,7 @@ import { Card, Text } from '@/components';
 export function ReviewReasonCard({ reason }: { reason: string | null }): ReactElement | null {
   const { t } = useTranslation();
   return reason ? (
-    <Card variant="tinted" className="gap-1 self-stretch">
+    <Card variant="tinted" className="my-1.5 gap-1 self-stretch">
       <Text variant="bodySmall" weight="semibold" tone="accent">
         {t('onboarding.reviewReason')}
       </Text>

@@ -1,21 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { MapVehicle } from '@/components';
 import { useTrackingState } from '@/features/location-tracking/usePositionTracking';
+import { useServices } from '@/services';
 import { useDriverContext } from '../DriverContext';
 
 /** The driver's marker, from the phone's own position. It changes every second, so call it in the map component. */
 export function useOwnVehicle(): MapVehicle | null {
   const { t } = useTranslation();
-  const { vehicleType } = useDriverContext();
-  const position = useTrackingState((state) => state.position);
+  const { location } = useServices();
+  const { driver, vehicleType } = useDriverContext();
+  const trackedPosition = useTrackingState((state) => state.position);
+  // Nothing is tracked off duty. One reading, which stays on the phone, centres the map.
+  const offDutyPosition = useQuery({
+    queryKey: ['offDutyPosition'],
+    queryFn: async () => ((await location.getPermission()) === 'granted' ? location.getCurrentPosition() : null),
+    enabled: !driver.online,
+  }).data;
+  const coordinate = trackedPosition ?? offDutyPosition;
 
-  if (!position || !vehicleType) {
+  if (!coordinate || !vehicleType) {
     return null;
   }
   return {
     vehicleClass: vehicleType.vehicleClass,
-    coordinate: position,
-    headingDeg: position.heading,
+    coordinate,
+    headingDeg: trackedPosition?.heading ?? null,
     accessibilityLabel: t('jobs.status.yourVehicle'),
   };
 }

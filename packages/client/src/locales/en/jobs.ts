@@ -92,7 +92,7 @@ export const jobs = {
     returnNote: 'Hand the undelivered goods back to the sender.',
     allStops: 'All stops',
     goods: 'Goods',
-    floors: 'Pickup: {{pickup}}. Drop-off: {{dropoff}}.',
+    floors: 'Pickup: {{pickup}}\nDrop-off: {{dropoff}}',
     floorWithLift: 'floor {{floor}}, lift',
     floorWithoutLift: 'floor {{floor}}, no lift',
     rentalNotStarted: 'The clock starts at pickup.',

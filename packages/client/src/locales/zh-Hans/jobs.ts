@@ -94,7 +94,7 @@ export const jobs: typeof english = {
     returnNote: '请把未送达的货物交还寄件人。',
     allStops: '所有站点',
     goods: '货物',
-    floors: '取件：{{pickup}}；送达：{{dropoff}}',
+    floors: '取件：{{pickup}}\n送达：{{dropoff}}',
     floorWithLift: '{{floor}} 楼，有电梯',
     floorWithoutLift: '{{floor}} 楼，无电梯',
     rentalNotStarted: '从取件时开始计时。',

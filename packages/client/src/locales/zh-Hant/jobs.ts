@@ -94,7 +94,7 @@ export const jobs: typeof english = {
     returnNote: '請把未送達的貨物交還寄件人。',
     allStops: '所有站點',
     goods: '貨物',
-    floors: '取件：{{pickup}}；送達：{{dropoff}}',
+    floors: '取件：{{pickup}}\n送達：{{dropoff}}',
     floorWithLift: '{{floor}} 樓，有電梯',
     floorWithoutLift: '{{floor}} 樓，無電梯',
     rentalNotStarted: '由取件時開始計時。',
