@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
 import { SplashPage } from '../app/SplashPage';
 import { StandalonePage } from '../app/StandalonePage';
-import { Button, EmptyState } from '../components';
+import { Button } from '../components/controls/Button';
+import { EmptyState } from '../components/feedback/EmptyState';
 import { SharedTrackingView } from './SharedTrackingView';
 import { isLinkExpired, useSharedTracking } from './useSharedTracking';
 
@@ -40,7 +41,10 @@ function SharedTrackingState({ token }: { token: string }): ReactElement {
   );
 }
 
-/** The public page behind a tracking link. It has no client, so that it loads neither Auth nor Firestore. */
+/**
+ * The public page behind a tracking link. To load neither Auth nor Firestore, it has no client,
+ * and this directory imports components by file instead of through their index.
+ */
 export function SharedTrackingPage(): ReactElement {
   const { token = '' } = useParams();
   const [queryClient] = useState(() => new QueryClient());

@@ -5,20 +5,16 @@ import { clsx } from 'clsx';
 import { cashOutline, cloudOfflineOutline, location, radioOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  DriverCard,
-  Icon,
-  LanguageMenu,
-  Logo,
-  MapMarker,
-  MarketMap,
-  Notice,
-  PageTitle,
-  StopPin,
-  Tag,
-  VehicleMarker,
-  type MapPadding,
-} from '../components';
+import { Icon } from '../components/controls/Icon';
+import { LanguageMenu } from '../components/controls/LanguageMenu';
+import { Logo } from '../components/delivery/Artwork';
+import { DriverCard } from '../components/delivery/DriverCard';
+import { Notice } from '../components/feedback/Notice';
+import { Tag } from '../components/feedback/Tag';
+import { PageTitle } from '../components/layout/PageTitle';
+import { MapMarker, StopPin, VehicleMarker } from '../components/map/markers';
+import { MarketMap } from '../components/map/MarketMap';
+import type { MapPadding } from '../components/map/useMapCamera';
 import { DELIVERY_STAGES, describeSharedTracking, REACHED_STAGE_COUNTS } from './describeSharedTracking';
 
 const MAP_PADDING: MapPadding = { top: 88, right: 72, bottom: 56, left: 56 };

@@ -1,0 +1,145 @@
+import { DAY_MS, getDayKey, getDayRange, HOUR_MS } from '@oriole/domain';
+import {
+  acceptPendingOffer,
+  createDriverAt,
+  performSteps,
+  STEP_COUNTS,
+} from '../../../functions/src/orders/testing/scenarios';
+import { getOrder, listStops } from '../../../functions/src/orders/testing/storedData';
+import { getServerTime, SAMPLE_MARKET, SAMPLE_PLACES, seedPromo } from '../../../test/harness';
+import { expect, test } from '../support';
+import {
+  addStop,
+  getStopRows,
+  openBooking,
+  openStopDialog,
+  placeReviewedOrder,
+  planVanRoute,
+} from '../support/bookingPage';
+
+const { pickup, firstDropoff } = SAMPLE_PLACES;
+
+test('an order booked on the web completes', async ({ page }) => {
+  const customer = await openBooking(page);
+  await planVanRoute(page);
+  await page.getByRole('checkbox', { name: 'Proof of delivery' }).check();
+  const driver = await createDriverAt(300);
+
+  const orderId = await placeReviewedOrder(page);
+  await acceptPendingOffer(driver);
+  await expect(page.getByText(driver.name)).toBeVisible();
+  await performSteps({ customer, driver, orderId }, STEP_COUNTS.completed);
+
+  await expect(page.getByRole('heading', { name: /^Delivered in/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: `Signature at ${firstDropoff.title}` })).toBeVisible();
+});
+
+test('the order carries every option that was chosen', async ({ page }) => {
+  await seedPromo();
+  await openBooking(page, 100_000);
+  await planVanRoute(page);
+
+  for (const name of ['Cash on delivery', 'Moving help', 'Buy for me', 'Pet transport', 'Rent by the hour']) {
+    await page.getByRole('checkbox', { name }).check();
+  }
+  await page.getByLabel('Collect at drop-off 1').fill('12.50');
+  await page.getByLabel('Pickup floor').selectOption('7');
+  await page.getByLabel('Lift at pickup').uncheck();
+  await page.getByLabel('What should the driver buy?').fill('Cat litter');
+  await page.getByLabel('Budget').fill('20');
+  await page.getByLabel('Animal').selectOption('Cat');
+  await page.getByLabel('Hours').selectOption('3 hours');
+  await page.getByLabel('What are you sending?').selectOption('Pets');
+  await page.getByLabel('Promo code').fill('save20');
+  await page.getByRole('button', { name: 'Apply' }).click();
+  await expect(page.getByText('20% off')).toBeVisible();
+
+  expect(await getOrder(await placeReviewedOrder(page))).toMatchObject({
+    category: 'pets',
+    codAmount: 1250,
+    moving: { pickup: { floor: 7, hasLift: false } },
+    purchaseRequest: { items: 'Cat litter', budget: 2000 },
+    pet: { animal: 'cat' },
+    hours: 3,
+    promoCode: 'SAVE20',
+  });
+});
+
+test.describe('in a browser in another time zone', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test("pickup and delivery times are read in the market's time zone", async ({ page }) => {
+    const dayKey = getDayKey(getServerTime() + 2 * DAY_MS, SAMPLE_MARKET.timeZone);
+    const { startAt } = getDayRange(dayKey, SAMPLE_MARKET.timeZone);
+    await openBooking(page);
+    await planVanRoute(page);
+
+    await page.getByLabel('When').selectOption('Schedule');
+    await page.getByLabel('Pickup time').fill(`${dayKey}T09:00`);
+    await page.getByLabel('Delivery time').selectOption('Deliver at a set time');
+    await page.getByLabel(`Drop-off 1: ${firstDropoff.title}`).fill(`${dayKey}T11:00`);
+    const orderId = await placeReviewedOrder(page);
+
+    expect((await getOrder(orderId)).scheduledAt).toBe(startAt + 9 * HOUR_MS);
+    expect((await listStops(orderId))[1]?.requestedDeliveryAt).toBe(startAt + 11 * HOUR_MS);
+  });
+});
+
+test('a low balance can be topped up without leaving the order', async ({ page }) => {
+  await openBooking(page, 100);
+  await planVanRoute(page);
+  await page.getByRole('button', { name: 'Review order' }).click();
+
+  await page.getByRole('button', { name: 'Top up' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Top up/ })
+    .click();
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await expect(page.getByRole('button', { name: 'Place order' })).toBeEnabled();
+});
+
+test('the draft survives a reload', async ({ page }) => {
+  await openBooking(page);
+  await addStop(page, pickup.title);
+
+  await page.reload();
+
+  await expect(getStopRows(page)).toContainText([pickup.title]);
+});
+
+test('dragging a stop reorders the route', async ({ page }) => {
+  await openBooking(page);
+  await addStop(page, pickup.title);
+  await addStop(page, firstDropoff.title);
+  const handles = page.getByTitle('Drag to reorder');
+
+  await handles.last().dragTo(handles.first(), { steps: 10 });
+
+  await expect(getStopRows(page)).toContainText([firstDropoff.title, pickup.title]);
+});
+
+test('a saved address fills in the next stop', async ({ page }) => {
+  await openBooking(page);
+  await openStopDialog(page, pickup.title);
+  await page.getByLabel('Floor and unit').fill('#08-04');
+  await page.getByLabel('Add to saved addresses').check();
+  await page.getByLabel('Name this address').fill('Warehouse');
+  await page.getByRole('button', { name: 'Save stop' }).click();
+
+  await page.getByRole('button', { name: 'Warehouse' }).click();
+
+  await expect(page.getByLabel('Floor and unit')).toHaveValue('#08-04');
+});
+
+test('closing an edited stop asks before it discards the text', async ({ page }) => {
+  await openBooking(page);
+  await openStopDialog(page, pickup.title);
+  await page.getByLabel('Note for the driver').fill('Loading bay B');
+
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(page.getByLabel('Note for the driver')).toHaveValue('Loading bay B');
+});
