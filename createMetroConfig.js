@@ -5,6 +5,8 @@ const { withNativeWind } = require('nativewind/metro');
 /** Returns the Metro configuration for the Expo project in `projectDirectory`: the root, or a dev entry point. */
 module.exports = function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
+  // Expo watches the workspaces only, and the app's own sources lie outside those of the dev entry points.
+  config.watchFolders.push(...['app', 'src', 'dev'].map((directory) => path.join(__dirname, directory)));
   const { assetExts, sourceExts } = config.resolver;
   config.resolver.assetExts = [...assetExts.filter((extension) => extension !== 'svg'), 'pmtiles', 'pbf'];
   config.resolver.sourceExts = [...sourceExts, 'svg'];

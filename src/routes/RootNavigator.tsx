@@ -1,3 +1,4 @@
+import { useDeletionResult } from '@oriole/client/account';
 import { useCurrentUser, useSession } from '@oriole/client/core';
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
@@ -24,7 +25,11 @@ const AREA_COMPONENTS: Record<Exclude<AppArea, 'restoring'>, ComponentType> = {
 
 export function RootNavigator(): ReactElement | null {
   const { splashScreen } = useServices();
-  const area = selectAppArea(useSession().status, useCurrentUser().data);
+  const area = selectAppArea({
+    sessionStatus: useSession().status,
+    user: useCurrentUser().data,
+    isDeleted: useDeletionResult() !== null,
+  });
   const isRestoring = area === 'restoring';
 
   useEffect(() => {

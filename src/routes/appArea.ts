@@ -3,16 +3,19 @@ import type { Role, User } from '@oriole/domain';
 
 export type AppArea = 'restoring' | 'sign_in' | 'loading_account' | 'account_setup' | 'account_deleted' | Role;
 
-/** `user` is undefined while its document loads, and null when it does not exist. */
-export function selectAppArea(
-  sessionStatus: SessionState['status'],
-  user: Pick<User, 'role' | 'status'> | null | undefined,
-): AppArea {
+interface AccountState {
+  sessionStatus: SessionState['status'];
+  /** Undefined while the document loads, and null when it does not exist. */
+  user: Pick<User, 'role'> | null | undefined;
+  isDeleted: boolean;
+}
+
+export function selectAppArea({ sessionStatus, user, isDeleted }: AccountState): AppArea {
   if (sessionStatus !== 'signed_in') {
     return sessionStatus === 'restoring' ? 'restoring' : 'sign_in';
   }
-  if (!user) {
-    return 'loading_account';
+  if (isDeleted) {
+    return 'account_deleted';
   }
-  return user.status === 'deleted' ? 'account_deleted' : (user.role ?? 'account_setup');
+  return user ? (user.role ?? 'account_setup') : 'loading_account';
 }

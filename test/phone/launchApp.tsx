@@ -17,6 +17,10 @@ const CACHE_WRITE_DELAY_MS = 1200;
 
 configure({ asyncUtilTimeout: 20_000 });
 
+function canReachFirestore(condition: NetworkCondition): boolean {
+  return condition === 'connected' || condition === 'losing_responses';
+}
+
 export class TestPhone {
   readonly storage = new MemoryStorage();
   services: FakeServices;
@@ -45,9 +49,12 @@ export class TestPhone {
 
   /** Only `disconnected` is reported by the system; in the other failures the phone shows full signal. */
   async setNetwork(condition: NetworkCondition): Promise<void> {
+    const wasFirestoreReachable = canReachFirestore(this.proxy.condition);
     this.proxy.condition = condition;
-    const isFirestoreReachable = condition === 'connected' || condition === 'losing_responses';
-    await (isFirestoreReachable ? enableNetwork : disableNetwork)(this.firebase.firestore);
+    // Enabling an enabled network opens a second listen stream, which fails an assertion in the SDK.
+    if (canReachFirestore(condition) !== wasFirestoreReachable) {
+      await (wasFirestoreReachable ? disableNetwork : enableNetwork)(this.firebase.firestore);
+    }
     if (condition === 'connected' || condition === 'disconnected') {
       this.services.network.emit(condition === 'connected');
     }
@@ -59,7 +66,15 @@ export class TestPhone {
   }
 
   private createClient(): Client {
-    return createClient({ firebase: this.firebase, storage: this.storage, createId: randomUUID, languageTag: 'en-SG' });
+    const client = createClient({
+      firebase: this.firebase,
+      storage: this.storage,
+      createId: randomUUID,
+      languageTag: 'en-SG',
+    });
+    // A finite gcTime would leave a timer running after the test.
+    client.queryClient.setQueryDefaults([], { gcTime: Infinity });
+    return client;
   }
 
   private stopClient(): void {

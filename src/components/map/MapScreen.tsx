@@ -7,12 +7,13 @@ import { OfflineBanner } from '../feedback/OfflineBanner';
 import { FocusedStatusBar } from '../layout/FocusedStatusBar';
 import { Footer } from '../layout/Footer';
 import { useBottomEdge } from '../layout/useBottomEdge';
+import { useMeasuredHeight } from '../layout/useMeasuredHeight';
 import { MapSheet, SHEET_HANDLE_HEIGHT } from './MapSheet';
 import { getSheetHeights, SHEET_POSITIONS } from './sheetHeights';
 import { StatusBarScrim } from './StatusBarScrim';
 
 const DEFAULT_COLLAPSED_HEIGHT = 96;
-const DEFAULT_MIN_MAP_SHARE = 0.36;
+const DEFAULT_MIN_MAP_SHARE = 0.4;
 const ESTIMATED_CONTENT_HEIGHT = 240;
 
 interface MapScreenProps {
@@ -44,9 +45,9 @@ export function MapScreen({
   const insets = useSafeAreaInsets();
   const { bottomInset } = useBottomEdge();
   const windowHeight = useWindowDimensions().height;
-  const [areaHeight, setAreaHeight] = useState(windowHeight);
-  const [topBarHeight, setTopBarHeight] = useState(insets.top + tokens.size.header);
-  const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
+  const [areaHeight, measureArea] = useMeasuredHeight(windowHeight);
+  const [topBarHeight, measureTopBar] = useMeasuredHeight(insets.top + tokens.size.header);
+  const [contentHeight, measureContent] = useMeasuredHeight(ESTIMATED_CONTENT_HEIGHT);
   const [sheetPosition, setSheetPosition] = useState<number>(SHEET_POSITIONS.resting);
 
   const fullHeight = SHEET_HANDLE_HEIGHT + contentHeight;
@@ -64,12 +65,12 @@ export function MapScreen({
   return (
     <View className="flex-1 bg-background">
       <FocusedStatusBar surface="light" />
-      <View onLayout={(event) => setAreaHeight(event.nativeEvent.layout.height)} className="flex-1 overflow-hidden">
+      <View onLayout={measureArea} className="flex-1 overflow-hidden">
         {map({ top: Math.round(topBarHeight), right: 0, bottom: coveredHeight, left: 0 })}
         <StatusBarScrim />
         <View
           pointerEvents="box-none"
-          onLayout={(event) => setTopBarHeight(event.nativeEvent.layout.height)}
+          onLayout={measureTopBar}
           className="gap-2 px-gutter"
           style={{ paddingTop: insets.top + tokens.spacing.xs }}
         >
@@ -91,7 +92,7 @@ export function MapScreen({
           heights={heights}
           bottomInset={footer ? 0 : bottomInset + tokens.spacing.md}
           onPositionChange={setSheetPosition}
-          onContentHeightChange={setContentHeight}
+          onContentLayout={measureContent}
         >
           {children}
         </MapSheet>

@@ -6,7 +6,7 @@ import BottomSheet, {
 import { colors, tokens } from '@oriole/client/design';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { SHEET_POSITIONS } from './sheetHeights';
 
 export const SHEET_HANDLE_HEIGHT = 20;
@@ -28,8 +28,8 @@ function SheetHandle(): ReactElement {
   const { animatedIndex, snapToIndex } = useBottomSheet();
 
   function toggleSheet(): void {
-    const isExpanded = animatedIndex.get() > SHEET_POSITIONS.resting;
-    snapToIndex(isExpanded ? SHEET_POSITIONS.resting : SHEET_POSITIONS.expanded);
+    const isResting = Math.round(animatedIndex.get()) === SHEET_POSITIONS.resting;
+    snapToIndex(isResting ? SHEET_POSITIONS.expanded : SHEET_POSITIONS.resting);
   }
 
   return (
@@ -50,7 +50,7 @@ interface MapSheetProps {
   heights: [collapsed: number, resting: number, expanded: number];
   bottomInset: number;
   onPositionChange: (position: number) => void;
-  onContentHeightChange: (height: number) => void;
+  onContentLayout: (event: LayoutChangeEvent) => void;
   children: ReactNode;
 }
 
@@ -58,33 +58,33 @@ export function MapSheet({
   heights: [collapsed, resting, expanded],
   bottomInset,
   onPositionChange,
-  onContentHeightChange,
+  onContentLayout,
   children,
 }: MapSheetProps): ReactElement {
   const snapPoints = useMemo(() => [collapsed, resting, expanded], [collapsed, resting, expanded]);
+  const { height } = useWindowDimensions();
   return (
-    <BottomSheet
-      // The default makes the whole sheet one accessible element, which hides its content from screen readers.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      index={SHEET_POSITIONS.resting}
-      snapPoints={snapPoints}
-      enableDynamicSizing={false}
-      animateOnMount={false}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      onChange={onPositionChange}
-    >
-      <BottomSheetScrollView>
-        <View
-          onLayout={(event) => onContentHeightChange(event.nativeEvent.layout.height)}
-          className="px-gutter"
-          style={{ paddingBottom: bottomInset }}
-        >
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+    // The sheet settles at a wrong height when its container and its snap points change together, so this height is fixed.
+    <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0" style={{ height }}>
+      <BottomSheet
+        // The default makes the whole sheet one accessible element, which hides its content from screen readers.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        index={SHEET_POSITIONS.resting}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onChange={onPositionChange}
+      >
+        <BottomSheetScrollView>
+          <View onLayout={onContentLayout} className="px-gutter" style={{ paddingBottom: bottomInset }}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
   );
 }

@@ -2,12 +2,13 @@ import { useLanguage } from '@oriole/client/formatting';
 import { tokens } from '@oriole/client/design';
 import { getMapAttribution, MAP_BACKGROUND_COLOR, type RouteLine } from '@oriole/client/map';
 import type { Coordinate, Market } from '@oriole/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useServices, type MapPadding } from '@/services';
 import { Text } from '../foundation/Text';
+import { useMeasuredHeight } from '../layout/useMeasuredHeight';
 import { resolveCameraTarget, type MapCamera } from './cameraTarget';
 import type { MapMarker } from './markers';
 import { VehicleMarker, type MapVehicle } from './VehicleMarker';
@@ -45,12 +46,12 @@ export function MarketMap({
   const { MapView, MapMarker: Marker } = useServices();
   const language = useLanguage();
   const isMotionReduced = useReducedMotion();
-  const [height, setHeight] = useState(useWindowDimensions().height);
+  const [height, measureHeight] = useMeasuredHeight(useWindowDimensions().height);
   const insets = { top: 0, right: 0, bottom: 0, left: 0, ...padding };
 
   return (
     <View
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      onLayout={measureHeight}
       className="absolute inset-0 overflow-hidden"
       style={{ backgroundColor: MAP_BACKGROUND_COLOR }}
     >
@@ -66,12 +67,12 @@ export function MarketMap({
         onCenterChange={onCenterChange}
         accessibilityLabel={accessibilityLabel ?? t('common.map')}
       >
-        {markers.map(({ element, ...marker }) => (
-          <Marker key={marker.id} {...marker}>
+        {markers.map(({ element, ...marker }, index) => (
+          <Marker key={marker.id} zIndex={index + 1} {...marker}>
             {element}
           </Marker>
         ))}
-        {vehicle && <VehicleMarker {...vehicle} />}
+        {vehicle && <VehicleMarker {...vehicle} zIndex={markers.length + 1} />}
       </MapView>
       <View
         pointerEvents="none"

@@ -20,12 +20,18 @@ export interface MapVehicle {
   accessibilityLabel?: string;
 }
 
-export function VehicleMarker({ vehicleClass, coordinate, headingDeg, accessibilityLabel }: MapVehicle): ReactElement {
+export function VehicleMarker({
+  vehicleClass,
+  coordinate,
+  headingDeg,
+  accessibilityLabel,
+  zIndex,
+}: MapVehicle & { zIndex: number }): ReactElement {
   const { MapMarker } = useServices();
   const pose = useGlidingPose(coordinate, headingDeg, !useReducedMotion());
   const Artwork = MARKER_ARTWORK[vehicleClass];
   return (
-    <MapMarker id="vehicle" coordinate={pose}>
+    <MapMarker id="vehicle" coordinate={pose} zIndex={zIndex}>
       <View aria-label={accessibilityLabel} style={{ width: MARKER_SIZE, height: MARKER_SIZE }}>
         <View style={{ transform: [{ rotate: `${pose.headingDeg}deg` }] }}>
           <Artwork width={MARKER_SIZE} height={MARKER_SIZE} />

@@ -6,7 +6,13 @@ import type { CameraTarget, MapPadding } from '@/services';
 const FIT_MARGIN: MapPadding = { top: 56, right: 48, bottom: 56, left: 48 };
 
 export type MapCamera = (
-  { kind: 'fit'; coordinates: readonly Coordinate[] } | { kind: 'center'; center: Coordinate; zoom?: number }
+  | {
+      kind: 'fit';
+      coordinates: readonly Coordinate[];
+      /** False frames `coordinates` only. By default the route lines are framed too. */
+      shouldFitLines?: boolean;
+    }
+  | { kind: 'center'; center: Coordinate; zoom?: number }
 ) & {
   /** Change it to return to the same view after the user has moved the map. */
   revision?: number;
@@ -28,7 +34,7 @@ export function resolveCameraTarget(
   if (camera.kind === 'center') {
     return { center: toLngLat(camera.center), zoom: camera.zoom ?? MAP_ZOOM.street, revision };
   }
-  const bounds = getFitBounds(camera.coordinates, lines);
+  const bounds = getFitBounds(camera.coordinates, camera.shouldFitLines === false ? [] : lines);
   return bounds
     ? { bounds, margin: getFitMargin(visibleHeight), revision }
     : { center: toLngLat(market.center), zoom: MAP_ZOOM.city, revision };

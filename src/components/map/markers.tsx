@@ -8,7 +8,7 @@ import { StopBadge, type StopBadgeProps } from '../delivery/StopBadge';
 import { Text } from '../foundation/Text';
 import { StopPin } from './StopPin';
 
-export interface MapMarker extends Omit<MapMarkerProps, 'children'> {
+export interface MapMarker extends Omit<MapMarkerProps, 'children' | 'zIndex'> {
   element: ReactElement;
 }
 

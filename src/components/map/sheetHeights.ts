@@ -12,7 +12,10 @@ interface SheetMeasurements {
   topBarHeight: number;
 }
 
-/** The sheet's height at each of `SHEET_POSITIONS`, in ascending order. Short content makes some of them equal. */
+/**
+ * The sheet's height at each of `SHEET_POSITIONS`. They ascend strictly even for short content,
+ * because the sheet derives its index from its height and would lose it between equal ones.
+ */
 export function getSheetHeights({
   areaHeight,
   fullHeight,
@@ -20,8 +23,8 @@ export function getSheetHeights({
   minMapHeight,
   topBarHeight,
 }: SheetMeasurements): [collapsed: number, resting: number, expanded: number] {
-  const collapsed = Math.min(collapsedHeight, fullHeight);
-  const resting = Math.max(collapsed, Math.min(fullHeight, areaHeight - minMapHeight));
-  const expanded = Math.max(resting, Math.min(fullHeight, areaHeight - topBarHeight));
-  return [Math.round(collapsed), Math.round(resting), Math.round(expanded)];
+  const collapsed = Math.round(Math.min(collapsedHeight, fullHeight - 1));
+  const resting = Math.max(collapsed + 1, Math.round(Math.min(fullHeight, areaHeight - minMapHeight)));
+  const expanded = Math.max(resting + 1, Math.round(Math.min(fullHeight, areaHeight - topBarHeight)));
+  return [collapsed, resting, expanded];
 }

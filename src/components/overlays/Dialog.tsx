@@ -47,6 +47,7 @@ export function Dialog({
     <ModalBackdrop isVisible={isVisible} onDismiss={dismiss}>
       <View pointerEvents="box-none" className="flex-1 items-center justify-center px-6 py-16">
         <View
+          testID="dialog"
           onAccessibilityEscape={dismiss}
           className="w-full max-w-[400px] shrink gap-2 rounded-sheet p-5 pt-6"
           style={{ backgroundColor }}

@@ -32,5 +32,7 @@ export interface MapMarkerProps {
   id: string;
   coordinate: Coordinate;
   anchor?: 'center' | 'bottom';
+  /** Without it, iOS stacks markers by latitude. */
+  zIndex: number;
   children: ReactElement;
 }

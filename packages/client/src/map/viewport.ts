@@ -1,7 +1,7 @@
 import { toLngLat, type Bounds, type Coordinate, type LngLat, type Market } from '@oriole/domain';
 import type { RouteLine } from './routeLayers';
 
-export const MAP_ZOOM = { min: 9, city: 12.5, district: 14.5, street: 16.5, max: 18.5 } as const;
+export const MAP_ZOOM = { min: 9, city: 12.5, district: 14.5, street: 16, max: 18.5 } as const;
 
 /** About 550 m. Fitting two nearby points would otherwise zoom in until no street is recognisable. */
 const MIN_SPAN_DEGREES = 0.005;

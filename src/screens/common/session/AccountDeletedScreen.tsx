@@ -1,9 +1,8 @@
 import { useDeletionResult } from '@oriole/client/account';
-import { useErrorMessage } from '@oriole/client/formatting';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Notice, Screen, SuccessTick, Text, TextButton } from '@/components';
+import { Button, Card, Screen, SuccessTick, Text } from '@/components';
 import { useServices } from '@/services';
 import { useSignOut } from '../useSignOut';
 
@@ -36,15 +35,13 @@ function SettlementReference({ reference }: { reference: string }): ReactElement
 export function AccountDeletedScreen(): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const getErrorMessage = useErrorMessage();
-  const { data: result, error, refetch } = useDeletionResult();
-  const isLoading = !result && !error;
+  const reference = useDeletionResult()?.settlementReference;
 
   return (
     <Screen
       hasOfflineBanner={false}
       contentClassName="justify-center gap-6"
-      footer={<Button label={t('common.done')} isLoading={isLoading} onPress={signOut} />}
+      footer={<Button label={t('common.done')} onPress={signOut} />}
     >
       <View className="items-center gap-2">
         <SuccessTick />
@@ -55,14 +52,7 @@ export function AccountDeletedScreen(): ReactElement {
           {t('profile.deletion.doneMessage')}
         </Text>
       </View>
-      {result?.settlementReference ? <SettlementReference reference={result.settlementReference} /> : null}
-      {error && (
-        <Notice
-          tone="error"
-          message={getErrorMessage(error)}
-          accessory={<TextButton label={t('common.retry')} onPress={refetch} />}
-        />
-      )}
+      {reference ? <SettlementReference reference={reference} /> : null}
     </Screen>
   );
 }
