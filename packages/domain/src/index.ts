@@ -45,3 +45,4 @@ export * from './staff/staff';
 export * from './support/supportRequest';
 export * from './wallet/wallet';
 export * from './order/rental';
+export * from './contract/region';

@@ -6,8 +6,6 @@ import { orderCallables } from './orderCallables';
 import { staffCallables } from './staffCallables';
 import { walletCallables } from './walletCallables';
 
-export const FUNCTIONS_REGION = 'asia-southeast1';
-
 /**
  * Every callable function, with who may call it, its input and its output.
  * A refusal is an `HttpsError` whose `details` are `{ code: ErrorCode, ...ErrorDetails }`.
