@@ -35,12 +35,7 @@ export function ProofImage({ imagePath, label, kind }: ProofImageProps): ReactEl
   }
   return (
     <>
-      <Touchable
-        accessibilityRole="imagebutton"
-        accessibilityLabel={label}
-        onPress={() => setIsOpen(true)}
-        className={frameClassName}
-      >
+      <Touchable accessibilityLabel={label} onPress={() => setIsOpen(true)} className={frameClassName}>
         <Image source={{ uri }} contentFit={isSignature ? 'contain' : 'cover'} cachePolicy="none" style={{ flex: 1 }} />
       </Touchable>
       <ModalSheet isVisible={isOpen} title={label} onClose={() => setIsOpen(false)}>

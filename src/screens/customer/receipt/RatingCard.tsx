@@ -48,13 +48,13 @@ export function RatingCard({ order, driverName }: { order: Order; driverName: st
       <Text weight="semibold" className="text-center" accessibilityLiveRegion="polite">
         {t(isRated ? 'orders.rating.thanks' : 'orders.rating.question', { name: driverName })}
       </Text>
-      <View accessibilityRole="radiogroup" className="flex-row justify-center">
+      <View role="radiogroup" className="flex-row justify-center">
         {STAR_COUNTS.map((count) => (
           <Touchable
             key={count}
-            accessibilityRole="radio"
+            role="radio"
             accessibilityLabel={t('orders.rating.stars', { count })}
-            accessibilityState={{ checked: count === stars }}
+            aria-checked={count === stars}
             disabled={isRated}
             onPress={() => selectStars(count)}
             className="h-touch-target w-touch-target items-center justify-center"

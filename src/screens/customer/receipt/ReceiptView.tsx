@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton, Notice, Screen, StateArtwork, Text } from '@/components';
-import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
 import { useCustomerNavigation } from '@/routes/customerRouteTypes';
 import { useServices } from '@/services';
 import type { JobViewProps } from '../tracking/types';
@@ -23,7 +22,6 @@ export function ReceiptView({ job, market }: JobViewProps): ReactElement {
   const { order } = job;
   const openSupport = useOpenSupport(order);
   const { startRebooking, dialog } = useRebooking(job);
-  useMutedNotifications(({ orderId, type }) => orderId === order.id && type !== 'support_reply');
   const isCompleted = order.state === 'completed';
   const subtitle = joinDetails(formatters.formatDate(order.endedAt ?? order.createdAt), order.reference);
 
@@ -52,7 +50,7 @@ export function ReceiptView({ job, market }: JobViewProps): ReactElement {
         <View className="flex-row items-center gap-2">
           <StateArtwork name={isCompleted ? 'delivered' : 'parcels'} width={104} />
           <View className="flex-1">
-            <Text variant="titleSmall" accessibilityRole="header" accessibilityLiveRegion="polite">
+            <Text variant="titleSmall" role="heading" accessibilityLiveRegion="polite">
               {describeOutcome(order, { t, formatters })}
             </Text>
             <Text variant="bodySmall" tone="muted">

@@ -41,7 +41,7 @@ export function CancelOrderButton({ orderId }: { orderId: string }): ReactElemen
         <Text variant="bodySmall" tone="secondary">
           {t('tracking.cancel.free')}
         </Text>
-        <View accessibilityRole="radiogroup">
+        <View role="radiogroup">
           {CANCEL_REASONS.map((option) => (
             <RadioRow
               key={option}

@@ -76,6 +76,9 @@ export function DriverCard({ order, driver, market }: DriverCardProps): ReactEle
           icon="chatbubble-ellipses"
           label={t('tracking.driver.chat')}
           badgeCount={unreadCount}
+          accessibilityLabel={
+            unreadCount > 0 ? t('tracking.driver.chatWithUnread', { number: unreadCount }) : undefined
+          }
           onPress={() => navigation.navigate('Chat', { orderId: order.id })}
         />
         {driver.phone && (

@@ -47,6 +47,7 @@ export function LiveMap({ job, market, padding, cameraRevision }: LiveMapProps):
       camera={{
         kind: 'fit',
         coordinates: currentStop ? listLegCoordinates(currentStop) : job.stops,
+        shouldFitLines: false,
         revision: cameraRevision,
       }}
       lines={listJobRouteLines(job.stops, driverPosition)}

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Divider, MapButton, MapScreen } from '@/components';
-import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
 import { CancelOrderButton } from './CancelOrderButton';
 import { DriverCard } from './DriverCard';
 import { LiveMap } from './LiveMap';
@@ -15,18 +14,18 @@ import { TrackingTopBar } from './TrackingTopBar';
 import type { JobViewProps } from './types';
 import { useOpenSupport } from './useOpenSupport';
 
+const MIN_MAP_SHARE = 0.47;
+
 /** An order that a driver holds. Only the map, the header and the stop times follow the driver's position. */
 export function LiveTrackingView({ job, market }: JobViewProps): ReactElement {
   const { t } = useTranslation();
   const { order } = job;
   const openSupport = useOpenSupport(order);
   const [cameraRevision, setCameraRevision] = useState(0);
-  useMutedNotifications(
-    ({ orderId, type }) => orderId === order.id && type !== 'new_message' && type !== 'support_reply',
-  );
 
   return (
     <MapScreen
+      minMapShare={MIN_MAP_SHARE}
       topBar={<TrackingTopBar order={order} />}
       map={(padding) => <LiveMap job={job} market={market} padding={padding} cameraRevision={cameraRevision} />}
       mapAccessory={

@@ -13,7 +13,7 @@ export function MatchingStatus({ order }: { order: Order }): ReactElement {
     <View className="gap-2">
       <View className="flex-row items-center gap-2">
         <View className="flex-1 gap-1">
-          <Text variant="titleSmall" accessibilityRole="header" accessibilityLiveRegion="polite">
+          <Text variant="titleSmall" role="heading" accessibilityLiveRegion="polite">
             {t('tracking.matching.title')}
           </Text>
           <Text variant="bodySmall" tone="secondary">

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, ErrorState, Screen, SkeletonList } from '@/components';
 import { FareBreakdown } from '@/components/FareBreakdown';
+import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
 import type { CustomerScreenProps } from '@/routes/customerRouteTypes';
 import { OrderCard } from '../orders/OrderCard';
 import { ReceiptView } from '../receipt/ReceiptView';
@@ -35,6 +36,9 @@ export function OrderScreen({ navigation, route }: CustomerScreenProps<'Tracking
   const order = useOrder(route.params.orderId).data;
   const job = useJob(route.params.orderId);
   const market = useMarket(order?.marketId);
+  useMutedNotifications(
+    ({ orderId, type }) => orderId === order?.id && type !== 'new_message' && type !== 'support_reply',
+  );
 
   if (job.data && market.data) {
     return <JobView job={job.data} market={market.data} />;

@@ -12,7 +12,7 @@ function StopProgressBar({ stopProgress }: { stopProgress: number[] }): ReactEle
   return (
     <View
       accessible
-      accessibilityRole="progressbar"
+      role="progressbar"
       accessibilityLabel={t('tracking.progressLabel')}
       accessibilityValue={{ min: 0, max: stopProgress.length, now: reachedCount }}
       className="flex-row gap-1"
@@ -35,7 +35,7 @@ export function ProgressHeader({ job, market }: JobViewProps): ReactElement {
     <View className="gap-3">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant="title" accessibilityRole="header">
+          <Text variant="title" role="heading">
             {headline.title}
           </Text>
           <Text variant="bodySmall" tone="secondary" accessibilityLiveRegion="polite">

@@ -49,7 +49,7 @@ function ScheduledStatus({ job, market }: JobViewProps): ReactElement {
         <Text variant="caption" tone="accent" weight="semibold">
           {t('tracking.scheduled.title')}
         </Text>
-        <Text variant="titleSmall" accessibilityRole="header">
+        <Text variant="titleSmall" role="heading">
           {formatDayAndTime(job.order.scheduledAt ?? job.order.createdAt)}
         </Text>
         <Text variant="bodySmall" tone="secondary">

@@ -5,7 +5,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LogoBird, SurfaceProvider, Text } from '@/components';
+import { LogoMark, SurfaceProvider, Text } from '@/components';
 
 export function BalanceCard({ balance, market }: { balance: number; market: Market }): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +30,9 @@ export function BalanceCard({ balance, market }: { balance: number; market: Mark
             {formatAmount(balance)}
           </Text>
         </View>
-        <LogoBird size={64} />
+        <View>
+          <LogoMark size={64} />
+        </View>
       </View>
     </SurfaceProvider>
   );

@@ -37,8 +37,8 @@ function AmountOption({
   const selectionClassName = isSelected ? 'border-2 border-brand bg-surface-selected' : 'border border-hairline';
   return (
     <Touchable
-      accessibilityRole="radio"
-      accessibilityState={{ checked: isSelected }}
+      role="radio"
+      aria-checked={isSelected}
       onPress={onPress}
       className={`min-h-button-compact flex-1 items-center justify-center rounded-pill px-1 ${selectionClassName}`}
     >
@@ -59,7 +59,7 @@ export function TopUpPanel({ market, shortfall, onCreated }: TopUpPanelProps): R
 
   return (
     <View className="gap-2">
-      <View accessibilityRole="radiogroup" className="flex-row gap-2">
+      <View role="radiogroup" className="flex-row gap-2">
         {choices.map((choice) => (
           <AmountOption
             key={choice}
@@ -80,9 +80,10 @@ export function TopUpPanel({ market, shortfall, onCreated }: TopUpPanelProps): R
         />
       )}
       {form.methods.data && (
-        <View accessibilityRole="radiogroup" className="flex-row gap-2">
+        <View role="radiogroup" className="flex-row gap-2">
           {form.methods.data.map((method) => (
             <OptionCard
+              className="flex-1"
               key={method}
               icon={METHOD_ICONS[method]}
               title={t(`wallet.methods.${method}`)}

@@ -29,7 +29,7 @@ export function TransactionRow({ transaction, market, onPress }: TransactionRowP
 
   return (
     <Touchable
-      accessibilityRole={onPress ? 'button' : 'text'}
+      role={onPress ? 'button' : undefined}
       disabled={!onPress}
       onPress={onPress}
       className="mx-gutter min-h-list-row flex-row items-center gap-3 border-b border-hairline py-3"

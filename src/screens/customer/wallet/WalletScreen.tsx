@@ -47,9 +47,9 @@ function WalletContent({ market, balance }: WalletAccount): ReactElement {
   const header = (
     <View className="gap-2 px-gutter">
       <BalanceCard balance={balance} market={market} />
-      <SectionHeader title={t('wallet.topUp')} accessory={balance > 0 && withdrawButton} />
+      <SectionHeader className="mt-3" title={t('wallet.topUp')} accessory={balance > 0 && withdrawButton} />
       <TopUpPanel market={market} onCreated={setOpenTopUp} />
-      <SectionHeader title={t('wallet.transactions')} />
+      <SectionHeader className="mt-3" title={t('wallet.transactions')} />
     </View>
   );
 

@@ -54,7 +54,7 @@ export const tracking = {
   },
   matching: {
     title: 'Finding your driver',
-    subtitle: 'Asking the nearest drivers within {{radiusKm}} km of your pickup.',
+    subtitle: 'Asking the nearest drivers within {{radiusKm}}\u00a0km of your pickup.',
     rematch: 'Your driver couldn’t take this job, so we’re finding another.',
     refundNote: 'Full refund if no driver accepts',
     cashNote: 'Nothing to pay if no driver accepts',
@@ -82,6 +82,7 @@ export const tracking = {
     ratingLabel: 'Rated {{rating}} out of 5',
     plateLabel: 'Plate {{plate}}',
     chat: 'Chat',
+    chatWithUnread: 'Chat, {{number}} unread',
     call: 'Call',
   },
   share: {

@@ -84,6 +84,7 @@ export const tracking: typeof english = {
     ratingLabel: '评分 {{rating}}，满分 5',
     plateLabel: '车牌 {{plate}}',
     chat: '消息',
+    chatWithUnread: '消息，{{number}} 条未读',
     call: '致电',
   },
   share: {

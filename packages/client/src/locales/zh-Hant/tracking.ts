@@ -84,6 +84,7 @@ export const tracking: typeof english = {
     ratingLabel: '評分 {{rating}}，滿分 5',
     plateLabel: '車牌 {{plate}}',
     chat: '訊息',
+    chatWithUnread: '訊息，{{number}} 則未讀',
     call: '致電',
   },
   share: {
