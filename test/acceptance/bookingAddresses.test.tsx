@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { publishMarket } from '../../functions/src/core/publishMarket';
+import { sampleCatalog } from '../fixtures/orders';
 import {
   createCustomer,
   getAdminContext,
   listData,
+  placeOrder,
+  SAMPLE_MARKET,
   SAMPLE_PLACES,
   setUpEmulatorTests,
   waitUntil,
@@ -11,6 +15,7 @@ import {
 import { fillField, press } from '../phone/interactions';
 import { launchApp } from '../phone/launchApp';
 import { launchAtOptions, selectAddress } from './bookingSteps';
+import { launchAtOrder } from './orderSteps';
 
 setUpEmulatorTests();
 
@@ -77,4 +82,18 @@ test('the recipient of a placed order is found by name for the next one', async 
   await fillField('Search for an address', 'priya');
 
   expect(await screen.findByRole('button', { name: /^Sapphire Tower · Priya Nair · Recent/ })).toBeOnTheScreen();
+});
+
+test('Book again switches to the city of the order', async () => {
+  const customer = await createCustomer({ balance: 10_000 });
+  await customer.api.cancelOrder({ orderId: await placeOrder(customer), reason: 'changed_plans' });
+  const otherMarket = { ...sampleCatalog.market, id: 'other-city', name: { ...SAMPLE_MARKET.name, en: 'Other City' } };
+  await publishMarket(getAdminContext(), { ...sampleCatalog, market: otherMarket });
+  await getAdminContext().collections.users.doc(customer.id).update({ marketId: otherMarket.id });
+  await launchAtOrder(customer, 'Past');
+
+  await press('Book again');
+
+  expect(await screen.findByRole('button', { name: /^City: Port Oriole/ })).toBeOnTheScreen();
+  expect(await screen.findByText(SAMPLE_PLACES.firstDropoff.title)).toBeOnTheScreen();
 });

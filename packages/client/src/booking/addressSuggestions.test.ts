@@ -7,7 +7,14 @@ const recipient = createBookingStopFixture(1, { contactName: 'Priya Nair', conta
 const tower = { title: 'Sapphire Tower', subtitle: '8 Dunmore Row', lat: 1.9, lng: 105.5 };
 
 function listTitles(overrides: Partial<SuggestionSources>) {
-  const sources = { text: '', savedAddresses: [shop], recentAddresses: [recipient], results: [], near: null };
+  const sources = {
+    text: '',
+    savedAddresses: [shop],
+    recentAddresses: [recipient],
+    draftStops: [],
+    results: [],
+    near: null,
+  };
   return listAddressSuggestions({ ...sources, ...overrides }).map(({ title }) => title);
 }
 
@@ -17,6 +24,10 @@ test('lists saved addresses, then recent ones, before anything is typed', () => 
 
 test('omits a recent address that is saved', () => {
   expect(listTitles({ recentAddresses: [createBookingStopFixture(0)] })).toEqual(['Shop']);
+});
+
+test('omits a recent address that is already a stop', () => {
+  expect(listTitles({ draftStops: [recipient] })).toEqual(['Shop']);
 });
 
 test.each(['priya', 'NAIR building', '8234 5510'])('finds a recent recipient by %j, above the results', (text) => {

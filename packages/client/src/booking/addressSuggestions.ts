@@ -21,6 +21,8 @@ export interface SuggestionSources {
   text: string;
   savedAddresses: SavedAddress[];
   recentAddresses: StopAddress[];
+  /** Left out of the recent addresses until the user types, so that the list shows who remains to be added. */
+  draftStops: StopAddress[];
   results: Place[];
   near: Coordinate | null;
 }
@@ -36,15 +38,15 @@ function listTerms(text: string): string[] {
 }
 
 /** A sender knows a regular recipient by name or phone as well as by address. */
-function listKnownMatches({ text, savedAddresses, recentAddresses }: SuggestionSources): KnownAddress[] {
-  const savedKeys = new Set(savedAddresses.map(getAddressKey));
+function listKnownMatches({ text, savedAddresses, recentAddresses, draftStops }: SuggestionSources): KnownAddress[] {
+  const terms = listTerms(text);
+  const omittedKeys = new Set([...savedAddresses, ...(terms.length === 0 ? draftStops : [])].map(getAddressKey));
   const knownAddresses = [
     ...savedAddresses.map((address): KnownAddress => ({ ...address, kind: 'saved' })),
     ...recentAddresses
-      .filter((address) => !savedKeys.has(getAddressKey(address)))
+      .filter((address) => !omittedKeys.has(getAddressKey(address)))
       .map((address): KnownAddress => ({ ...address, kind: 'recent', label: '' })),
   ];
-  const terms = listTerms(text);
   const matches = knownAddresses.filter(({ label, title, address, contactName, contactPhone }) => {
     const searchableText = normalizeText([label, title, address, contactName, contactPhone].join(' '));
     return terms.every((term) => searchableText.includes(term));

@@ -5,6 +5,7 @@ import { useAppSelector } from '../core';
 import { useLanguage } from '../formatting';
 import { listAddressSuggestions, type AddressSuggestion } from './addressSuggestions';
 import { selectMarketBooking } from './bookingSlice';
+import { listDraftStops } from './draft';
 import { useOnlineQuery } from './useOnlineQuery';
 import { useSavedAddresses } from './useSavedAddresses';
 
@@ -30,7 +31,7 @@ export interface AddressSearch {
 export function useAddressSearch({ market, text, near }: AddressSearchOptions): AddressSearch {
   const language = useLanguage();
   const savedAddresses = useSavedAddresses(market.id).data ?? [];
-  const recentAddresses = useAppSelector((state) => selectMarketBooking(state, market.id).recentAddresses);
+  const { draft, recentAddresses } = useAppSelector((state) => selectMarketBooking(state, market.id));
   const typedQuery = text.trim().slice(0, TEXT_LIMITS.searchQuery);
   const [query] = useDebounce(typedQuery, DEBOUNCE_MS);
   const hasQuery = typedQuery !== '' && query !== '';
@@ -46,7 +47,8 @@ export function useAddressSearch({ market, text, near }: AddressSearchOptions): 
     setResults(latestResults);
   }
 
-  const suggestions = listAddressSuggestions({ text, savedAddresses, recentAddresses, results, near });
+  const draftStops = listDraftStops(draft);
+  const suggestions = listAddressSuggestions({ text, savedAddresses, recentAddresses, draftStops, results, near });
   const isSearching = typedQuery !== '' && (typedQuery !== query || search.isLoading);
   const error = isSearching ? null : search.error;
   return {

@@ -1,5 +1,5 @@
-import { collectionPaths, type Job } from '@oriole/domain';
-import { doc, updateDoc } from 'firebase/firestore';
+import type { Job } from '@oriole/domain';
+import { useUpdateProfile } from '../account';
 import { useClient, useCurrentUser } from '../core';
 import { useMarkets } from '../markets';
 import { bookingSlice, selectMarketBooking } from './bookingSlice';
@@ -13,7 +13,8 @@ export interface BookAgain {
 }
 
 export function useBookAgain(): BookAgain {
-  const { connection, firestore, store } = useClient();
+  const { connection, store } = useClient();
+  const updateProfile = useUpdateProfile();
   const user = useCurrentUser().data;
   const markets = useMarkets().data;
 
@@ -31,8 +32,7 @@ export function useBookAgain(): BookAgain {
       const { marketId } = job.order;
       store.dispatch(bookingSlice.actions.draftReplaced({ marketId, draft: createDraft(job) }));
       if (user && user.marketId !== marketId) {
-        // The user document's listener reports the local write at once.
-        void updateDoc(doc(firestore, collectionPaths.users, user.id), { marketId });
+        updateProfile.mutate({ marketId });
       }
     },
   };

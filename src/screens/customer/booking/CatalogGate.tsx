@@ -18,7 +18,7 @@ export function CatalogGate({ title, children }: CatalogGateProps): ReactElement
     return children(catalog.data);
   }
   return (
-    <Screen title={title} onBack={navigation.goBack}>
+    <Screen title={title} onBack={navigation.goBack} hasOfflineBanner={false}>
       <QueryState query={catalog} skeleton={<SkeletonList rowCount={4} variant="card" />}>
         {children}
       </QueryState>

@@ -1,6 +1,12 @@
-import { BOOKING_STEP_COUNT, describeRoute, useBookingCatalog, useBookingPlan } from '@oriole/client/booking';
+import {
+  BOOKING_STEP_COUNT,
+  describeRoute,
+  useBookingCatalog,
+  useBookingPlan,
+  type BookingPlan,
+} from '@oriole/client/booking';
 import { useFormatters } from '@oriole/client/formatting';
-import type { MarketCatalog } from '@oriole/domain';
+import { HOUR_MS, SECOND_MS, type MarketCatalog } from '@oriole/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -37,24 +43,38 @@ function RouteSkeleton(): ReactElement {
   );
 }
 
-function RoutePlanner({ catalog }: { catalog: MarketCatalog }): ReactElement {
-  const { t } = useTranslation();
-  const plan = useBookingPlan(catalog);
-  const { market, stops, route, lines } = plan;
+function RouteSummary({ plan: { market, route, isLoading } }: { plan: BookingPlan }): ReactElement | null {
   const formatters = useFormatters(market);
-  const [cameraRevision, setCameraRevision] = useState(0);
-
-  const routeSummary = route ? (
-    <Text variant="bodySmall" weight="semibold" isTabular aria-live="polite" className="max-w-[48%] text-right">
-      {describeRoute(route, formatters)}
-    </Text>
-  ) : (
-    plan.isLoading && (
+  if (!route) {
+    return isLoading ? (
       <SkeletonGroup>
         <Skeleton className="h-4 w-24" />
       </SkeletonGroup>
-    )
+    ) : null;
+  }
+  // With hours in it, the summary does not fit on one line beside the heading.
+  const isStacked = route.durationS * SECOND_MS >= HOUR_MS;
+  return (
+    <Text
+      variant={isStacked ? 'caption' : 'bodySmall'}
+      weight="semibold"
+      isTabular
+      aria-live="polite"
+      className="max-w-[40%] text-right"
+    >
+      {isStacked
+        ? `${formatters.formatDistance(route.distanceM)}\n${formatters.formatDuration(route.durationS)}`
+        : describeRoute(route, formatters)}
+    </Text>
   );
+}
+
+function RoutePlanner({ catalog }: { catalog: MarketCatalog }): ReactElement {
+  const { t } = useTranslation();
+  const plan = useBookingPlan(catalog);
+  const { market, stops, lines } = plan;
+
+  const [cameraRevision, setCameraRevision] = useState(0);
 
   return (
     <MapScreen
@@ -83,7 +103,7 @@ function RoutePlanner({ catalog }: { catalog: MarketCatalog }): ReactElement {
       footer={plan.draft.dropoffs.length > 0 && <RouteFooter plan={plan} />}
     >
       <View className="gap-3">
-        <StepHeading step={1} title={t('booking.steps.route')} accessory={routeSummary} />
+        <StepHeading step={1} title={t('booking.steps.route')} accessory={<RouteSummary plan={plan} />} />
         <ProgressBar
           progress={1 / BOOKING_STEP_COUNT}
           label={t('common.stepOf', { step: 1, stepCount: BOOKING_STEP_COUNT })}
@@ -102,7 +122,7 @@ export function RouteScreen(): ReactElement {
     return <RoutePlanner key={catalog.data.market.id} catalog={catalog.data} />;
   }
   return (
-    <Screen>
+    <Screen hasOfflineBanner={false}>
       <QueryState query={catalog} skeleton={<RouteSkeleton />}>
         {() => null}
       </QueryState>

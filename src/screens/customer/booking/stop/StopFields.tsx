@@ -49,6 +49,7 @@ export function StopFields({ form, market, kind }: StopFieldsProps): ReactElemen
         control={control}
         name="contactName"
         label={t('booking.stop.contactName')}
+        autoFocus={form.formState.defaultValues?.contactName === '' && kind === 'dropoff'}
         autoCapitalize="words"
         autoCorrect={false}
         trailing={

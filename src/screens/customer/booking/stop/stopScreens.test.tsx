@@ -68,7 +68,7 @@ describe('address search', () => {
     location.position = { lat: 1.9, lng: 105.5 };
 
     await press('Where do we pick up?');
-    await press('Use my location');
+    await press('My location');
 
     expect(await screen.findByText('Compass Road')).toBeOnTheScreen();
   });
@@ -78,7 +78,7 @@ describe('address search', () => {
     location.permission = 'blocked';
 
     await press('Where do we pick up?');
-    await press('Use my location');
+    await press('My location');
 
     expect(await screen.findByRole('button', { name: /settings/i })).toBeOnTheScreen();
   });
