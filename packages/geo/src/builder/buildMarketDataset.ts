@@ -31,7 +31,7 @@ export type BuildOutcome = 'built' | 'up_to_date';
 /** Throws a `SourceFileError` for a missing or broken source file, and then leaves an existing dataset unchanged. */
 export async function buildMarketDataset({ sourceDirectory, outputDirectory }: BuildOptions): Promise<BuildOutcome> {
   const sourceHash = await hashSourceFiles(sourceDirectory);
-  if (isUpToDate(outputDirectory, sourceHash)) {
+  if (isBuiltFrom(outputDirectory, sourceHash)) {
     return 'up_to_date';
   }
 
@@ -44,6 +44,10 @@ export async function buildMarketDataset({ sourceDirectory, outputDirectory }: B
   await writeFileAtomically(path.join(outputDirectory, DATASET_FILES.basemap), await readFile(basemapPath));
   await writeFileAtomically(path.join(outputDirectory, DATASET_FILES.database), databaseBytes);
   return 'built';
+}
+
+export async function isDatasetUpToDate({ sourceDirectory, outputDirectory }: BuildOptions): Promise<boolean> {
+  return isBuiltFrom(outputDirectory, await hashSourceFiles(sourceDirectory));
 }
 
 async function buildDatabase(sourceDirectory: string, sourceHash: string): Promise<Buffer> {
@@ -90,7 +94,7 @@ async function hashSourceFiles(sourceDirectory: string): Promise<string> {
   return hash.digest('hex');
 }
 
-function isUpToDate(outputDirectory: string, sourceHash: string): boolean {
+function isBuiltFrom(outputDirectory: string, sourceHash: string): boolean {
   if (!Object.values(DATASET_FILES).every((fileName) => existsSync(path.join(outputDirectory, fileName)))) {
     return false;
   }

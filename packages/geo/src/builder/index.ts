@@ -1,3 +1,3 @@
-export { buildMarketDataset, type BuildOptions, type BuildOutcome } from './buildMarketDataset';
-export { SOURCE_FILES, SourceFileError } from './sources/sourceFiles';
+export { buildMarketDataset, isDatasetUpToDate } from './buildMarketDataset';
 export { readAddresses, type AddressRow } from './sources/readAddresses';
+export { SOURCE_FILES } from './sources/sourceFiles';

@@ -4,7 +4,7 @@ import type { Polygon } from './serviceArea';
 export const DATASET_FILES = { database: 'dataset.sqlite', basemap: 'basemap.pmtiles' } as const;
 
 /** Increment when the schema, the tokenizer or the road profile changes, so that existing datasets are rebuilt. */
-export const DATASET_FORMAT_VERSION = 1;
+export const DATASET_FORMAT_VERSION = 2;
 
 export interface DatasetMetadata {
   formatVersion: number;

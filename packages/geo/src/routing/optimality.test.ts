@@ -3,8 +3,9 @@ import { decodePolyline } from '@oriole/domain';
 import Database from 'better-sqlite3';
 import CheapRuler from 'cheap-ruler';
 import fc from 'fast-check';
+import createGraph from 'ngraph.graph';
+import { aStar } from 'ngraph.path';
 import { DATASET_FILES } from '..';
-import { computeCostsFrom } from '../builder/roads/computeLandmarkCosts';
 import { buildSampleMarket, createDirectories } from '../testing/testCity';
 import { findFastestStopOrder } from './findFastestStopOrder';
 import { PathSearch } from './PathSearch';
@@ -40,16 +41,27 @@ function findLeastDurationByBruteForce(durations, stop = 0, remainingStops = [..
   return totals.length === 0 ? 0 : totals.reduce((least, total) => (total < least ? total : least));
 }
 
-test("the landmark search finds paths as cheap as Dijkstra's algorithm does", () => {
+test("the hierarchy gives paths as cheap as Dijkstra's algorithm does on the plain roads", () => {
+  const roads = createGraph({ multigraph: true });
+  graph.edgeSegments.forEach((_, edge) =>
+    roads.addLink(graph.edgeSources[edge], graph.edgeTargets[edge], graph.edgeCosts[edge]),
+  );
+  const dijkstra = aStar(roads, { oriented: true, distance: (_from, _to, link) => link.data });
+  const getLinkCost = (from, to) =>
+    Math.min(
+      ...[...from.links].filter((link) => link.toId === to.id && link.fromId === from.id).map((link) => link.data),
+    );
   const pathSearch = new PathSearch(graph);
-  const nodeArbitrary = fc.nat(graph.edgeOffsets.length - 2);
+  const nodeArbitrary = fc.noBias(fc.nat(roads.getNodesCount() - 1));
 
   fc.assert(
     fc.property(nodeArbitrary, nodeArbitrary, (source, target) => {
-      const { edges } = pathSearch.findPath([{ node: source, cost: 0 }], [{ node: target, cost: 0 }], Infinity);
-      const cost = edges.reduce((sum, edge) => sum + graph.edgeCosts[edge], 0);
+      const nodes = dijkstra.find(source, target).reverse();
+      const expectedCost = nodes.slice(1).reduce((sum, node, index) => sum + getLinkCost(nodes[index], node), 0);
 
-      expect(cost).toBeCloseTo(computeCostsFrom(graph, source)[target], 1);
+      const { edges } = pathSearch.findPath([{ node: source, cost: 0 }], [{ node: target, cost: 0 }], Infinity);
+
+      expect(edges.reduce((sum, edge) => sum + graph.edgeCosts[edge], 0)).toBeCloseTo(expectedCost, 1);
     }),
     { seed: SEED, numRuns: 200 },
   );

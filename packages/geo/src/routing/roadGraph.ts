@@ -14,21 +14,32 @@ export const SegmentFlag = {
 /** Coordinates are stored as integers in millionths of a degree. */
 export const COORDINATE_SCALE = 1e6;
 
-export const LANDMARK_COUNT = 12;
-
-/** Directed edges in compressed sparse rows: node `n` owns the edges `edgeOffsets[n]` to `edgeOffsets[n + 1] - 1`. */
-export interface Adjacency {
-  edgeOffsets: Uint32Array;
+/**
+ * A contraction hierarchy (Geisberger et al.). Its edges are the directions in which segments can be driven, followed
+ * by shortcuts, each of which stands for two other edges. Nodes are ranked so that every cheapest path has an equal
+ * one that first only rises in rank and then only falls.
+ */
+export interface Hierarchy {
+  edgeSources: Uint32Array;
   edgeTargets: Uint32Array;
   edgeCosts: Float32Array;
+  /** The segment of each edge that is not a shortcut. */
   edgeSegments: Uint32Array;
+  /** Two edges per shortcut, in driving order. Shortcut `i` is edge `edgeSegments.length + i`. */
+  shortcutParts: Uint32Array;
+  /** The edges from node `n` to a higher rank are `risingEdges[risingOffsets[n]]` up to the next node's offset. */
+  risingOffsets: Uint32Array;
+  risingEdges: Uint32Array;
+  /** Likewise, the edges into each node from a higher rank. */
+  fallingOffsets: Uint32Array;
+  fallingEdges: Uint32Array;
 }
 
 /**
  * A node is a junction or a dead end, and a segment is the road between two nodes. A cost selects the route, and is
  * in seconds at the road class's routing speed. A duration is what the route takes in ordinary traffic.
  */
-export interface RoadGraph extends Adjacency {
+export interface RoadGraph extends Hierarchy {
   segmentStartNodes: Uint32Array;
   segmentEndNodes: Uint32Array;
   segmentLengthsM: Float32Array;
@@ -41,8 +52,6 @@ export interface RoadGraph extends Adjacency {
   segmentPointOffsets: Uint32Array;
   pointLngs: Int32Array;
   pointLats: Int32Array;
-  /** For each node, and within it for each landmark: the cost from the landmark, then the cost to it. */
-  landmarkCosts: Float32Array;
   /** A serialised Flatbush R-tree of the segments' bounding boxes. */
   segmentTree: Uint8Array;
 }
@@ -81,10 +90,15 @@ export function readRoadGraph(database: Database): RoadGraph {
   }
 
   return {
-    edgeOffsets: readArray('edgeOffsets', Uint32Array),
+    edgeSources: readArray('edgeSources', Uint32Array),
     edgeTargets: readArray('edgeTargets', Uint32Array),
     edgeCosts: readArray('edgeCosts', Float32Array),
     edgeSegments: readArray('edgeSegments', Uint32Array),
+    shortcutParts: readArray('shortcutParts', Uint32Array),
+    risingOffsets: readArray('risingOffsets', Uint32Array),
+    risingEdges: readArray('risingEdges', Uint32Array),
+    fallingOffsets: readArray('fallingOffsets', Uint32Array),
+    fallingEdges: readArray('fallingEdges', Uint32Array),
     segmentStartNodes: readArray('segmentStartNodes', Uint32Array),
     segmentEndNodes: readArray('segmentEndNodes', Uint32Array),
     segmentLengthsM: readArray('segmentLengthsM', Float32Array),
@@ -95,7 +109,6 @@ export function readRoadGraph(database: Database): RoadGraph {
     segmentPointOffsets: readArray('segmentPointOffsets', Uint32Array),
     pointLngs: readArray('pointLngs', Int32Array),
     pointLats: readArray('pointLats', Int32Array),
-    landmarkCosts: readArray('landmarkCosts', Float32Array),
     segmentTree: readArray('segmentTree', Uint8Array),
   };
 }

@@ -1,4 +1,4 @@
-import { SegmentFlag, type Adjacency } from '../../routing/roadGraph';
+import { SegmentFlag } from '../../routing/roadGraph';
 import type { RoadSegment } from './splitRoads';
 
 export interface Edge {
@@ -6,6 +6,12 @@ export interface Edge {
   target: number;
   segment: number;
   cost: number;
+}
+
+/** Compressed sparse rows: node `n` has `values[offsets[n]]` to `values[offsets[n + 1] - 1]`. */
+export interface Adjacency {
+  offsets: Uint32Array;
+  values: Uint32Array;
 }
 
 /** Segments whose nodes are numbered from 0 to `nodeCount - 1`. */
@@ -40,23 +46,19 @@ export function listEdges(segments: RoadSegment[], getCost: (segment: number, so
   });
 }
 
-export function reverseEdges(edges: Edge[]): Edge[] {
-  return edges.map(({ source, target, segment, cost }) => ({ source: target, target: source, segment, cost }));
-}
-
-export function createAdjacency(nodeCount: number, edges: Edge[]): Adjacency {
-  const sortedEdges = edges.toSorted((a, b) => a.source - b.source);
-  const edgeOffsets = new Uint32Array(nodeCount + 1);
-  for (const { source } of edges) {
-    edgeOffsets[source + 1]!++;
+/** Lists the values of `pairs` by node. */
+export function createAdjacency(nodeCount: number, pairs: [node: number, value: number][]): Adjacency {
+  const offsets = new Uint32Array(nodeCount + 1);
+  for (const [node] of pairs) {
+    offsets[node + 1]!++;
   }
   for (let node = 0; node < nodeCount; node++) {
-    edgeOffsets[node + 1]! += edgeOffsets[node]!;
+    offsets[node + 1]! += offsets[node]!;
   }
-  return {
-    edgeOffsets,
-    edgeTargets: new Uint32Array(sortedEdges.map((edge) => edge.target)),
-    edgeCosts: new Float32Array(sortedEdges.map((edge) => edge.cost)),
-    edgeSegments: new Uint32Array(sortedEdges.map((edge) => edge.segment)),
-  };
+  const values = new Uint32Array(pairs.length);
+  const nextIndexes = offsets.slice();
+  for (const [node, value] of pairs) {
+    values[nextIndexes[node]!++] = value;
+  }
+  return { offsets, values };
 }

@@ -2,8 +2,8 @@ import CheapRuler from 'cheap-ruler';
 import Flatbush from 'flatbush';
 import { getBounds } from '../../dataset/serviceArea';
 import { COORDINATE_SCALE, SegmentFlag, type RoadGraph } from '../../routing/roadGraph';
-import { createAdjacency, listEdges, numberNodes } from './adjacency';
-import { computeLandmarkCosts } from './computeLandmarkCosts';
+import { listEdges, numberNodes } from './adjacency';
+import { buildHierarchy } from './buildHierarchy';
 import type { RoadSegment } from './splitRoads';
 
 /** Charged on entering a restricted road from a public one. It exceeds any detour that avoids such a shortcut. */
@@ -13,8 +13,7 @@ const SECONDS_PER_METRE_AT_1_KMH = 3.6;
 
 /** `connectedSegments` must be strongly connected. `streetIds[i]` belongs to `connectedSegments[i]`. */
 export function buildRoadGraph(connectedSegments: RoadSegment[], streetIds: number[]): RoadGraph {
-  const network = numberNodes(connectedSegments);
-  const { nodeCount, segments } = network;
+  const { nodeCount, segments } = numberNodes(connectedSegments);
   const lengthsM = segments.map(({ path }) => new CheapRuler(path[0]![1], 'meters').lineDistance(path));
   const getTravelTimeS = (segment: number, speedKmh: number): number =>
     (lengthsM[segment]! * SECONDS_PER_METRE_AT_1_KMH) / speedKmh;
@@ -30,7 +29,7 @@ export function buildRoadGraph(connectedSegments: RoadSegment[], streetIds: numb
   const points = segments.flatMap(({ path }) => path);
 
   return {
-    ...createAdjacency(nodeCount, edges),
+    ...buildHierarchy(nodeCount, edges),
     segmentStartNodes: new Uint32Array(segments.map(({ startNode }) => startNode)),
     segmentEndNodes: new Uint32Array(segments.map(({ endNode }) => endNode)),
     segmentLengthsM: new Float32Array(lengthsM),
@@ -43,7 +42,6 @@ export function buildRoadGraph(connectedSegments: RoadSegment[], streetIds: numb
     segmentPointOffsets: getPointOffsets(segments),
     pointLngs: new Int32Array(points.map(([lng]) => scaleDegrees(lng))),
     pointLats: new Int32Array(points.map(([, lat]) => scaleDegrees(lat))),
-    landmarkCosts: computeLandmarkCosts(network, edges),
     segmentTree: buildSegmentTree(segments),
   };
 }

@@ -1,5 +1,4 @@
-import type { Adjacency } from '../../routing/roadGraph';
-import { createAdjacency, listEdges, reverseEdges, type RoadNetwork } from './adjacency';
+import { createAdjacency, listEdges, type Adjacency, type RoadNetwork } from './adjacency';
 import type { RoadSegment } from './splitRoads';
 
 const UNASSIGNED = -1;
@@ -10,18 +9,28 @@ const UNASSIGNED = -1;
  */
 export function keepLargestComponent({ nodeCount, segments }: RoadNetwork): RoadSegment[] {
   const edges = listEdges(segments, () => 0);
-  const { edgeOffsets, edgeTargets } = createAdjacency(nodeCount, reverseEdges(edges));
+  const successors = createAdjacency(
+    nodeCount,
+    edges.map(({ source, target }) => [source, target]),
+  );
+  const predecessors = createAdjacency(
+    nodeCount,
+    edges.map(({ source, target }) => [target, source]),
+  );
   const componentRoots = new Int32Array(nodeCount).fill(UNASSIGNED);
   let largest = { root: UNASSIGNED, size: 0 };
 
-  for (const root of listNodesInPostorder(createAdjacency(nodeCount, edges)).reverse()) {
+  for (const root of listNodesInPostorder(successors).reverse()) {
     if (componentRoots[root] !== UNASSIGNED) {
       continue;
     }
     componentRoots[root] = root;
     const members = [root];
     for (const node of members) {
-      for (const neighbour of edgeTargets.subarray(edgeOffsets[node], edgeOffsets[node + 1])) {
+      for (const neighbour of predecessors.values.subarray(
+        predecessors.offsets[node],
+        predecessors.offsets[node + 1],
+      )) {
         if (componentRoots[neighbour] === UNASSIGNED) {
           componentRoots[neighbour] = root;
           members.push(neighbour);
@@ -39,9 +48,9 @@ export function keepLargestComponent({ nodeCount, segments }: RoadNetwork): Road
 }
 
 /** Iterative, because a recursive search of a city overflows the call stack. */
-function listNodesInPostorder({ edgeOffsets, edgeTargets }: Adjacency): number[] {
-  const nodeCount = edgeOffsets.length - 1;
-  const nextEdges = edgeOffsets.slice();
+function listNodesInPostorder({ offsets, values: successors }: Adjacency): number[] {
+  const nodeCount = offsets.length - 1;
+  const nextEdges = offsets.slice();
   const isVisited = new Uint8Array(nodeCount);
   const postorder: number[] = [];
 
@@ -50,11 +59,11 @@ function listNodesInPostorder({ edgeOffsets, edgeTargets }: Adjacency): number[]
     while (stack.length > 0) {
       const node = stack.at(-1)!;
       isVisited[node] = 1;
-      if (nextEdges[node] === edgeOffsets[node + 1]) {
+      if (nextEdges[node] === offsets[node + 1]) {
         postorder.push(stack.pop()!);
         continue;
       }
-      const neighbour = edgeTargets[nextEdges[node]!++]!;
+      const neighbour = successors[nextEdges[node]!++]!;
       if (!isVisited[neighbour]) {
         stack.push(neighbour);
       }
