@@ -85,6 +85,10 @@ export class TestPhone {
 
 const openPhones: TestPhone[] = [];
 
+// Compiling the app blocks the event loop for longer than the emulators keep an idle socket open.
+// Yielding lets fetch notice the closed sockets before it reuses one.
+beforeAll(() => delay(100));
+
 afterEach(() => openPhones.splice(0).forEach((phone) => phone.close()));
 
 /**

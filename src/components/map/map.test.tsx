@@ -1,0 +1,67 @@
+import { createMarketCatalog, LAUNCH_MARKETS } from '@oriole/domain';
+import { act, screen } from '@testing-library/react-native';
+import { renderComponent } from '../../../test/phone/renderComponent';
+import { MarketMap } from './MarketMap';
+import { getSheetHeights } from './sheetHeights';
+
+const { market } = createMarketCatalog(LAUNCH_MARKETS[0], [103.6, 1.2, 104.1, 1.5]);
+
+function createMap(vehicleLat: number) {
+  return (
+    <MarketMap
+      market={market}
+      camera={{ kind: 'fit', coordinates: [] }}
+      vehicle={{ vehicleClass: 'van', coordinate: { lat: vehicleLat, lng: 103.8 }, headingDeg: 0 }}
+    />
+  );
+}
+
+function readVehicleLat() {
+  return Number.parseFloat(screen.getByTestId('map-vehicle').props.accessibilityValue.text);
+}
+
+describe('MarketMap', () => {
+  beforeEach(() => jest.useFakeTimers());
+
+  test('credits the map data', () => {
+    renderComponent(createMap(1.3));
+
+    expect(screen.getByText(/OpenStreetMap contributors/)).toBeOnTheScreen();
+  });
+
+  test('shows the city when there is nothing to fit', () => {
+    renderComponent(createMap(1.3));
+
+    expect(screen.getByTestId('map').props.camera.center).toEqual([market.center.lng, market.center.lat]);
+  });
+
+  test('glides the vehicle to a nearby position', () => {
+    renderComponent(createMap(1.3));
+
+    screen.rerender(createMap(1.302));
+    act(() => jest.advanceTimersByTime(1000));
+
+    expect(readVehicleLat()).toBeCloseTo(1.301, 4);
+  });
+
+  test('moves the vehicle at once after a gap in the updates', () => {
+    renderComponent(createMap(1.3));
+
+    screen.rerender(createMap(1.4));
+    act(() => jest.advanceTimersByTime(50));
+
+    expect(readVehicleLat()).toBe(1.4);
+  });
+});
+
+describe('getSheetHeights', () => {
+  const measurements = { areaHeight: 700, collapsedHeight: 96, minMapHeight: 300, topBarHeight: 110 };
+
+  test('leaves the map its share when the content is long', () => {
+    expect(getSheetHeights({ ...measurements, fullHeight: 2000 })).toEqual([96, 400, 590]);
+  });
+
+  test('ascends strictly when the content is short', () => {
+    expect(getSheetHeights({ ...measurements, fullHeight: 60 })).toEqual([59, 60, 61]);
+  });
+});
