@@ -68,6 +68,22 @@ test("acceptance 9: the customer's map pin follows the driver within 10 seconds"
   await waitFor(() => expect(getVehiclePosition()).toBe(`${lat},${lng}`), { timeout: 10_000 });
 });
 
+test('a position update does not re-render the driver card or the stop rows', async () => {
+  const { customer, driver } = await startJob();
+  await launchAtOrder(customer);
+  await screen.findByTestId('map-vehicle');
+  // A host element keeps its props object until its component renders again.
+  const listProps = () => [driver.name, SAMPLE_PLACES.firstDropoff.title].map((text) => screen.getByText(text).props);
+  const [cardProps, rowProps] = listProps();
+  const { lat, lng } = offsetPosition(SAMPLE_PLACES.pickup, 100, 270);
+
+  await setDriverPosition(driver, { lat, lng });
+  await waitFor(() => expect(getVehiclePosition()).toBe(`${lat},${lng}`));
+
+  expect(listProps()[0]).toBe(cardProps);
+  expect(listProps()[1]).toBe(rowProps);
+});
+
 test("shows the driver's name and plate", async () => {
   const { customer, orderId } = await startJob();
   const { driver } = await getOrder(orderId);

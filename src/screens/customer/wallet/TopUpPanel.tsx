@@ -83,7 +83,7 @@ export function TopUpPanel({ market, shortfall, onCreated }: TopUpPanelProps): R
         <View role="radiogroup" className="flex-row gap-2">
           {form.methods.data.map((method) => (
             <OptionCard
-              className="flex-1"
+              className={method === 'card' ? 'flex-[2]' : 'flex-[3]'}
               key={method}
               icon={METHOD_ICONS[method]}
               title={t(`wallet.methods.${method}`)}
