@@ -10,6 +10,7 @@ import { getServerTime, SAMPLE_MARKET, SAMPLE_PLACES, seedPromo } from '../../..
 import { expect, test } from '../support';
 import {
   addStop,
+  EXTRA_NAMES,
   getStopRows,
   openBooking,
   openStopDialog,
@@ -39,7 +40,7 @@ test('the order carries every option that was chosen', async ({ page }) => {
   await openBooking(page, 100_000);
   await planVanRoute(page);
 
-  for (const name of ['Cash on delivery', 'Moving help', 'Buy for me', 'Pet transport', 'Rent by the hour']) {
+  for (const name of EXTRA_NAMES) {
     await page.getByRole('checkbox', { name }).check();
   }
   await page.getByLabel('Collect at drop-off 1').fill('12.50');

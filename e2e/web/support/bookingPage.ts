@@ -2,6 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { createCustomer, SAMPLE_PLACES } from '../../../test/harness';
 import { openWebApp } from './openWebApp';
 
+export const EXTRA_NAMES = ['Cash on delivery', 'Moving help', 'Buy for me', 'Pet transport', 'Rent by the hour'];
+
 export async function openBooking(page: Page, balance = 10_000) {
   const customer = await createCustomer({ balance });
   await openWebApp(page, customer);

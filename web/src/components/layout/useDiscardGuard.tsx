@@ -1,6 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBlocker } from 'react-router';
 import { ConfirmDialog } from './ConfirmDialog';
+
+function DiscardDialog({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      title={t('common.discard.title')}
+      description={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      isDestructive
+      onConfirm={onDiscard}
+      onClose={onKeep}
+    />
+  );
+}
 
 interface DiscardGuard {
   /** Use it as the dialog's `onClose`. */
@@ -11,21 +27,15 @@ interface DiscardGuard {
 
 /** Asks before a dialog with typed text closes. */
 export function useDiscardGuard(isDirty: boolean, onClose: () => void): DiscardGuard {
-  const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
-
   return {
     requestClose: () => (isDirty ? setIsAsking(true) : onClose()),
-    discardDialog: isAsking ? (
-      <ConfirmDialog
-        title={t('common.discard.title')}
-        description={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        isDestructive
-        onConfirm={onClose}
-        onClose={() => setIsAsking(false)}
-      />
-    ) : null,
+    discardDialog: isAsking ? <DiscardDialog onDiscard={onClose} onKeep={() => setIsAsking(false)} /> : null,
   };
+}
+
+/** Asks before the user leaves a page with typed text. The router supports one at a time. */
+export function NavigationGuard({ isDirty }: { isDirty: boolean }): ReactElement | null {
+  const blocker = useBlocker(isDirty);
+  return blocker.state === 'blocked' ? <DiscardDialog onDiscard={blocker.proceed} onKeep={blocker.reset} /> : null;
 }

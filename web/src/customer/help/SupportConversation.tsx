@@ -4,7 +4,7 @@ import { useSupportThread, type SupportThreadTarget } from '@oriole/client/suppo
 import type { Market } from '@oriole/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, MessageList, QueryState, SkeletonList } from '../../components';
+import { EmptyState, MessageList, NavigationGuard, QueryState, SkeletonList } from '../../components';
 import { MessageComposer } from '../MessageComposer';
 
 export function SupportConversation({ market, target }: { market: Market; target: SupportThreadTarget }): ReactElement {
@@ -63,6 +63,7 @@ export function SupportConversation({ market, target }: { market: Market; target
           onSend={() => thread.sendMessage(text, () => setText(''))}
         />
       </div>
+      <NavigationGuard isDirty={text.trim() !== ''} />
     </section>
   );
 }

@@ -5,7 +5,7 @@ import { clsx } from 'clsx';
 import { star, starOutline } from 'ionicons/icons';
 import { useState, type FormEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceGroup, HIDDEN_INPUT_CLASSES, Icon, TextArea } from '../../components';
+import { Button, ChoiceGroup, HIDDEN_INPUT_CLASSES, Icon, NavigationGuard, TextArea } from '../../components';
 
 const STAR_COUNTS = [1, 2, 3, 4, 5];
 
@@ -64,6 +64,7 @@ export function RatingCard({ order, driverName }: { order: Order; driverName: st
           <Button type="submit" variant="inverse" className="w-full" isLoading={rateOrder.isPending}>
             {t('orders.rating.submit')}
           </Button>
+          <NavigationGuard isDirty={comment.trim() !== ''} />
         </>
       )}
     </form>

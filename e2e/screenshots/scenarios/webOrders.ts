@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, decodePolyline } from '@oriole/domain';
+import { Timestamp } from 'firebase-admin/firestore';
+import { performSteps, STEP_COUNTS, type JobFixture } from '../../../functions/src/orders/testing/scenarios';
+import { listStops } from '../../../functions/src/orders/testing/storedData';
+import { getAdminContext, getServerTime, placeOrder, setDriverPosition } from '../../../test/harness';
+import { openWebApp } from '../../web/support/openWebApp';
+import type { Scenario, ScenarioContext } from '../scenario';
+import { createWebBooking, createWebCustomer, getWebText, startWebJob } from '../webFixtures';
+
+const GLIDE_WAIT_MS = 2500;
+const PHONE_VIEWPORT = { width: 390, height: 760 };
+
+/** Completes the first drop-off, and puts the driver halfway to the second. */
+async function driveToSecondDropoff(job: JobFixture): Promise<void> {
+  await performSteps(job, STEP_COUNTS.atFirstDropoff + 1);
+  const path = decodePolyline((await listStops(job.orderId))[2]?.leg?.polyline ?? '');
+  const [lng = 0, lat = 0] = path[Math.floor(path.length / 2)] ?? [];
+  await setDriverPosition(job.driver, { lat, lng }, 120);
+}
+
+async function sendDriverMessage({ orderId, driver }: JobFixture, text: string): Promise<void> {
+  const id = randomUUID();
+  const message = { id, orderId, senderId: driver.id, driverId: driver.id, text, sentAt: Timestamp.now() };
+  await getAdminContext().collections.messages(orderId).doc(id).set(message);
+}
+
+async function captureDelivery(context: ScenarioContext): Promise<void> {
+  const { page, t, capture, press } = context;
+  const job = await startWebJob(context, await createWebCustomer(context));
+  await openWebApp(page, job.customer, `/orders/${job.orderId}`);
+  await page.getByText(job.driver.name).waitFor();
+  await capture('tracking-assigned');
+
+  await driveToSecondDropoff(job);
+  await sendDriverMessage(job, 'Heading to the last stop now. Which lobby should I go to?');
+  await page.waitForTimeout(GLIDE_WAIT_MS);
+  await capture('tracking-in-transit');
+
+  await press(t('tracking.driver.chat'));
+  await page.getByRole('textbox').fill('The service lift, level 21. Daniel has the cash ready.');
+  await page.keyboard.press('Enter');
+  await capture('tracking-chat');
+  await page.keyboard.press('Escape');
+
+  await press(t('tracking.share.action'));
+  await page.locator('input[value*="/track/"]').waitFor();
+  await capture('tracking-share');
+  await page.keyboard.press('Escape');
+
+  await performSteps(job, STEP_COUNTS.completed);
+  await press(t('orders.rating.stars', { count: 4 }), 'radio');
+  await capture('receipt', { height: 1000 });
+
+  await page.emulateMedia({ media: 'print' });
+  await capture('receipt-print');
+}
+
+async function captureOrders(context: ScenarioContext): Promise<void> {
+  const { page, t, capture, press, stallRequests, setOffline } = context;
+  const customer = await createWebCustomer(context, 50_000);
+  await openWebApp(page, customer, '/orders');
+  await page.getByText(t('orders.empty.title')).waitFor();
+  await capture('orders-empty');
+
+  const booking = createWebBooking(context);
+  const scheduledId = await placeOrder(customer, {
+    ...booking,
+    vehicleTypeId: 'truck',
+    scheduledAt: getServerTime() + DAY_MS,
+  });
+  const releaseRequests = await stallRequests('firestore');
+  await page.goto(`/orders/${scheduledId}`);
+  await page.getByRole('navigation').waitFor();
+  await capture('tracking-loading');
+  await releaseRequests();
+  await page.getByText(t('tracking.scheduled.title')).waitFor();
+  await capture('tracking-scheduled');
+
+  const matchingId = await placeOrder(customer, { ...booking, vehicleTypeId: 'lorry' });
+  await press(t('orders.title'), 'link');
+  await page.locator(`a[href$="${matchingId}"]`).waitFor();
+  await capture('orders');
+  await page.locator(`a[href$="${matchingId}"]`).click();
+  await page.getByText(t('tracking.matching.title')).waitFor();
+  await capture('tracking-matching');
+
+  await press(t('tracking.cancel.action'));
+  await capture('tracking-cancel');
+  await press(t('tracking.cancel.confirm'));
+  await page.getByText(t('tracking.cancelled.message')).waitFor();
+  await capture('tracking-cancelled');
+
+  // Waiting for the real outcome would take five minutes.
+  await getAdminContext().collections.orders.doc(matchingId).update({ state: 'unmatched' });
+  await page.getByText(t('tracking.unmatched.title')).waitFor();
+  await capture('tracking-unmatched');
+
+  await page.goto(`/orders/${randomUUID()}`);
+  await page.getByRole('alert').waitFor();
+  await capture('tracking-error');
+
+  await press(t('orders.title'), 'link');
+  await press(t('orders.filters.past'), 'tab');
+  await page.locator(`a[href$="${matchingId}"]`).waitFor();
+  await setOffline(true);
+  await capture('orders-offline');
+}
+
+async function captureRecipient(context: ScenarioContext): Promise<void> {
+  const { page, t, capture, failCallable } = context;
+  const text = getWebText(context).recipient;
+  const capturePhone = (name: string): Promise<void> => capture(name, PHONE_VIEWPORT);
+  const job = await startWebJob(context, await createWebCustomer(context));
+  const { token } = await job.customer.api.createTrackingLink({ orderId: job.orderId, stopSeq: 2 });
+  await page.goto(`/track/${token}`);
+  await page.getByText(text.statuses.picking_up.title).waitFor();
+  await capturePhone('recipient-picking-up');
+
+  await driveToSecondDropoff(job);
+  await page.getByText(t('tracking.live'), { exact: true }).waitFor();
+  await capturePhone('recipient-on-the-way');
+  await capture('recipient-desktop');
+
+  const restoreCallable = await failCallable('getSharedTracking');
+  await page.getByText(t('tracking.live'), { exact: true }).waitFor({ state: 'hidden' });
+  await capturePhone('recipient-reconnecting');
+  await page.reload();
+  await page.getByText(text.loadFailedMessage).waitFor();
+  await capturePhone('recipient-error');
+  await restoreCallable();
+
+  await performSteps(job, STEP_COUNTS.completed);
+  await page.getByRole('heading', { name: text.statuses.delivered.title, exact: true }).waitFor();
+  await capturePhone('recipient-delivered');
+
+  await page.goto('/track/unknown-token');
+  await page.getByText(text.expiredMessage).waitFor();
+  await capturePhone('recipient-expired');
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'web-delivery', target: 'web', run: captureDelivery },
+  { name: 'web-orders', target: 'web', run: captureOrders },
+  { name: 'web-recipient', target: 'web', run: captureRecipient },
+];

@@ -1,0 +1,92 @@
+import { MATCHING_TIMEOUT_MS } from '@oriole/domain';
+import { createFundedCustomer, startJob, STEP_COUNTS } from '../../../functions/src/orders/testing/scenarios';
+import { getOrder, listOrders } from '../../../functions/src/orders/testing/storedData';
+import { advanceClock, createCustomer, getAdminContext, listData, placeOrder } from '../../../test/harness';
+import { expect, openWebApp, test } from '../support';
+
+test('cancelling shows the refund', async ({ page }) => {
+  const customer = await createFundedCustomer();
+  await openWebApp(page, customer, `/orders/${await placeOrder(customer)}`);
+
+  await page.getByRole('button', { name: 'Cancel order' }).click();
+  await page.getByRole('button', { name: 'Confirm cancellation' }).click();
+
+  await expect(page.getByText('refunded to your wallet')).toBeVisible();
+});
+
+test('an unmatched order can be placed again', async ({ page }) => {
+  const customer = await createFundedCustomer();
+  const orderId = await placeOrder(customer);
+  await advanceClock(MATCHING_TIMEOUT_MS);
+  await openWebApp(page, customer, `/orders/${orderId}`);
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('button', { name: 'Place order' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Finding your driver' })).toBeVisible();
+  expect(await listOrders()).toHaveLength(2);
+});
+
+test('a chat message is stored for the driver', async ({ page }) => {
+  const { customer, driver, orderId } = await startJob();
+  await openWebApp(page, customer, `/orders/${orderId}`);
+
+  await page.getByRole('button', { name: 'Chat' }).click();
+  await page.getByLabel(`Message ${driver.name}`).fill('Use loading bay B');
+  await page.getByRole('button', { name: 'Send' }).click();
+
+  await expect
+    .poll(async () => listData(await getAdminContext().collections.messages(orderId).get()))
+    .toMatchObject([{ text: 'Use loading bay B', driverId: driver.id }]);
+});
+
+test('after pickup, Contact support opens a request about the order', async ({ page }) => {
+  const { customer, orderId } = await startJob({}, STEP_COUNTS.pickedUp);
+  await openWebApp(page, customer, `/orders/${orderId}`);
+
+  await page.getByRole('link', { name: 'Contact support' }).click();
+  await page.getByLabel('Message support').fill('Please cancel this order');
+  await page.getByRole('button', { name: 'Send' }).click();
+
+  await expect
+    .poll(async () => listData(await getAdminContext().collections.supportRequests.get()))
+    .toMatchObject([{ orderId }]);
+});
+
+test('leaving an unsent support message asks first', async ({ page }) => {
+  await openWebApp(page, await createCustomer(), '/help');
+  await page.getByLabel('Message support').fill('Where is my refund?');
+
+  await page.getByRole('link', { name: 'Orders' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(page.getByLabel('Message support')).toHaveValue('Where is my refund?');
+});
+
+test('the receipt takes a rating', async ({ page }) => {
+  const { customer, orderId } = await startJob({}, STEP_COUNTS.completed);
+  await openWebApp(page, customer, `/orders/${orderId}/receipt`);
+
+  await page.getByRole('radio', { name: '4 stars' }).check();
+  await page.getByRole('button', { name: 'Send rating' }).click();
+
+  await expect.poll(async () => (await getOrder(orderId)).ratingStars).toBe(4);
+});
+
+test('the printed receipt has the total and no controls', async ({ page }) => {
+  const { customer, orderId } = await startJob({}, STEP_COUNTS.completed);
+  await openWebApp(page, customer, `/orders/${orderId}/receipt`);
+
+  await page.emulateMedia({ media: 'print' });
+
+  await expect(page.getByText('Paid by wallet')).toBeVisible();
+  await expect(page.getByRole('button').or(page.getByRole('link'))).toHaveCount(0);
+});
+
+test("another customer's order is refused", async ({ page }) => {
+  const orderId = await placeOrder(await createFundedCustomer());
+
+  await openWebApp(page, await createCustomer(), `/orders/${orderId}`);
+
+  await expect(page.getByRole('alert')).toContainText('This account can’t open that');
+});
