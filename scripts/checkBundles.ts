@@ -74,9 +74,13 @@ function exportPhoneBundles(): Bundle[] {
 
 function buildWebBundle(): Bundle {
   const directory = path.join(OUTPUT_DIRECTORY, 'web');
-  runCommand('npm', ['run', 'build', '--workspace=web', '--', '--sourcemap', `--outDir=${directory}`], {
-    env: PLACEHOLDER_WEB_SETTINGS,
-  });
+  runCommand(
+    'npm',
+    ['run', 'build', '--workspace=web', '--', '--sourcemap', '--logLevel=error', `--outDir=${directory}`],
+    {
+      env: PLACEHOLDER_WEB_SETTINGS,
+    },
+  );
   const assetsDirectory = path.join(directory, 'assets');
   const { sources, byteCount } = readSourceMaps(assetsDirectory);
   const relativeSources = sources.map((source) => path.relative(ROOT_DIRECTORY, path.resolve(assetsDirectory, source)));

@@ -1,6 +1,6 @@
 import '../stack/disableCloudMetadata';
 import { FUNCTIONS_REGION } from '@oriole/domain';
-import { onRequest } from 'firebase-functions/https';
+import { onCall, onRequest } from 'firebase-functions/https';
 import { scheduledFunctions } from '../../functions/src/areas';
 import { createServerContext, listData } from '../../functions/src/core';
 import { createFunctions } from '../../functions/src/createFunctions';
@@ -30,4 +30,9 @@ const devRunSchedules = onRequest({ region: FUNCTIONS_REGION }, async (request, 
   response.status(204).end();
 });
 
-export = { ...createFunctions({ createServices: createDevServices }), devSmsInbox, devRunSchedules };
+/** The server benchmark's baseline: a callable that only writes one document. */
+const devWriteOffer = onCall({ region: FUNCTIONS_REGION }, async ({ data }) => {
+  await getAdminContext().collections.offers.doc(data.id).set(data);
+});
+
+export = { ...createFunctions({ createServices: createDevServices }), devSmsInbox, devRunSchedules, devWriteOffer };

@@ -1,4 +1,13 @@
-import { getPlateKey, TRAINING_TOPICS, type Coordinate, type Driver, type ImagePath, type User } from '@oriole/domain';
+import {
+  getPlateKey,
+  TRAINING_TOPICS,
+  type Coordinate,
+  type Driver,
+  type DriverPositionFields,
+  type EpochMs,
+  type ImagePath,
+  type User,
+} from '@oriole/domain';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { geohashForLocation } from 'geofire-common';
 import { syncDriverLocation } from '../../functions/src/drivers/driverAvailability';
@@ -24,22 +33,24 @@ function storeDocuments(transaction: Transaction, { id: ownerId, createdAt }: Us
   });
 }
 
-/** Writes what the driver's phone reports. `lastSeenAt` follows the dev clock, which a server timestamp does not. */
+/** What a phone writes to its location document. */
+export function createPositionFields(
+  { lat, lng }: Coordinate,
+  heading: number | null,
+  now: EpochMs,
+): DriverPositionFields & { lastSeenAt: Timestamp } {
+  const geohash = geohashForLocation([lat, lng]);
+  return { lastLat: lat, lastLng: lng, geohash, heading, capturedAt: now, lastSeenAt: Timestamp.fromMillis(now) };
+}
+
+/** Reports a position for the driver. `lastSeenAt` follows the dev clock, which a server timestamp does not. */
 export async function setDriverPosition(
   { id }: Pick<User, 'id'>,
-  { lat, lng }: Coordinate,
+  position: Coordinate,
   heading: number | null = null,
 ): Promise<void> {
   const { collections, clock } = getAdminContext();
-  const now = clock.now();
-  await collections.driverLocations.doc(id).update({
-    lastLat: lat,
-    lastLng: lng,
-    geohash: geohashForLocation([lat, lng]),
-    heading,
-    capturedAt: now,
-    lastSeenAt: Timestamp.fromMillis(now),
-  });
+  await collections.driverLocations.doc(id).update({ ...createPositionFields(position, heading, clock.now()) });
 }
 
 /** Reports the driver's last position again. */

@@ -37,7 +37,11 @@ async function seedTestLogin({ role, phone, name }: TestLogin, markets: Market[]
 
 /** Publishes the markets with their promos, and creates the test logins in the first of them. */
 export async function seedDevData(definitions: MarketDefinition[]): Promise<MarketCatalog[]> {
-  const catalogs = await Promise.all(definitions.map(seedMarket));
+  // One at a time: run concurrently, these transactions sometimes fail on the emulator.
+  const catalogs: MarketCatalog[] = [];
+  for (const definition of definitions) {
+    catalogs.push(await seedMarket(definition));
+  }
   const markets = catalogs.map(({ market }) => market);
   await Promise.all(markets.map(seedPromos));
   await Promise.all(TEST_LOGINS.map((login) => seedTestLogin(login, markets)));

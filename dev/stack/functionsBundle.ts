@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, unwatchFile, watchFile, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { build, context, type BuildOptions, type BuildResult } from 'esbuild';
-import { createFunctionsBuildOptions } from '../../scripts/deployment/functionsBundle';
+import { createFunctionsBuildOptions, EXTERNAL_PACKAGES } from '../../scripts/deployment/functionsBundle';
 import { getStackConfig, ROOT_DIRECTORY } from './stackConfig';
 
 const RULES_PATH = path.join(ROOT_DIRECTORY, 'firestore.rules');
@@ -37,10 +37,8 @@ export function copyRules(): boolean {
 
 /** Bundles dev/functions for this stack, and returns whether the bundle changed. */
 export async function bundleDevFunctions(): Promise<boolean> {
-  writeIfChanged(
-    'functions/package.json',
-    JSON.stringify({ private: true, main: 'index.js', engines: { node: '22' } }),
-  );
+  const dependencies = Object.fromEntries(EXTERNAL_PACKAGES.map((name) => [name, '*']));
+  writeIfChanged('functions/package.json', JSON.stringify({ main: 'index.js', engines: { node: '22' }, dependencies }));
   return writeBundle(await build(getBuildOptions()));
 }
 

@@ -75,7 +75,7 @@ export const EXAMPLE_INPUTS: { [Name in CallableName]: CallableInput<Name> } = {
 
   reviewDriver: { actionId, driverId: 'driver-1', decision: 'suspend', reason: 'Complaints' },
   recordDriverSettlement: { actionId, driverId: 'driver-1', amount: 100 },
-  saveVehicleType: { actionId, marketId, vehicleType: SAMPLE_MARKET.vehicleTypes[0] },
+  saveVehicleType: { actionId, marketId, vehicleType: SAMPLE_MARKET.vehicleTypes[0]! },
   saveAddOn: { actionId, marketId, addOn: { id: 'pet', fee: 800 } },
   savePromo: { actionId, promo, expectedUseCount: 0 },
   answerSupportRequest: { actionId, requestId: 'request-1', text: 'Hello', shouldClose: false },
