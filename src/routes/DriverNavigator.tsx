@@ -51,7 +51,7 @@ function DriverStack(): ReactElement {
         <>
           <Stack.Screen name="DriverTabs" component={DriverTabs} />
           <Stack.Screen name="LocationPermission" component={LocationPermissionScreen} />
-          <Stack.Screen name="Offer" component={OfferScreen} options={{ animation: 'fade', gestureEnabled: false }} />
+
           <Stack.Screen name="JobEarnings" component={JobEarningsScreen} />
           <Stack.Screen name="DriverBalance" component={BalanceScreen} />
         </>
@@ -76,6 +76,7 @@ function DriverStack(): ReactElement {
       {stage === 'ended' && <Stack.Screen name="JobEnded" component={JobEndedScreen} options={{ animation: 'fade' }} />}
       {/* These close with the stage, or one of them would remain as the stack's only screen. */}
       <Stack.Group navigationKey={stage}>
+        <Stack.Screen name="Offer" component={OfferScreen} options={{ animation: 'fade', gestureEnabled: false }} />
         <Stack.Screen name="DriverAccount" component={DriverAccountScreen} />
         {renderCommonRoutes()}
       </Stack.Group>

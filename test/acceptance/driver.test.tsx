@@ -1,7 +1,8 @@
 import { MINUTE_MS, OFFER_LIFETIME_MS } from '@oriole/domain';
 import { TZDate } from '@date-fns/tz';
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { format } from 'date-fns';
+import { Image } from 'expo-image';
 import {
   createDriverAt,
   createFundedCustomer,
@@ -64,8 +65,8 @@ test('acceptance 10: a stop completes only with a signature, which the Receipt t
   await waitForOrderState(orderId, 'completed');
 
   await openOrderAsCustomer(customer, /Past/);
-  const signature = await screen.findByLabelText(/^Signature at /);
-  expect(JSON.stringify(signature.props.source)).toContain('data:image/png;base64,');
+  const thumbnail = await screen.findByLabelText('Signature at Sapphire Tower');
+  expect(within(thumbnail).UNSAFE_getByType(Image).props.source.uri).toMatch(/^data:image\/png;base64,/);
 });
 
 test('acceptance 11: Complete stays disabled until the driver confirms the cash', async () => {

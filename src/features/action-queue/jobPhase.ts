@@ -27,8 +27,7 @@ export function getJobPhase(state: QueueState, activeOrderId: string | null): Jo
     return { kind: 'idle' };
   }
   const step = getNextJobStep(job);
-  const isRemoved = state.isJobRemoved && activeOrderId === null;
-  return step && !isRemoved ? { kind: 'active', job, step } : { kind: 'ended', job, outcome: getOutcome(job) };
+  return step && !state.isJobRemoved ? { kind: 'active', job, step } : { kind: 'ended', job, outcome: getOutcome(job) };
 }
 
 /** The order to listen to: the stored job stays watched, so that the driver learns how it ended. */

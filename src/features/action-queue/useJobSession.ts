@@ -21,7 +21,7 @@ export interface JobSession {
 }
 
 /** Copies the server's job into `store`, which alone decides what the driver sees. */
-function useServerJob(store: QueueStore, orderId: string | null, activeOrderId: string | null): JobSession['jobQuery'] {
+function useServerJob(store: QueueStore, orderId: string | null): JobSession['jobQuery'] {
   const { queryClient } = useClient();
   const order = useOrder(orderId);
   const stops = useStops(orderId);
@@ -33,15 +33,6 @@ function useServerJob(store: QueueStore, orderId: string | null, activeOrderId: 
       void store.update((state) => withServerJob(state, job));
     }
   }, [store, order.data, stops.data]);
-
-  // An open listener may stay silent when it loses access, so the order is read again once the driver has no job.
-  const { refetch: refetchOrder } = order;
-  const isUnassigned = orderId !== null && activeOrderId === null;
-  useEffect(() => {
-    if (isUnassigned) {
-      refetchOrder();
-    }
-  }, [isUnassigned, refetchOrder]);
 
   // Only the assigned driver may read an order.
   useEffect(() => {
@@ -67,7 +58,7 @@ export function useJobSession(store: QueueStore, { activeOrderId }: Driver): Job
   useEffect(() => queue.start(), [queue]);
 
   const state = useSyncExternalStore(store.subscribe, store.getState);
-  const jobQuery = useServerJob(store, getWatchedOrderId(state, activeOrderId), activeOrderId);
+  const jobQuery = useServerJob(store, getWatchedOrderId(state, activeOrderId));
 
   return {
     phase: useMemo(() => getJobPhase(state, activeOrderId), [state, activeOrderId]),

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_IMAGES } from '../../../../dev/seed/sampleImages';
 import { createJobFixture } from '../../../../test/fixtures/orders';
 import { fillField, press } from '../../../../test/phone/interactions';
@@ -49,7 +49,7 @@ test('offers Settings when the camera permission is denied', async () => {
   const { services } = renderJobScreen(ProofCaptureScreen, jobAtDropoff);
   services.imagePicker.result = { status: 'permission_denied' };
 
-  await press(/Add a photo/);
+  await act(async () => fireEvent.press(screen.getByText('Add a photo')));
   await press('Open Settings');
 
   expect(services.links.settingsOpenCount).toBe(1);

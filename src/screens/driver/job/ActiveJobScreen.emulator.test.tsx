@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { createStops, startJob, STEP_COUNTS } from '../../../../functions/src/orders/testing/scenarios';
+import { createStops, performSteps, startJob, STEP_COUNTS } from '../../../../functions/src/orders/testing/scenarios';
 import {
   getOrder,
   listLedgerPostings,
@@ -90,6 +90,17 @@ test('adds a return stop after a failed drop-off', async () => {
 
   await waitForOrderState(orderId, 'completed');
   expect(await listStops(orderId)).toMatchObject([{}, { failure: { reason: 'recipient_absent' } }, { kind: 'return' }]);
+});
+
+test('includes the cash of the last stop in the summary once the order has ended', async () => {
+  const job = await startJob({ stops: createStops({ codAmount: 12_000 }) }, STEP_COUNTS.atFirstDropoff);
+  await launchApp(job.driver);
+  await screen.findByRole('button', { name: 'Complete stop' });
+
+  await performSteps(job, 1);
+
+  await screen.findByText('Cash collected');
+  expect(screen.getByText(/120\.00$/)).toBeOnTheScreen();
 });
 
 test('stores the position with the proof', async () => {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, EmptyState, Notice, Screen, SuccessTick, Text, useAnnouncement } from '@/components';
+import { useIncomingOffers } from '@/features/offer-alert/useIncomingOffers';
 import type { DriverScreenProps } from '@/routes/driverRouteTypes';
 import { useDriverContext } from '../DriverContext';
 import { AmountRow } from '../shared/AmountRow';
@@ -56,7 +57,10 @@ function CompletionSummary({ job }: { job: Job }): ReactElement {
 
 export function JobEndedScreen({ navigation }: DriverScreenProps<'JobEnded'>): ReactElement | null {
   const { t } = useTranslation();
-  const { phase, closeJob } = useDriverContext().session;
+  const { driver, session } = useDriverContext();
+  const { phase, closeJob } = session;
+  // The server counts the driver as available as soon as the job ends.
+  useIncomingOffers(driver.userId, (offerId) => navigation.navigate('Offer', { offerId }));
   useAnnouncement(phase.kind === 'ended' ? t(`jobs.ended.${phase.outcome}.title`) : null);
 
   if (phase.kind !== 'ended') {

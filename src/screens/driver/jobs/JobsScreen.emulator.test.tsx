@@ -42,6 +42,15 @@ test('stops tracking when the switch goes off', async () => {
   await waitFor(() => expect(locationSource.intervalMs).toBeNull());
 });
 
+test('stops tracking when the session ends', async () => {
+  const { client, driver } = (await launchApp(await createDriverAt(300))).services;
+  await waitFor(() => expect(driver.locationSource.intervalMs).not.toBeNull());
+
+  await client.auth.signOut();
+
+  await waitFor(() => expect(driver.locationSource.intervalMs).toBeNull());
+});
+
 test('keeps reporting positions after the UI is unmounted', async () => {
   const driver = await createDriverAt(300);
   const { locationSource } = (await launchApp(driver)).services.driver;

@@ -4,6 +4,9 @@ import {
   acceptPendingOffer,
   createDriverAt,
   createFundedCustomer,
+  performSteps,
+  startJob,
+  STEP_COUNTS,
 } from '../../../../functions/src/orders/testing/scenarios';
 import { listOfferResults } from '../../../../functions/src/orders/testing/storedData';
 import { advanceClock, placeOrder, setUpEmulatorTests } from '../../../../test/harness';
@@ -63,6 +66,19 @@ test('opens the job when the response to Accept is lost', async () => {
   const { phone } = await receiveOffer();
   await phone.setNetwork('losing_responses');
 
+  await press('Accept');
+
+  expect(await screen.findByRole('button', { name: 'Arrived at pickup' })).toBeOnTheScreen();
+});
+
+test('shows an offer that arrives while the summary of the last job is open', async () => {
+  const job = await startJob();
+  await launchApp(job.driver);
+  await screen.findByRole('button', { name: 'Arrived at pickup' });
+  await performSteps(job, STEP_COUNTS.completed);
+  await screen.findByText('Job complete');
+
+  await placeOrder(job.customer);
   await press('Accept');
 
   expect(await screen.findByRole('button', { name: 'Arrived at pickup' })).toBeOnTheScreen();

@@ -50,8 +50,14 @@ function QueueNotice(): ReactElement {
 
 function LocationNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { links } = useServices();
+  const { links, location } = useServices();
   const isInterrupted = useTrackingState((state) => state.isInterrupted);
+
+  // After a reinstall, iOS lists location in Settings only once the app has asked for it.
+  async function restoreLocation(): Promise<void> {
+    const permission = await location.getPermission();
+    await (permission === 'granted' || permission === 'blocked' ? links.openSettings() : location.requestPermission());
+  }
 
   return isInterrupted ? (
     <Notice
@@ -62,8 +68,8 @@ function LocationNotice(): ReactElement | null {
         <Button
           size="small"
           variant="inverse"
-          label={t('jobs.location.settings')}
-          onPress={() => void links.openSettings()}
+          label={t('jobs.location.turnOn')}
+          onPress={() => void restoreLocation()}
         />
       }
     />

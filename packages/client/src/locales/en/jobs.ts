@@ -34,7 +34,7 @@ export const jobs = {
     allow: 'Allow location',
     interruptedTitle: 'We can’t find your location',
     interruptedMessage: 'Check that location is on for Oriole.',
-    settings: 'Settings',
+    turnOn: 'Turn on',
     serviceTitle: 'You’re online with Oriole',
     serviceBody: 'Your location is shared until you go offline.',
   },

@@ -36,7 +36,7 @@ export const jobs: typeof english = {
     allow: '允许定位',
     interruptedTitle: '无法获取你的位置',
     interruptedMessage: '请确认已为 Oriole 开启定位。',
-    settings: '设置',
+    turnOn: '开启',
     serviceTitle: '你已在 Oriole 上线',
     serviceBody: '下线前会持续分享你的位置。',
   },

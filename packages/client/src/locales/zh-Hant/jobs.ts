@@ -36,7 +36,7 @@ export const jobs: typeof english = {
     allow: '允許定位',
     interruptedTitle: '無法取得你的位置',
     interruptedMessage: '請確認已為 Oriole 開啟定位。',
-    settings: '設定',
+    turnOn: '開啟',
     serviceTitle: '你已在 Oriole 上線',
     serviceBody: '下線前會持續分享你的位置。',
   },
