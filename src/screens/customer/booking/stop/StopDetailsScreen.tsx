@@ -41,7 +41,12 @@ function StopDetails({ market, target, place, details }: StopDetailsProps): Reac
       footer={<Footer market={market} target={target} place={place} handleSubmit={form.handleSubmit} exit={exit} />}
     >
       <PlaceHeader market={market} target={target} place={place} badge={badge} />
-      <StopFields form={form} market={market} kind={target.kind} />
+      <StopFields
+        form={form}
+        market={market}
+        kind={target.kind}
+        isNewRecipient={target.kind === 'dropoff' && !existing && !details}
+      />
       {discardDialog}
     </Screen>
   );

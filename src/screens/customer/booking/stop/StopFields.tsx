@@ -12,9 +12,11 @@ interface StopFieldsProps {
   form: UseFormReturn<StopFormValues, unknown, StopFormOutput>;
   market: Market;
   kind: StopTarget['kind'];
+  /** Opens the keyboard on the contact name. */
+  isNewRecipient: boolean;
 }
 
-export function StopFields({ form, market, kind }: StopFieldsProps): ReactElement {
+export function StopFields({ form, market, kind, isNewRecipient }: StopFieldsProps): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser().data;
   const { control, setFocus, setValue } = form;
@@ -49,7 +51,7 @@ export function StopFields({ form, market, kind }: StopFieldsProps): ReactElemen
         control={control}
         name="contactName"
         label={t('booking.stop.contactName')}
-        autoFocus={form.formState.defaultValues?.contactName === '' && kind === 'dropoff'}
+        autoFocus={isNewRecipient}
         autoCapitalize="words"
         autoCorrect={false}
         trailing={
