@@ -15,7 +15,7 @@ import {
   type Place,
   type User,
 } from '@oriole/domain';
-import { Timestamp, type WriteBatch } from 'firebase-admin/firestore';
+import { Timestamp, type BulkWriter } from 'firebase-admin/firestore';
 import { readMarketCatalog } from '../../functions/src/core/marketCatalog';
 import { buildOrder } from '../../functions/src/orders/buildOrder';
 import { findNearbyPlace } from '../simulators/nearbyPlaces';
@@ -151,25 +151,25 @@ function advanceJob(
   };
 }
 
-function writeJob(batch: WriteBatch, { order, stops }: Job): void {
+function writeJob(writer: BulkWriter, { order, stops }: Job): void {
   const { collections } = getAdminContext();
   const placement = { id: 'placed', type: 'placed', actorId: order.customerId, stopSeq: null } as const;
-  batch.set(collections.orders.doc(order.id), order);
-  batch.set(collections.orderEvents(order.id).doc(placement.id), {
+  writer.set(collections.orders.doc(order.id), order);
+  writer.set(collections.orderEvents(order.id).doc(placement.id), {
     ...placement,
     occurredAt: order.createdAt,
     receivedAt: order.createdAt,
   });
-  stops.forEach((stop) => batch.set(collections.stops(order.id).doc(stop.id), stop));
+  stops.forEach((stop) => writer.set(collections.stops(order.id).doc(stop.id), stop));
 }
 
-function writeDriver(batch: WriteBatch, { user, driver, position }: FleetDriver, activeJob: Job | undefined): void {
+function writeDriver(writer: BulkWriter, { user, driver, position }: FleetDriver, activeJob: Job | undefined): void {
   const { collections, clock } = getAdminContext();
   const { lat, lng } = activeJob?.stops[0] ?? position;
-  batch.set(collections.users.doc(user.id), user);
-  batch.set(collections.drivers.doc(user.id), { ...driver, activeOrderId: activeJob?.order.id ?? null });
+  writer.set(collections.users.doc(user.id), user);
+  writer.set(collections.drivers.doc(user.id), { ...driver, activeOrderId: activeJob?.order.id ?? null });
   // With no geohash, matching never finds these drivers, so they take no offer from a scenario's own.
-  batch.set(collections.driverLocations.doc(user.id), {
+  writer.set(collections.driverLocations.doc(user.id), {
     userId: user.id,
     marketId: user.marketId,
     vehicleTypeId: driver.vehicleTypeId ?? '',
@@ -223,16 +223,16 @@ export async function seedBusyMarket({
     ),
   );
 
-  const batch = context.firestore.batch();
-  customers.forEach((customer) => batch.set(context.collections.users.doc(customer.id), customer));
-  [...activeJobs, ...endedJobs].forEach((job) => writeJob(batch, job));
+  const writer = context.firestore.bulkWriter({ throttling: false });
+  customers.forEach((customer) => writer.set(context.collections.users.doc(customer.id), customer));
+  [...activeJobs, ...endedJobs].forEach((job) => writeJob(writer, job));
   fleet.forEach((fleetDriver) =>
     writeDriver(
-      batch,
+      writer,
       fleetDriver,
       activeJobs.find(({ order }) => order.driverId === fleetDriver.user.id),
     ),
   );
-  await batch.commit();
+  await writer.close();
   return activeJobs.map(({ order }) => order);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Coordinate } from '../common/geometry';
 import {
   dayKeySchema,
   documentIdSchema,
@@ -14,6 +15,16 @@ import type { DailyOverview } from '../staff/staff';
 import { declareOutput, emptyOutput, type CallableDefinition } from './callableDefinition';
 
 export const MAX_OVERVIEW_DAY_COUNT = 31;
+
+/** What the live board shows of a `DriverLocation`. */
+export interface OnlineDriver {
+  userId: string;
+  vehicleTypeId: string;
+  isAvailable: boolean;
+  /** Null until the driver's first report. */
+  position: Coordinate | null;
+  heading: number | null;
+}
 
 const staffActionSchema = z.object({ actionId: uuidSchema });
 
@@ -91,6 +102,12 @@ export const staffCallables = {
     access: ['staff'],
     input: staffActionSchema.extend({ settlementId: documentIdSchema }),
     output: emptyOutput,
+  },
+  /** Staff may query these documents themselves, but the Firestore SDK blocks the page while it processes thousands. */
+  listOnlineDrivers: {
+    access: ['staff'],
+    input: z.object({ marketId: documentIdSchema }),
+    output: declareOutput<{ drivers: OnlineDriver[] }>(),
   },
   /** Returns `dayCount` days that end with `lastDayKey`, oldest first. */
   getDailyOverview: {

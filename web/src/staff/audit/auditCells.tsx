@@ -22,19 +22,21 @@ interface TargetDocument {
   marketId?: string;
 }
 
-/** The log covers every market, so each entry's comes from its path, its document or its currency. */
-function useAuditTarget({ targetPath, details }: AuditLogEntry): {
+interface AuditSubject {
   target: TargetDocument | null | undefined;
+  /** Undefined for wallet money, which belongs to a currency. */
   market: Market | undefined;
-} {
+  /** A market that writes the entry's amounts correctly. */
+  amountMarket: Market | undefined;
+}
+
+function useAuditSubject({ targetPath, details }: AuditLogEntry): AuditSubject {
   const target = useLiveDocument<TargetDocument>(targetPath).data;
-  const market = useMarkets().data?.find(
-    ({ id, currency }) =>
-      id === target?.marketId ||
-      currency === details.currency ||
-      targetPath.startsWith(`${collectionPaths.markets}/${id}/`),
+  const markets = useMarkets().data ?? [];
+  const market = markets.find(
+    ({ id }) => id === target?.marketId || targetPath.startsWith(`${collectionPaths.markets}/${id}/`),
   );
-  return { target, market };
+  return { target, market, amountMarket: market ?? markets.find(({ currency }) => currency === details.currency) };
 }
 
 function TargetName({ path, target }: { path: string; target: TargetDocument }): ReactNode {
@@ -66,13 +68,15 @@ function TargetName({ path, target }: { path: string; target: TargetDocument }):
 
 export function AuditTarget({ entry }: { entry: AuditLogEntry }): ReactElement {
   const { formatters } = useScopedMarket();
-  const { target, market } = useAuditTarget(entry);
+  const { target, market } = useAuditSubject(entry);
   return (
     <>
       <span className="block truncate pb-0.5 font-semibold">
         {target ? <TargetName path={entry.targetPath} target={target} /> : NO_VALUE}
       </span>
-      <span className="text-caption text-secondary">{market && formatters.localize(market.name)}</span>
+      <span className="text-caption text-secondary">
+        {market ? formatters.localize(market.name) : entry.details.currency}
+      </span>
     </>
   );
 }
@@ -82,6 +86,6 @@ function MarketAuditDetails({ entry, market }: { entry: AuditLogEntry; market: M
 }
 
 export function AuditDetails({ entry }: { entry: AuditLogEntry }): ReactNode {
-  const { market } = useAuditTarget(entry);
-  return market && <MarketAuditDetails entry={entry} market={market} />;
+  const { amountMarket } = useAuditSubject(entry);
+  return amountMarket && <MarketAuditDetails entry={entry} market={amountMarket} />;
 }

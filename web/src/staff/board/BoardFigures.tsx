@@ -1,5 +1,5 @@
 import { useCallableQuery, useServerTime, type Loadable } from '@oriole/client/core';
-import { getDayKey, isActiveState, MINUTE_MS, type DriverLocation, type Order } from '@oriole/domain';
+import { getDayKey, isActiveState, MINUTE_MS, type OnlineDriver, type Order } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useStaffTranslate } from '../locales';
 import { formatCount, formatMatchDuration, formatShare, NO_VALUE } from '../shared/figureFormats';
@@ -20,7 +20,7 @@ export function BoardFigures({
   drivers,
 }: {
   orders: Loadable<Order[]>;
-  drivers: Loadable<DriverLocation[]>;
+  drivers: Loadable<OnlineDriver[]>;
 }): ReactElement {
   const t = useStaffTranslate();
   const { market } = useScopedMarket();

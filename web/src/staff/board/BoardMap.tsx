@@ -1,6 +1,7 @@
 import { listJobRouteLines, useDriverPosition, useJob } from '@oriole/client/orders';
-import { getStopStatus, type DriverLocation, type Job, type Order } from '@oriole/domain';
-import { useMemo, useState, type ReactElement } from 'react';
+import { getStopStatus, type OnlineDriver, type Job, type Order } from '@oriole/domain';
+import { useMap } from '@vis.gl/react-maplibre';
+import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { MarketMap, StopMarker, VehicleMarker, type MapPadding } from '../../components';
 import { useStaffTranslate } from '../locales';
 import { useScopedMarket } from '../shared/MarketScope';
@@ -22,9 +23,16 @@ function useShownJob(orderId: string | null, marketId: string): Job | undefined 
   return shownJob?.order.marketId === marketId && shownJob.order.pickupPosition ? shownJob : undefined;
 }
 
+/** MapLibre notices a new width only a frame later, and a route that is fitted before then runs off the map. */
+function MapResizer({ isPanelOpen }: { isPanelOpen: boolean }): null {
+  const { current: map } = useMap();
+  useLayoutEffect(() => void map?.resize(), [map, isPanelOpen]);
+  return null;
+}
+
 interface BoardMapProps {
   orders: readonly Order[] | undefined;
-  drivers: readonly DriverLocation[] | undefined;
+  drivers: readonly OnlineDriver[] | undefined;
   selectedOrderId: string | null;
   onSelect: (orderId: string) => void;
 }
@@ -52,6 +60,7 @@ export function BoardMap({
       lines={lines}
       className="min-w-0 flex-1"
     >
+      <MapResizer isPanelOpen={selectedOrderId !== null} />
       <FleetLayers
         orders={orders}
         drivers={drivers}

@@ -59,7 +59,7 @@ export const BoardRow = memo(function BoardRow({ order, isSelected, onSelect }: 
           <span className="truncate">{joinDetails(...order.alerts.map((alert) => t(`staff:alerts.${alert}`)))}</span>
         </span>
       ) : (
-        <span className="block truncate text-caption tabular-nums text-muted">
+        <span className="block truncate text-caption text-muted">
           <ProgressDetail order={order} />
         </span>
       )}

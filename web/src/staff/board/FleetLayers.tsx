@@ -1,4 +1,4 @@
-import type { DriverLocation, Order } from '@oriole/domain';
+import type { OnlineDriver, Order } from '@oriole/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useNavigate } from 'react-router';
 import { PointLayer, type MapPoint } from '../../components';
@@ -7,7 +7,7 @@ import { useScopedMarket } from '../shared/MarketScope';
 
 interface FleetLayersProps {
   orders: readonly Order[];
-  drivers: readonly DriverLocation[];
+  drivers: readonly OnlineDriver[];
   /** This driver has a live marker instead. */
   selectedDriverId: string | null;
   onSelect: (orderId: string) => void;
@@ -20,17 +20,10 @@ export function FleetLayers({ orders, drivers, selectedDriverId, onSelect }: Fle
 
   const driverPoints = useMemo(() => {
     const vehicleClasses = new Map(vehicleTypes.map(({ id, vehicleClass }) => [id, vehicleClass]));
-    return drivers.flatMap(({ userId, lastLat, lastLng, heading, vehicleTypeId }): MapPoint[] =>
-      userId === selectedDriverId || lastLat === undefined || lastLng === undefined
-        ? []
-        : [
-            {
-              id: userId,
-              coordinate: { lat: lastLat, lng: lastLng },
-              headingDeg: heading,
-              vehicleClass: vehicleClasses.get(vehicleTypeId),
-            },
-          ],
+    return drivers.flatMap(({ userId, position, heading, vehicleTypeId }): MapPoint[] =>
+      position && userId !== selectedDriverId
+        ? [{ id: userId, coordinate: position, headingDeg: heading, vehicleClass: vehicleClasses.get(vehicleTypeId) }]
+        : [],
     );
   }, [drivers, selectedDriverId, vehicleTypes]);
 

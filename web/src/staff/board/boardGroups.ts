@@ -4,12 +4,9 @@ export const BOARD_FILTERS = ['all', 'alerts', 'matching'] as const;
 export type BoardFilter = (typeof BOARD_FILTERS)[number];
 
 const GROUP_NAMES = ['attention', 'inProgress', 'scheduled'] as const;
-export type BoardGroupName = (typeof GROUP_NAMES)[number];
+type BoardGroupName = (typeof GROUP_NAMES)[number];
 
-export interface BoardGroup {
-  name: BoardGroupName;
-  orders: Order[];
-}
+export type BoardEntry = { kind: 'heading'; id: BoardGroupName } | { kind: 'order'; id: string; order: Order };
 
 export function filterBoardOrders(orders: readonly Order[], filter: BoardFilter): readonly Order[] {
   switch (filter) {
@@ -30,10 +27,12 @@ function getGroupName({ alerts, state }: Order): BoardGroupName {
 }
 
 /** Alerts come first. Within a group the earliest order leads, so a new one never moves the rows under the pointer. */
-export function groupBoardOrders(orders: readonly Order[]): BoardGroup[] {
+export function listBoardEntries(orders: readonly Order[]): BoardEntry[] {
   const sortedOrders = orders.toSorted((a, b) => (a.scheduledAt ?? a.createdAt) - (b.scheduledAt ?? b.createdAt));
-  return GROUP_NAMES.map((name) => ({
-    name,
-    orders: sortedOrders.filter((order) => getGroupName(order) === name),
-  })).filter((group) => group.orders.length > 0);
+  return GROUP_NAMES.flatMap((name): BoardEntry[] => {
+    const rows = sortedOrders
+      .filter((order) => getGroupName(order) === name)
+      .map((order): BoardEntry => ({ kind: 'order', id: order.id, order }));
+    return rows.length === 0 ? [] : [{ kind: 'heading', id: name }, ...rows];
+  });
 }

@@ -1,6 +1,6 @@
-import { useUpdateProfile } from '@oriole/client/account';
+import { LANGUAGE_NAMES, useUpdateProfile } from '@oriole/client/account';
 import { useCurrentUser } from '@oriole/client/core';
-import { useErrorMessage } from '@oriole/client/formatting';
+import { useErrorMessage, useLanguage } from '@oriole/client/formatting';
 import { useCurrentMarket } from '@oriole/client/markets';
 import type { Market } from '@oriole/domain';
 import { clsx } from 'clsx';
@@ -82,6 +82,7 @@ function CountedPageLinks({ market }: { market: Market }): ReactElement {
 function AccountControls(): ReactElement {
   const t = useStaffTranslate();
   const name = useCurrentUser().data?.name ?? '';
+  const language = useLanguage();
   const updateProfile = useUpdateProfile();
   const getErrorMessage = useErrorMessage();
   const signOut = useSignOut();
@@ -95,14 +96,14 @@ function AccountControls(): ReactElement {
             <Avatar name={name} />
             <span className="min-w-0 max-xl:sr-only">
               <span className="block truncate">{name}</span>
-              <span className="block text-caption font-normal text-dark-muted">{t('staff:console.language')}</span>
+              <span className="block text-caption font-normal text-dark-muted">{LANGUAGE_NAMES[language]}</span>
             </span>
           </>
         }
       >
         <LanguageActions
-          onSelect={(language) =>
-            updateProfile.mutate({ language }, { onError: (error) => toast.error(getErrorMessage(error)) })
+          onSelect={(newLanguage) =>
+            updateProfile.mutate({ language: newLanguage }, { onError: (error) => toast.error(getErrorMessage(error)) })
           }
         />
       </Menu>
@@ -118,7 +119,7 @@ export function Sidebar(): ReactElement {
   return (
     <header className="dark flex shrink-0 flex-col gap-5 overflow-y-auto bg-dark-background px-3 py-4 text-inverse xl:w-sidebar">
       <div className="flex items-center gap-2 px-1.5">
-        <Artwork name="logo-mark" className="size-9" />
+        <Artwork name="app-icon" className="size-9 rounded-callout" />
         <p className="text-body font-bold leading-5 max-xl:sr-only">
           Oriole
           <span className="block text-caption font-normal text-dark-muted">{t('staff:console.name')}</span>

@@ -11,7 +11,7 @@ export function OrderPayment({ order }: { order: Order }): ReactElement {
   const { market, formatters } = useScopedMarket();
   const amounts = [
     { label: t('orders.receipt.refundedAmount'), amount: order.refundedAmount },
-    { label: t('catalog.addOns.cod'), amount: order.codAmount },
+    { label: t('staff:order.codAmount'), amount: order.codAmount },
     { label: t('staff:order.purchaseCost'), amount: order.purchase?.cost },
     { label: t('staff:order.driverEarning'), amount: order.state === 'cancelled' ? null : order.driverEarning },
   ];

@@ -1,4 +1,4 @@
-import { useClient, usePagedQuery } from '@oriole/client/core';
+import { useClient } from '@oriole/client/core';
 import { DAY_MS, getDayKey, type Order } from '@oriole/domain';
 import { useState, type ReactElement } from 'react';
 import { Artwork, OrderStateTag, type TableColumn } from '../../components';
@@ -10,6 +10,7 @@ import { ORDER_PARAM } from '../paths';
 import { useScopedMarket } from '../shared/MarketScope';
 import { OrderLink } from '../shared/OrderLink';
 import { PagedTable } from '../shared/PagedTable';
+import { useStaffList } from '../shared/useStaffList';
 import { useIdParam } from '../shared/useUrlParam';
 import { ExportButton } from './ExportButton';
 import { OrderFilters } from './OrderFilters';
@@ -74,7 +75,7 @@ export function OrdersPage(): ReactElement {
     firstDayKey: getDayKey(connection.getServerTime() - (DEFAULT_DAY_COUNT - 1) * DAY_MS, market.timeZone),
     lastDayKey: getDayKey(connection.getServerTime(), market.timeZone),
   }));
-  const orders = usePagedQuery<Order>({
+  const orders = useStaffList<Order>({
     queryKey: ['staffOrders', market.id, filter],
     createQuery: (firestore) => queryOrders(firestore, market, filter),
     orderField: 'createdAt',

@@ -1,6 +1,7 @@
-import { usePagedQuery, type PagedList } from '@oriole/client/core';
+import type { PagedList } from '@oriole/client/core';
 import type { EpochMs } from '@oriole/domain';
 import { useScopedMarket } from '../shared/MarketScope';
+import { useStaffList } from '../shared/useStaffList';
 import { queryWorkQueue } from '../shared/workQueues';
 
 export const PAYMENT_QUEUES = ['topUps', 'withdrawals', 'settlements'] as const;
@@ -10,7 +11,7 @@ export function usePaymentQueue<Row extends { createdAt: EpochMs }>(
   queue: (typeof PAYMENT_QUEUES)[number],
 ): PagedList<Row> {
   const { market } = useScopedMarket();
-  return usePagedQuery<Row>({
+  return useStaffList<Row>({
     queryKey: ['paymentQueue', queue, market.currency],
     createQuery: (firestore) => queryWorkQueue(firestore, queue, market),
     orderField: 'createdAt',

@@ -1,4 +1,4 @@
-import { usePagedQuery, useServerTime } from '@oriole/client/core';
+import { useServerTime } from '@oriole/client/core';
 import { collectionPaths, findPromoRefusal, type ErrorCode, type Promo } from '@oriole/domain';
 import { collection, query, where } from 'firebase/firestore';
 import { add } from 'ionicons/icons';
@@ -10,6 +10,7 @@ import { formatCount } from '../shared/figureFormats';
 import { createEditColumn } from '../shared/editColumn';
 import { useScopedMarket } from '../shared/MarketScope';
 import { PagedTable } from '../shared/PagedTable';
+import { useStaffList } from '../shared/useStaffList';
 import { PromoDialog } from './PromoDialog';
 
 const STATUSES_BY_REFUSAL: Partial<Record<ErrorCode, 'scheduled' | 'expired' | 'exhausted'>> = {
@@ -41,7 +42,7 @@ export function PromosPage(): ReactElement {
   const t = useStaffTranslate();
   const { market, formatters } = useScopedMarket();
   const [editedPromo, setEditedPromo] = useState<Promo | 'new' | null>(null);
-  const promos = usePagedQuery<Promo>({
+  const promos = useStaffList<Promo>({
     queryKey: ['staffPromos', market.id],
     createQuery: (firestore) =>
       query(collection(firestore, collectionPaths.promos), where('marketId', '==', market.id)),

@@ -12,10 +12,10 @@ export interface Figure {
 
 export function FigureStrip({ figures, className }: { figures: readonly Figure[]; className: string }): ReactElement {
   return (
-    <dl className={clsx('flex shrink-0 divide-x', className)}>
+    <dl className={clsx('flex shrink-0 flex-wrap divide-x', className)}>
       {figures.map(({ label, value, detail, isAlarming }) => (
-        <div key={label} className="min-w-0 flex-1 px-desktop-gutter py-3">
-          <dt className="truncate text-caption font-medium text-muted">{label}</dt>
+        <div key={label} className="flex-1 px-4 xl:px-desktop-gutter py-3">
+          <dt className="text-caption font-medium text-muted">{label}</dt>
           <dd className="flex flex-wrap items-baseline gap-x-2 tabular-nums">
             {value === undefined ? (
               <Skeleton className="mt-1.5 h-6 w-20" />

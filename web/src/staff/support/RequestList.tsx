@@ -1,4 +1,3 @@
-import { usePagedQuery } from '@oriole/client/core';
 import { joinDetails } from '@oriole/client/formatting';
 import { collectionPaths, type SupportRequest } from '@oriole/domain';
 import { collection, query, where } from 'firebase/firestore';
@@ -8,6 +7,7 @@ import { useStaffTranslate } from '../locales';
 import { useScopedMarket } from '../shared/MarketScope';
 import { SelectableRow } from '../shared/SelectableRow';
 import { UserName } from '../shared/users';
+import { useStaffList } from '../shared/useStaffList';
 
 interface RequestListProps {
   status: SupportRequest['status'];
@@ -38,7 +38,7 @@ function RequestSummary({ request }: { request: SupportRequest }): ReactElement 
 export function RequestList({ status, selectedRequestId, onSelect }: RequestListProps): ReactElement {
   const t = useStaffTranslate();
   const { market } = useScopedMarket();
-  const requests = usePagedQuery<SupportRequest>({
+  const requests = useStaffList<SupportRequest>({
     queryKey: ['staffSupportRequests', market.id, status],
     createQuery: (firestore) =>
       query(

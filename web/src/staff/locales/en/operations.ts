@@ -61,6 +61,7 @@ export const operations = {
     stops: 'Stops',
     payment: 'Payment',
     purchaseCost: 'Items bought',
+    codAmount: 'Cash from recipients',
     driverEarning: 'Driver’s earning',
     details: 'Details',
     scheduledAt: 'Scheduled for',

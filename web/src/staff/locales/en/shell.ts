@@ -1,7 +1,6 @@
 export const shell = {
   console: {
     name: 'Operations',
-    language: 'Change language',
     signOut: 'Sign out',
     city: 'City: {{name}}',
   },

@@ -63,6 +63,7 @@ export const operations: typeof english = {
     stops: '停靠点',
     payment: '付款',
     purchaseCost: '代购金额',
+    codAmount: '向收件人代收',
     driverEarning: '司机收入',
     details: '详情',
     scheduledAt: '预约时间',

@@ -12,7 +12,7 @@ export const pricing: typeof english = {
     vehicleClass: '类别',
     classes: {
       motorcycle: '摩托车',
-      van: '面包车',
+      van: '厢式货车',
       truck: '小货车',
       lorry: '大货车',
     },

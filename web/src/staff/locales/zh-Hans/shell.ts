@@ -3,7 +3,6 @@ import type { shell as english } from '../en/shell';
 export const shell: typeof english = {
   console: {
     name: '运营中心',
-    language: '更改语言',
     signOut: '退出登录',
     city: '城市：{{name}}',
   },

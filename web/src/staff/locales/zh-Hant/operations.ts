@@ -63,6 +63,7 @@ export const operations: typeof english = {
     stops: '停靠點',
     payment: '付款',
     purchaseCost: '代購金額',
+    codAmount: '向收件人代收',
     driverEarning: '司機收入',
     details: '詳情',
     scheduledAt: '預約時間',

@@ -3,7 +3,6 @@ import type { shell as english } from '../en/shell';
 export const shell: typeof english = {
   console: {
     name: '營運中心',
-    language: '更改語言',
     signOut: '登出',
     city: '城市：{{name}}',
   },
