@@ -3,7 +3,7 @@ import { createStaff, generatePhone, readSignInCode } from '../../../test/harnes
 import type { Scenario, ScenarioContext } from '../scenario';
 
 async function requestCode({ page, t, press }: ScenarioContext, phone: string): Promise<string> {
-  await page.getByLabel(t('auth.phone.label')).fill(phone.replace('+65', ''));
+  await page.getByLabel(t('auth.phone.label')).fill(phone);
   await press(t('auth.phone.submit'));
   await page.getByText(t('auth.code.title')).waitFor();
   return readSignInCode(phone);

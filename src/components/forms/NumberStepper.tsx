@@ -41,9 +41,11 @@ export function NumberStepper({
         isDisabled={value <= min}
         onPress={() => changeValue(value - 1)}
       />
-      <Text aria-live="polite" weight="bold" isTabular className="min-w-10 text-center">
-        {formatValue(value)}
-      </Text>
+      <View aria-live="polite">
+        <Text weight="bold" isTabular className="min-w-10 text-center">
+          {formatValue(value)}
+        </Text>
+      </View>
       <IconButton
         icon="add"
         label={t('common.increase', { label })}

@@ -21,7 +21,7 @@ export function SignInHero(): ReactElement {
         <Hero aria-hidden width={width} height={width / HERO_ASPECT_RATIO} />
       </View>
       <View
-        className={isShortWindow ? 'gap-1.5 px-gutter pb-[180px]' : 'gap-4 px-gutter pb-[240px]'}
+        className={isShortWindow ? 'gap-1.5 px-gutter pb-[196px]' : 'gap-4 px-gutter pb-[240px]'}
         style={{ paddingTop: insets.top + 10 }}
       >
         <View className="flex-row items-center gap-2">
