@@ -12,13 +12,16 @@ import {
 } from '@oriole/domain';
 import { collection, orderBy, query } from 'firebase/firestore';
 import { useMemo } from 'react';
-import { listCachedItems, useClient, useLiveDocument, useLiveQuery, type Loadable } from '../core';
+import { listCachedItems, useClient, useLiveDocument, useLiveQuery, type CacheOptions, type Loadable } from '../core';
 import { ORDER_LISTS_KEY } from './useOrderList';
 
+/** A user's own orders open offline. Staff open other people's, and pass `isPersisted: false`. */
+const PERSISTED: CacheOptions = { isPersisted: true };
+
 /** Until the document arrives, it returns the copy in an order list, so that every listed order opens offline. */
-export function useOrder(orderId: string | null): Loadable<Order> {
+export function useOrder(orderId: string | null, cacheOptions: CacheOptions = PERSISTED): Loadable<Order> {
   const { queryClient } = useClient();
-  const order = useLiveDocument<Order>(orderId && `${collectionPaths.orders}/${orderId}`, { isPersisted: true });
+  const order = useLiveDocument<Order>(orderId && `${collectionPaths.orders}/${orderId}`, cacheOptions);
   if (order.data === null) {
     return { ...order, data: undefined, error: new DomainError('not_found', `order ${orderId} does not exist`) };
   }
@@ -28,19 +31,19 @@ export function useOrder(orderId: string | null): Loadable<Order> {
   };
 }
 
-export function useStops(orderId: string | null): Loadable<Stop[]> {
+export function useStops(orderId: string | null, cacheOptions: CacheOptions = PERSISTED): Loadable<Stop[]> {
   return useLiveQuery<Stop>({
     queryKey: ['stops', orderId],
     createQuery: (firestore) => query(collection(firestore, collectionPaths.stops(orderId ?? '')), orderBy('seq')),
     isEnabled: orderId !== null,
-    isPersisted: true,
+    ...cacheOptions,
   });
 }
 
 /** The order with its stops, live, and from the device's cache when offline. */
-export function useJob(orderId: string | null): Loadable<Job> {
-  const order = useOrder(orderId);
-  const stops = useStops(orderId);
+export function useJob(orderId: string | null, cacheOptions: CacheOptions = PERSISTED): Loadable<Job> {
+  const order = useOrder(orderId, cacheOptions);
+  const stops = useStops(orderId, cacheOptions);
   return {
     data: useMemo(() => order.data && stops.data && { order: order.data, stops: stops.data }, [order.data, stops.data]),
     error: order.error ?? stops.error,
@@ -48,11 +51,11 @@ export function useJob(orderId: string | null): Loadable<Job> {
   };
 }
 
-export function useProofs(orderId: string): Loadable<Proof[]> {
+export function useProofs(orderId: string, cacheOptions: CacheOptions = PERSISTED): Loadable<Proof[]> {
   return useLiveQuery<Proof>({
     queryKey: ['proofs', orderId],
     createQuery: (firestore) => collection(firestore, collectionPaths.proofs(orderId)),
-    isPersisted: true,
+    ...cacheOptions,
   });
 }
 
