@@ -114,7 +114,7 @@ async function captureAddOns(context: ScenarioContext): Promise<void> {
   await capture('book-options-schedule');
   await press(t('common.done'));
   await press(t('booking.options.next'));
-  await capture('book-options-add-ons', { height: 3000 });
+  await capture('book-options-add-ons', { height: 3200 });
   await fillField(context, t('booking.addOns.items'), 'Two rolls of packing tape and a box of large bin liners');
   await fillField(context, t('booking.addOns.budget'), '30');
   await press(t('booking.options.next'));

@@ -152,7 +152,7 @@ export const booking: typeof english = {
     pickupNow: '立即取货',
     signatureNeeded: '需要签收',
     collect: '代收 {{amount}}',
-    deliverAt: '送达：{{time}}',
+    deliverAt: '指定送达：{{time}}',
     available: '可用余额 {{balance}}',
     payAtPickup: '取货时付款',
     cashNotAllowed: '代购不适用',

@@ -152,7 +152,7 @@ export const booking: typeof english = {
     pickupNow: '即時取貨',
     signatureNeeded: '需要簽收',
     collect: '代收 {{amount}}',
-    deliverAt: '送達：{{time}}',
+    deliverAt: '指定送達：{{time}}',
     available: '可用餘額 {{balance}}',
     payAtPickup: '取貨時付款',
     cashNotAllowed: '代購不適用',

@@ -36,7 +36,18 @@ function VehicleCard({ plan, quote }: { plan: BookingPlan; quote: VehicleQuote }
         width={(width * ARTWORK_WIDTH_PER_WINDOW_WIDTH) / Math.max(1, fontScale)}
       />
       <View className="flex-1">
-        <Text weight="bold">{name}</Text>
+        <View className="flex-row items-center gap-2">
+          <Text weight="bold" className="flex-1">
+            {name}
+          </Text>
+          {plan.isLoading && <Skeleton className="h-4 w-14" />}
+          {price !== null && (
+            <Text weight="bold" isTabular maxFontSizeMultiplier={1.4}>
+              {price}
+            </Text>
+          )}
+          <Radio isSelected={isSelected} />
+        </View>
         <Text variant="caption" tone="secondary">
           {weight}
         </Text>
@@ -44,13 +55,6 @@ function VehicleCard({ plan, quote }: { plan: BookingPlan; quote: VehicleQuote }
           {size}
         </Text>
       </View>
-      {plan.isLoading && <Skeleton className="h-4 w-14" />}
-      {price !== null && (
-        <Text weight="bold" isTabular maxFontSizeMultiplier={1.4}>
-          {price}
-        </Text>
-      )}
-      <Radio isSelected={isSelected} />
     </ChoiceCard>
   );
 }

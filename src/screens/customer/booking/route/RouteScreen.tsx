@@ -33,8 +33,8 @@ const MIN_MAP_SHARE = 0.38;
 
 function RouteSkeleton(): ReactElement {
   return (
-    <SkeletonGroup className="flex-1 gap-4">
-      <Skeleton className="flex-1 rounded-sheet" />
+    <SkeletonGroup className="gap-4">
+      <Skeleton className="h-72 rounded-sheet" />
       <Skeleton className="h-8 w-48" />
       <Skeleton className="h-12" />
       <Skeleton className="h-12" />

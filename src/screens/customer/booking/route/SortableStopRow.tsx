@@ -19,7 +19,7 @@ function StopEditButtons({ stop, plan }: Omit<SortableStopRowProps, 'isEditing'>
   const { moveStop, removeStop } = useDraftActions(plan.market.id);
   const { id, title } = stop;
   return (
-    <View className="flex-row gap-2">
+    <View className="min-h-list-row flex-row items-center gap-2">
       <IconButton
         icon="arrow-up"
         label={t('booking.route.moveUp', { title })}
@@ -66,6 +66,7 @@ export function SortableStopRow({ stop, plan, isEditing }: SortableStopRowProps)
         stop={{ kind, number: seq, status: error ? 'failed' : 'pending' }}
         title={title}
         subtitle={isEditing ? stop.contactName : subtitle}
+        isCompact={isEditing}
         accessibilityLabel={joinDetails(getStopLabel(stop, t), title, subtitle, error)}
         isFirst={kind === 'pickup'}
         isLast={id === plan.draft.dropoffs.at(-1)?.id}
