@@ -1,3 +1,4 @@
+/// <reference types="jest" />
 import { SAMPLE_MARKET, seedMarket } from '../../dev/seed/markets';
 import { getAdminContext } from '../../dev/stack/adminContext';
 import { getStackConfig } from '../../dev/stack/stackConfig';

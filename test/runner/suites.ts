@@ -33,7 +33,8 @@ async function runTestRunner<Report>(
     stdio: 'inherit',
     env: { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: reportPath },
   });
-  addCleanup(() => void runner.kill());
+  // Playwright stops its web server on SIGINT only.
+  addCleanup(() => void runner.kill('SIGINT'));
   const [exitCode] = await once(runner, 'exit');
   if (!existsSync(reportPath)) {
     return { passedCount: 0, failedCount: 1 };

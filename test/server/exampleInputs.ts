@@ -83,5 +83,6 @@ export const EXAMPLE_INPUTS: { [Name in CallableName]: CallableInput<Name> } = {
   getUnsettledDriverCash: { transactionId },
   resolveWithdrawal: { actionId, transactionId, outcome: 'paid' },
   closeAccountSettlement: { actionId, settlementId: 'settlement-1' },
+  listOnlineDrivers: { marketId },
   getDailyOverview: { marketId, lastDayKey: '2030-01-01', dayCount: 7 },
 };
