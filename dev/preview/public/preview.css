@@ -31,3 +31,9 @@ body > div[style*='safe-area-inset'] {
     padding: 24px 0 0 !important;
   }
 }
+
+/* A phone keeps covered screens laid out. The web navigators collapse them, which would reset their sheets. */
+#root div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
