@@ -1,6 +1,4 @@
-import { DomainError, type Coordinate, type DriverPositionFields, type EpochMs, type Place } from '@oriole/domain';
-import { Timestamp } from 'firebase-admin/firestore';
-import { geohashForLocation } from 'geofire-common';
+import { DomainError, type Coordinate, type Place } from '@oriole/domain';
 import { marketDatasets } from '../seed/markets';
 import type { Random } from './Random';
 
@@ -25,14 +23,4 @@ export function pickPlace(random: Random, marketId: string): Place {
     }
   }
   throw new Error(`market ${marketId} has no stop in ${MAX_ATTEMPT_COUNT} random points`);
-}
-
-/** What a phone writes to its location document. */
-export function createPositionFields(
-  { lat, lng }: Coordinate,
-  heading: number | null,
-  now: EpochMs,
-): DriverPositionFields & { lastSeenAt: Timestamp } {
-  const geohash = geohashForLocation([lat, lng]);
-  return { lastLat: lat, lastLng: lng, geohash, heading, capturedAt: now, lastSeenAt: Timestamp.fromMillis(now) };
 }

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@oriole/domain';
 import { listData } from '../../functions/src/core';
 import { advanceMatchingTask } from '../../functions/src/matching/advanceMatching';
 import { getMatchingStates } from '../../functions/src/matching/matchingStore';
-import { createPositionFields } from './places';
+import { createPositionFields } from '../seed/drivers';
 import { readFinalData } from './finalData';
 import { findViolations } from './invariants';
 import { createDrivers, planOrders } from './population';
