@@ -52,7 +52,7 @@ export function createNineLongStops({ places }: ScenarioContext): BookingStop[] 
   return [createStopFixture(places.pickup), ...dropoffs];
 }
 
-export function createNearbyDriver({ userOptions, places }: ScenarioContext): Promise<SignedInUser> {
+function createNearbyDriver({ userOptions, places }: ScenarioContext): Promise<SignedInUser> {
   return createDriver({
     ...userOptions,
     position: offsetPosition(places.pickup, 250, 225),
@@ -60,14 +60,10 @@ export function createNearbyDriver({ userOptions, places }: ScenarioContext): Pr
   });
 }
 
-/** Places an order, and waits for its offer to `driver`, who is a new driver by default. */
-export async function offerJob(
-  context: ScenarioContext,
-  booking: Partial<Booking>,
-  existingDriver?: SignedInUser,
-): Promise<OfferedJob> {
+/** Places an order, and waits for its offer to a new driver. */
+export async function offerJob(context: ScenarioContext, booking: Partial<Booking>): Promise<OfferedJob> {
   const customer = await createCustomer({ ...context.userOptions, balance: 100_000 });
-  const driver = existingDriver ?? (await createNearbyDriver(context));
+  const driver = await createNearbyDriver(context);
   const orderId = await placeOrder(customer, { marketId: context.market.id, ...booking });
   const offers = getAdminContext()
     .collections.offers.where('driverId', '==', driver.id)
@@ -80,9 +76,8 @@ export async function startJob(
   context: ScenarioContext,
   booking: Partial<Booking>,
   stepCount: number,
-  existingDriver?: SignedInUser,
 ): Promise<OfferedJob> {
-  const job = await offerJob(context, booking, existingDriver);
+  const job = await offerJob(context, booking);
   const { driver, offer } = job;
   const { orderId } = await driver.api.acceptOffer({ offerId: offer.id });
   const { collections } = getAdminContext();
@@ -104,4 +99,9 @@ export async function startJob(
 /** Keeps the server's real offers away from a driver whose screen must stay as it is. */
 export async function withholdOffers({ id }: SignedInUser): Promise<void> {
   await getAdminContext().collections.driverLocations.doc(id).update({ vehicleTypeId: 'none' });
+}
+
+/** Leaves the driver offline when the current job ends, so that no offer covers the summary. */
+export async function endShiftAfterJob({ id }: SignedInUser): Promise<void> {
+  await getAdminContext().collections.drivers.doc(id).update({ online: false });
 }

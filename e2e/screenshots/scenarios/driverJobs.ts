@@ -4,6 +4,7 @@ import { createDriver, createStaff, getAdminContext, getServerTime, SAMPLE_IMAGE
 import {
   createNineLongStops,
   createTwoDropoffBooking,
+  endShiftAfterJob,
   offerJob,
   startJob,
   withholdOffers,
@@ -150,7 +151,7 @@ export const scenarios: Scenario[] = [
       await drawSignature(context);
       await press(t('jobs.cash.confirm'), 'checkbox');
       await capture('driver-proof');
-      await withholdOffers(driver);
+      await endShiftAfterJob(driver);
       await press(t('jobs.steps.completeStop'));
       await page.getByText(t('jobs.ended.cashCollected')).waitFor();
       await capture('driver-job-complete');
@@ -202,6 +203,7 @@ export const scenarios: Scenario[] = [
       await openApp(driver, DEVICE);
       await press(t('jobs.steps.pickUp'));
       await capture('driver-pickup-cash');
+      await endShiftAfterJob(driver);
       await (await createStaff()).api.rematchOrder({ actionId: randomUUID(), orderId: offer.orderId });
       await page.getByText(t('jobs.ended.removed.message')).waitFor();
       await capture('driver-job-removed');
@@ -225,6 +227,7 @@ export const scenarios: Scenario[] = [
       await press(t('jobs.failure.submit'));
       await press(t('jobs.steps.arriveStop', { number: 3 }));
       await capture('driver-job-return-added');
+      await endShiftAfterJob(driver);
       const cancellation = { reason: 'The sender asked us to stop the delivery.', refundAmount: 0, driverPay: 0 };
       await (
         await createStaff()

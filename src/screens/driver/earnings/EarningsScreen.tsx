@@ -12,7 +12,7 @@ import { DaySection } from './DaySection';
 import { WeekCard } from './WeekCard';
 import { WeekStatistics } from './WeekStatistics';
 
-const STATE_ARTWORK_WIDTH = 140;
+const STATE_ARTWORK_WIDTH = 120;
 
 export function EarningsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -32,20 +32,20 @@ export function EarningsScreen(): ReactElement {
   );
   const days = listEarningsDays(week, earningsQuery.data ?? [], timeZone);
   const workedDays = days.filter(({ jobCount, earning }) => jobCount > 0 || earning > 0).reverse();
-  const isLoaded = earningsQuery.data !== undefined;
+  const pendingStatus = earningsQuery.error ? 'unavailable' : 'loading';
 
   return (
     <Screen title={t('earnings.title')} contentClassName="gap-3">
       <WeekCard
         week={week}
         days={days}
-        isLoaded={isLoaded}
+        status={earningsQuery.data ? 'loaded' : pendingStatus}
         isCurrentWeek={weekOffset === 0}
         selectedDayKey={selectedDayKey}
         onSelectDay={setChosenDayKey}
         onChangeWeek={(weekCount) => setWeekOffset(weekOffset + weekCount)}
       />
-      {isLoaded && <WeekStatistics days={days} />}
+      {workedDays.length > 0 && <WeekStatistics days={days} />}
       <BalanceRow />
       <QueryState query={earningsQuery} artworkWidth={STATE_ARTWORK_WIDTH} skeleton={<SkeletonList rowCount={3} />}>
         {() =>

@@ -66,7 +66,7 @@ function DayBar({ day: { earning, startAt }, maxEarning, isSelected, onPress }: 
 interface WeekCardProps {
   week: Week;
   days: EarningsDay[];
-  isLoaded: boolean;
+  status: 'loading' | 'loaded' | 'unavailable';
   isCurrentWeek: boolean;
   selectedDayKey: DayKey | null;
   onSelectDay: (dayKey: DayKey) => void;
@@ -76,7 +76,7 @@ interface WeekCardProps {
 export function WeekCard({
   week,
   days,
-  isLoaded,
+  status,
   isCurrentWeek,
   selectedDayKey,
   onSelectDay,
@@ -85,6 +85,7 @@ export function WeekCard({
   const { t } = useTranslation();
   const { formatAmount, formatPattern } = useDriverContext().formatters;
   const earnings = days.map(({ earning }) => earning);
+  const total = sumAmounts(earnings);
   const range = [week.firstDayStart, week.lastDayStart]
     .map((time) => formatPattern(time, t('earnings.rangePattern')))
     .join(' – ');
@@ -102,9 +103,9 @@ export function WeekCard({
             <Text variant="bodySmall" weight="medium" tone="muted">
               {isCurrentWeek ? t('earnings.thisWeek', { range }) : range}
             </Text>
-            {isLoaded ? (
+            {status !== 'loading' ? (
               <Text isTabular variant="display" weight="heavy" numberOfLines={1} adjustsFontSizeToFit>
-                {formatAmount(sumAmounts(earnings))}
+                {status === 'loaded' ? formatAmount(total) : '–'}
               </Text>
             ) : (
               <Skeleton className="h-[38px] w-36" />
@@ -124,7 +125,7 @@ export function WeekCard({
             onPress={() => onChangeWeek(1)}
           />
         </View>
-        <View className="h-[196px] flex-row px-3 pb-5">
+        <View className={clsx('flex-row px-3 pb-5', total > 0 || status === 'loading' ? 'h-[196px]' : 'pt-4')}>
           {days.map((day) => (
             <DayBar
               key={day.dayKey}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MapButton, MapScreen, Notice, Text, useAnnouncement } from '@/components';
+import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
 import { useNotificationTaps } from '@/features/notifications/useNotificationTaps';
 import type { DriverScreenProps } from '@/routes/driverRouteTypes';
 import { useActiveJob, useDriverContext } from '../DriverContext';
@@ -27,6 +28,7 @@ export function ActiveJobScreen({ navigation }: DriverScreenProps<'ActiveJob'>):
   const { title, address, unit } = step.stop;
 
   useAnnouncement(title);
+  useMutedNotifications(({ type }) => type === 'job_removed' || type === 'driver_suspended');
   useNotificationTaps(({ type }) => {
     if (type === 'new_message') {
       navigation.navigate('Chat', { orderId: order.id });

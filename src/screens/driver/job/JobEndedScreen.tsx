@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, EmptyState, Notice, Screen, SuccessTick, Text, useAnnouncement } from '@/components';
+import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
 import { useIncomingOffers } from '@/features/offer-alert/useIncomingOffers';
 import type { DriverScreenProps } from '@/routes/driverRouteTypes';
 import { useDriverContext } from '../DriverContext';
@@ -61,6 +62,7 @@ export function JobEndedScreen({ navigation }: DriverScreenProps<'JobEnded'>): R
   const { phase, closeJob } = session;
   // The server counts the driver as available as soon as the job ends.
   useIncomingOffers(driver.userId, (offerId) => navigation.navigate('Offer', { offerId }));
+  useMutedNotifications(({ type }) => type === 'job_removed');
   useAnnouncement(phase.kind === 'ended' ? t(`jobs.ended.${phase.outcome}.title`) : null);
 
   if (phase.kind !== 'ended') {

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, MapButton, MapScreen, StateArtwork, Text, useAnnouncement, VehicleArtwork } from '@/components';
+import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
 import type { DriverNavigation } from '@/routes/driverRouteTypes';
 import { useServices } from '@/services';
 import { useDriverContext } from '../DriverContext';
@@ -55,6 +56,7 @@ export function JobsScreen(): ReactElement {
   const { driver } = useDriverContext();
   const { isPending, setOnline } = useOnlineSwitch();
   const [cameraRevision, setCameraRevision] = useState(0);
+  useMutedNotifications(({ type }) => type === 'driver_suspended');
   useAnnouncement(t(driver.online ? 'jobs.status.waitingTitle' : 'jobs.status.offlineTitle'));
 
   async function changeOnline(isOnline: boolean): Promise<void> {

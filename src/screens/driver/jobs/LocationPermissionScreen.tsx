@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { Button, Card, EmptyState, IconBadge, ListRow, Screen } from '@/components';
 import type { DriverScreenProps } from '@/routes/driverRouteTypes';
-import { useServices } from '@/services';
+import { useServices, type PermissionStatus } from '@/services';
+import { useIsShortWindow } from '../shared/useIsShortWindow';
 import { useOnlineSwitch } from './useOnlineSwitch';
+
+const SHORT_WINDOW_ARTWORK_WIDTH = 104;
 
 const BENEFITS = [
   { id: 'nearest', icon: 'flash' },
@@ -16,9 +19,10 @@ export function LocationPermissionScreen({ navigation }: DriverScreenProps<'Loca
   const { t } = useTranslation();
   const { location, links } = useServices();
   const { isPending, setOnline } = useOnlineSwitch();
+  const isShortWindow = useIsShortWindow();
   const [isBlocked, setIsBlocked] = useState(false);
 
-  async function applyPermission(permission: Awaited<ReturnType<typeof location.getPermission>>): Promise<void> {
+  async function applyPermission(permission: PermissionStatus): Promise<void> {
     setIsBlocked(permission === 'blocked');
     // The system dialog also changes the app state, so a grant can arrive here twice.
     if (permission === 'granted' && (await setOnline(true)) && navigation.isFocused()) {
@@ -54,6 +58,7 @@ export function LocationPermissionScreen({ navigation }: DriverScreenProps<'Loca
     >
       <EmptyState
         artwork="locationPermission"
+        artworkWidth={isShortWindow ? SHORT_WINDOW_ARTWORK_WIDTH : undefined}
         title={t(isBlocked ? 'jobs.location.blockedTitle' : 'jobs.location.title')}
         message={t(isBlocked ? 'jobs.location.blockedMessage' : 'jobs.location.message')}
       >

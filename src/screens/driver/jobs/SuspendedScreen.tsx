@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen } from '@/components';
+import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
 import type { DriverNavigation } from '@/routes/driverRouteTypes';
 import { useDriverContext } from '../DriverContext';
 import { RefusedActionsNotice } from '../shared/RefusedActionsNotice';
@@ -12,6 +13,7 @@ export function SuspendedScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<DriverNavigation>();
   const { driver } = useDriverContext();
+  useMutedNotifications(({ type }) => type === 'driver_suspended');
 
   return (
     <Screen

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Screen } from '@/components';
+import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
 import type { DriverNavigation } from '@/routes/driverRouteTypes';
 import { useAndroidBack } from './useAndroidBack';
 
@@ -17,6 +18,7 @@ export function ApplicationScreen(props: ApplicationScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<DriverNavigation>();
   useAndroidBack(props.onBack);
+  useMutedNotifications(({ type }) => type === 'application_returned' || type === 'application_approved');
 
   return (
     <Screen

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Icon, Notice, StateArtwork, Text, TextButton } from '@/components';
 import { useImagePicker } from '../shared/useImagePicker';
+import { useIsShortWindow } from '../shared/useIsShortWindow';
 
 export type DocumentKind = CallableInput<'uploadDriverDocument'>['kind'];
 
@@ -65,6 +66,7 @@ export function DocumentCaptureCard({ kind, isRetake, onClose }: DocumentCapture
   const { t } = useTranslation();
   const { callFunction } = useClient();
   const getErrorMessage = useErrorMessage();
+  const isShortWindow = useIsShortWindow();
   const upload = useMutation({
     mutationFn: (image: ImageUpload) =>
       callFunction('uploadDriverDocument', { kind, image }, { timeoutMs: UPLOAD_TIMEOUT_MS }),
@@ -75,7 +77,7 @@ export function DocumentCaptureCard({ kind, isRetake, onClose }: DocumentCapture
   return (
     <Card variant="dashed" className="gap-3">
       <View className="items-center gap-1">
-        <StateArtwork name="cameraPermission" width={132} />
+        {!isShortWindow && <StateArtwork name="cameraPermission" width={132} />}
         <Text role="heading" weight="semibold">
           {t(`onboarding.documents.${kind}`)}
         </Text>

@@ -100,7 +100,7 @@ export const jobs: typeof english = {
     rentalNotStarted: '由取件時開始計時。',
     rentalTimeLeft: '剩 {{duration}}',
     rentalEnded: '包車時間已到',
-    suspended: '你的帳戶已停權，但仍可完成這張訂單。',
+    suspended: '你的帳戶已停用，但仍可完成這張訂單。',
   },
   release: {
     title: '釋出訂單',

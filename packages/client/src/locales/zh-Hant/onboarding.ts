@@ -98,7 +98,7 @@ export const onboarding: typeof english = {
     action: '開始接單',
   },
   suspended: {
-    title: '你的帳戶已停權',
+    title: '你的帳戶已停用',
     message: '你暫時無法接單。你的收入及結餘都會保留。',
   },
   reviewReason: '我們的說明',
