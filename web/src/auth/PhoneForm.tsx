@@ -53,7 +53,7 @@ export function PhoneForm({ onSent }: { onSent: (sentCode: SentCode) => void }):
         <Select
           label={t('common.countryCode')}
           isLabelHidden
-          className="w-32 shrink-0"
+          className="w-36 shrink-0"
           options={COUNTRY_OPTIONS}
           {...register('countryCode')}
         />

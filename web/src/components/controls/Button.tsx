@@ -15,7 +15,7 @@ const VARIANT_CLASSES = {
 
 const SIZE_CLASSES = {
   large: 'min-h-button px-6 text-body font-bold',
-  regular: 'min-h-button-compact px-5 text-body-small font-semibold',
+  regular: 'min-h-button-compact min-w-24 px-5 text-body-small font-semibold',
   small: 'min-h-chip px-4 text-body-small font-semibold',
 };
 

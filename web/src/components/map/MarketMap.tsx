@@ -111,14 +111,14 @@ function MapView({
           icon={add}
           label={t('map.zoomIn')}
           className="max-sm:hidden"
-          onClick={() => map?.zoomIn()}
+          onClick={({ nativeEvent }) => map?.zoomIn({}, { originalEvent: nativeEvent })}
         />
         <IconButton
           variant="floating"
           icon={remove}
           label={t('map.zoomOut')}
           className="max-sm:hidden"
-          onClick={() => map?.zoomOut()}
+          onClick={({ nativeEvent }) => map?.zoomOut({}, { originalEvent: nativeEvent })}
         />
         <IconButton variant="floating" icon={locateOutline} label={t('map.recentre')} onClick={restoreCamera} />
       </div>

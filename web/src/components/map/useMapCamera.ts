@@ -31,21 +31,22 @@ function limitPadding(map: MapRef, { top, right, bottom, left }: MapPadding): Ma
 
 /**
  * Moves the map when the view that `camera` describes changes, so a re-render never undoes the user's panning.
- * Returns a function that restores that view.
+ * A fitted view follows the map's size until the user moves it. Returns a function that restores that view.
  */
 export function useMapCamera(map: MapRef | null, market: Market, camera: MapCamera, padding: MapPadding): () => void {
-  const hasMoved = useRef(false);
+  const hasInitialView = useRef(false);
+  const isMovedByUser = useRef(false);
   const bounds = camera.kind === 'fit' ? getFitBounds(camera.coordinates, camera.lines) : null;
   const center = toLngLat(camera.kind === 'center' ? camera.center : market.center);
   const zoom = camera.kind === 'center' ? (camera.zoom ?? MAP_ZOOM.street) : MAP_ZOOM.city;
   const viewKey = JSON.stringify([bounds, center, zoom, padding]);
 
-  function moveCamera(): void {
+  function moveCamera(duration: number): void {
     if (!map) {
       return;
     }
-    const duration = hasMoved.current ? MOVE_DURATION_MS : 0;
-    hasMoved.current = true;
+    hasInitialView.current = true;
+    isMovedByUser.current = false;
     if (bounds) {
       map.fitBounds(bounds, { padding: limitPadding(map, padding), duration, linear: true });
     } else {
@@ -53,8 +54,19 @@ export function useMapCamera(map: MapRef | null, market: Market, camera: MapCame
     }
   }
 
-  const handleViewChange = useEffectEvent(moveCamera);
+  const handleViewChange = useEffectEvent(() => moveCamera(hasInitialView.current ? MOVE_DURATION_MS : 0));
   useEffect(() => handleViewChange(), [map, viewKey]);
 
-  return moveCamera;
+  const handleResize = useEffectEvent(() => bounds && !isMovedByUser.current && moveCamera(0));
+  useEffect(() => {
+    const subscriptions = [
+      map?.on('resize', () => handleResize()),
+      map?.on('movestart', ({ originalEvent }) => {
+        isMovedByUser.current ||= originalEvent !== undefined;
+      }),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription?.unsubscribe());
+  }, [map]);
+
+  return () => moveCamera(MOVE_DURATION_MS);
 }

@@ -22,7 +22,7 @@ export function Extras({ plan, issues }: { plan: BookingPlan; issues: BookingIss
         <ToggleChip
           label={t('booking.options.proof')}
           title={t('booking.options.proofHint')}
-          className="grow"
+          className="grow basis-[30%]"
           checked={plan.draft.podRequired}
           onChange={({ target }) => setOptions({ podRequired: target.checked })}
         />
@@ -31,7 +31,7 @@ export function Extras({ plan, issues }: { plan: BookingPlan; issues: BookingIss
             key={addOn.id}
             label={t(`catalog.addOns.${addOn.id}`)}
             title={describeAddOnPrice(addOn, plan, t, formatters)}
-            className="grow"
+            className="grow basis-[30%]"
             checked={addOn.isSelected}
             disabled={!addOn.isOffered && !addOn.isSelected}
             onChange={({ target }) => setAddOn(addOn.id, target.checked)}

@@ -69,6 +69,7 @@ export function OptionsStep({ plan }: { plan: BookingPlan }): ReactElement {
           <VehicleChoices plan={plan} />
           <Extras plan={plan} issues={issues} />
           <div className="grid grid-cols-2 gap-2">
+            <TimeFields plan={plan} />
             <Select
               label={t('booking.options.category')}
               isLabelHidden
@@ -78,7 +79,6 @@ export function OptionsStep({ plan }: { plan: BookingPlan }): ReactElement {
               onValueChange={(category) => setOptions({ category })}
             />
             <PromoField plan={plan} />
-            <TimeFields plan={plan} />
           </div>
         </div>
       </PanelBody>
