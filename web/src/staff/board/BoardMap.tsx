@@ -4,6 +4,7 @@ import { useMap } from '@vis.gl/react-maplibre';
 import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { MarketMap, StopMarker, VehicleMarker, type MapPadding } from '../../components';
 import { useStaffTranslate } from '../locales';
+import { MEMORY_ONLY } from '../shared/cacheOptions';
 import { useScopedMarket } from '../shared/MarketScope';
 import { FleetLayers } from './FleetLayers';
 
@@ -13,7 +14,7 @@ const NO_ITEMS: readonly never[] = [];
 
 /** Keeps the previous job until the next has loaded, so that the camera moves once per selection. */
 function useShownJob(orderId: string | null, marketId: string): Job | undefined {
-  const { data: job, error } = useJob(orderId);
+  const { data: job, error } = useJob(orderId, MEMORY_ONLY);
   const [shownJob, setShownJob] = useState(job);
   const isLoading = orderId !== null && !job && !error;
   if (!isLoading && job !== shownJob) {
@@ -23,10 +24,10 @@ function useShownJob(orderId: string | null, marketId: string): Job | undefined 
   return shownJob?.order.marketId === marketId && shownJob.order.pickupPosition ? shownJob : undefined;
 }
 
-/** MapLibre notices a new width only a frame later, and a route that is fitted before then runs off the map. */
-function MapResizer({ isPanelOpen }: { isPanelOpen: boolean }): null {
+/** MapLibre notices the open panel only a frame later, and a route that is fitted before then runs off the map. */
+function MapResizer({ orderId }: { orderId: string }): null {
   const { current: map } = useMap();
-  useLayoutEffect(() => void map?.resize(), [map, isPanelOpen]);
+  useLayoutEffect(() => void map?.resize(), [map, orderId]);
   return null;
 }
 
@@ -60,7 +61,7 @@ export function BoardMap({
       lines={lines}
       className="min-w-0 flex-1"
     >
-      <MapResizer isPanelOpen={selectedOrderId !== null} />
+      {order && <MapResizer orderId={order.id} />}
       <FleetLayers
         orders={orders}
         drivers={drivers}

@@ -4,6 +4,10 @@ import { useNavigate } from 'react-router';
 import { PointLayer, type MapPoint } from '../../components';
 import { staffPaths } from '../paths';
 import { useScopedMarket } from '../shared/MarketScope';
+import { useStableValue } from './useStableValue';
+
+/** More vehicle pictures than this would cover the streets and the orders, so a larger fleet is drawn as dots. */
+const MAX_PICTURE_COUNT = 300;
 
 interface FleetLayersProps {
   orders: readonly Order[];
@@ -13,6 +17,13 @@ interface FleetLayersProps {
   onSelect: (orderId: string) => void;
 }
 
+function listOrderPoints({ id, state, alerts, pickupPosition }: Order): MapPoint[] {
+  const hasAlert = alerts.length > 0;
+  return pickupPosition && (state === 'matching' || hasAlert)
+    ? [{ id, coordinate: pickupPosition, tone: hasAlert ? 'error' : 'dark' }]
+    : [];
+}
+
 /** Every online driver, and a dot at the pickup of each order that has no driver or has an alert. */
 export function FleetLayers({ orders, drivers, selectedDriverId, onSelect }: FleetLayersProps): ReactElement {
   const { vehicleTypes } = useScopedMarket();
@@ -20,22 +31,23 @@ export function FleetLayers({ orders, drivers, selectedDriverId, onSelect }: Fle
 
   const driverPoints = useMemo(() => {
     const vehicleClasses = new Map(vehicleTypes.map(({ id, vehicleClass }) => [id, vehicleClass]));
+    const hasPictures = drivers.length <= MAX_PICTURE_COUNT;
     return drivers.flatMap(({ userId, position, heading, vehicleTypeId }): MapPoint[] =>
       position && userId !== selectedDriverId
-        ? [{ id: userId, coordinate: position, headingDeg: heading, vehicleClass: vehicleClasses.get(vehicleTypeId) }]
+        ? [
+            {
+              id: userId,
+              coordinate: position,
+              headingDeg: heading,
+              vehicleClass: hasPictures ? vehicleClasses.get(vehicleTypeId) : undefined,
+            },
+          ]
         : [],
     );
   }, [drivers, selectedDriverId, vehicleTypes]);
 
-  const orderPoints = useMemo(
-    () =>
-      orders.flatMap(({ id, state, alerts, pickupPosition }): MapPoint[] =>
-        pickupPosition && (state === 'matching' || alerts.length > 0)
-          ? [{ id, coordinate: pickupPosition, tone: alerts.length > 0 ? 'error' : 'dark' }]
-          : [],
-      ),
-    [orders],
-  );
+  // Most changes to an order move no dot, and each new array redraws the map.
+  const orderPoints = useStableValue(orders.flatMap(listOrderPoints));
 
   function openDriver(driverId: string): void {
     const order = orders.find((candidate) => candidate.driverId === driverId && candidate.endedAt === null);

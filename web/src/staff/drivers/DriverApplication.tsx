@@ -3,6 +3,7 @@ import type { Driver } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { Section, StoredImage } from '../../components';
 import { useStaffTranslate } from '../locales';
+import { MEMORY_ONLY } from '../shared/cacheOptions';
 import { FactList } from '../shared/FactList';
 import { useScopedMarket } from '../shared/MarketScope';
 import { OrderLink } from '../shared/OrderLink';
@@ -39,7 +40,7 @@ export function DriverDocuments({ driver }: { driver: Driver }): ReactElement {
 export function DriverFacts({ driver }: { driver: Driver }): ReactElement {
   const t = useStaffTranslate();
   const { market, formatters } = useScopedMarket();
-  const activeOrder = useOrder(driver.activeOrderId).data;
+  const activeOrder = useOrder(driver.activeOrderId, MEMORY_ONLY).data;
   const facts = [
     { label: t('staff:columns.vehicle'), value: <DriverVehicle driver={driver} /> },
     { label: t('staff:drivers.training.title'), value: <TrainingTag driver={driver} /> },

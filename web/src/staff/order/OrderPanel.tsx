@@ -4,6 +4,7 @@ import { close } from 'ionicons/icons';
 import { useEffect, useRef, type KeyboardEvent, type ReactElement } from 'react';
 import { IconButton, OrderStateTag, QueryState, SkeletonList } from '../../components';
 import { useStaffTranslate } from '../locales';
+import { MEMORY_ONLY } from '../shared/cacheOptions';
 import { MarketScope, useScopedMarket } from '../shared/MarketScope';
 import { OrderActions } from './OrderActions';
 import { OrderAlerts } from './OrderAlerts';
@@ -55,7 +56,7 @@ interface OrderPanelProps {
 /** Not modal: the list and the map beside it stay usable. */
 export function OrderPanel({ orderId, listedOrder, onClose }: OrderPanelProps): ReactElement {
   const t = useStaffTranslate();
-  const order = useOrder(orderId);
+  const order = useOrder(orderId, MEMORY_ONLY);
   const panelRef = useRef<HTMLElement>(null);
   const openerRef = useRef<Element | null>(null);
 

@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 import { QueryState, Section, SkeletonList, StopList, type StopListItem } from '../../components';
 import { StopImages } from '../../customer/receipt/ReceiptStops';
 import { useStaffTranslate } from '../locales';
+import { MEMORY_ONLY } from '../shared/cacheOptions';
 import { useScopedMarket } from '../shared/MarketScope';
 import { PhoneLink } from '../shared/users';
 
@@ -20,7 +21,7 @@ function JobStops({ job }: { job: Job }): ReactElement {
   const t = useStaffTranslate();
   const { market, formatters } = useScopedMarket();
   const { arrivals } = useTracking(job, market, IDLE_POSITION_INTERVAL_MS);
-  const proofs = useProofs(job.order.id).data ?? [];
+  const proofs = useProofs(job.order.id, MEMORY_ONLY).data ?? [];
   const isUnderWay = isJobState(job.order.state);
   const currentStop = findCurrentStop(job.stops);
 
@@ -59,7 +60,10 @@ export function OrderStops({ order }: { order: Order }): ReactElement {
   const t = useStaffTranslate();
   return (
     <Section title={t('staff:order.stops')}>
-      <QueryState query={useStops(order.id)} skeleton={<SkeletonList rowCount={order.stopSummaries.length} />}>
+      <QueryState
+        query={useStops(order.id, MEMORY_ONLY)}
+        skeleton={<SkeletonList rowCount={order.stopSummaries.length} />}
+      >
         {(stops) => <JobStops job={{ order, stops }} />}
       </QueryState>
     </Section>
