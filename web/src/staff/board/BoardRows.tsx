@@ -21,6 +21,7 @@ export function BoardRows({ orders, selectedOrderId, onSelect }: BoardRowsProps)
   const t = useStaffTranslate();
   const scrollRef = useRef<HTMLDivElement>(null);
   const entries = useMemo(() => listBoardEntries(orders), [orders]);
+  // eslint-disable-next-line react-hooks/incompatible-library -- the virtualizer is passed to no memoised component
   const virtualizer = useVirtualizer({
     count: entries.length,
     getScrollElement: () => scrollRef.current,
