@@ -11,7 +11,7 @@ export function RouteFooter({ plan }: { plan: BookingPlan }): ReactElement {
   const { t } = useTranslation();
   const navigation = useCustomerNavigation();
   const optimiser = useStopOptimiser(plan.market);
-  const hasOptimiseButton = optimiser.isOffered && (optimiser.message === null || optimiser.isError);
+  const isOptimised = optimiser.message !== null && !optimiser.isError;
 
   return (
     <>
@@ -25,8 +25,8 @@ export function RouteFooter({ plan }: { plan: BookingPlan }): ReactElement {
           }
         />
       )}
-      {(plan.canAddDropoff || hasOptimiseButton) && (
-        <View className="-mt-1 flex-row items-center gap-2">
+      {(plan.canAddDropoff || !isOptimised) && (
+        <View className="-mt-1 min-h-touch-target flex-row items-center gap-2">
           {plan.canAddDropoff ? (
             <Touchable
               onPress={() => navigation.navigate('AddressSearch', { target: { kind: 'dropoff', id: null } })}
@@ -42,7 +42,7 @@ export function RouteFooter({ plan }: { plan: BookingPlan }): ReactElement {
               {t('booking.route.dropoffLimit')}
             </Text>
           )}
-          {hasOptimiseButton && (
+          {optimiser.isOffered && !isOptimised && (
             <Button
               label={t('booking.route.optimise')}
               icon="swap-vertical"
