@@ -75,7 +75,7 @@ export function RouteStep({ plan }: { plan: BookingPlan }): ReactElement {
         ) : (
           <Notice tone="neutral">{t('booking.route.dropoffLimit')}</Notice>
         )}
-        <div className="flex flex-wrap gap-1.5 [&>button]:gap-1.5 [&>button]:px-3">
+        <div className="flex flex-wrap gap-2">
           {canAddStop && (
             <Button variant="outline" size="small" icon={mapOutline} onClick={() => addStop()}>
               {t('booking.search.chooseOnMap')}
