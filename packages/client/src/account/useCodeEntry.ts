@@ -1,4 +1,11 @@
-import { isTransientError, SECOND_MS, SIGN_IN_RESEND_DELAY_MS, type DomainError, type EpochMs } from '@oriole/domain';
+import {
+  isTransientError,
+  SECOND_MS,
+  SIGN_IN_LOCKOUT_MS,
+  SIGN_IN_RESEND_DELAY_MS,
+  type DomainError,
+  type EpochMs,
+} from '@oriole/domain';
 import { useMutation } from '@tanstack/react-query';
 import { signInWithCustomToken } from 'firebase/auth';
 import { useRef, useState } from 'react';
@@ -19,6 +26,11 @@ export interface CodeEntry {
   resendRemainingMs: number;
   /** Above 0 while too many wrong codes lock the number. */
   lockRemainingMs: number;
+}
+
+/** `now` lags by up to a second, which would start a countdown above its `durationMs`. */
+function getRemainingMs(endAt: EpochMs, now: EpochMs, durationMs: number): number {
+  return Math.min(durationMs, Math.max(0, endAt - now));
 }
 
 /** The second step of sign-in. On success the session changes, and the app leaves the sign-in screens. */
@@ -81,7 +93,7 @@ export function useCodeEntry({ phone, resendAt }: SentCode): CodeEntry {
       );
     },
     isResending: resend.isPending,
-    resendRemainingMs: Math.min(SIGN_IN_RESEND_DELAY_MS, Math.max(0, nextResendAt - now)),
-    lockRemainingMs: Math.max(0, lockedUntil - now),
+    resendRemainingMs: getRemainingMs(nextResendAt, now, SIGN_IN_RESEND_DELAY_MS),
+    lockRemainingMs: getRemainingMs(lockedUntil, now, SIGN_IN_LOCKOUT_MS),
   };
 }
