@@ -1,3 +1,6 @@
+// No market is in this time zone, so code that uses the device's zone fails on every machine.
+process.env.TZ = 'America/New_York';
+
 const ESM_ONLY_PACKAGES = ['cheap-ruler', 'flatbush', 'flatqueue', 'osm-pbf-parser-node', 'pbf'];
 const UNTRANSPILED_PHONE_PACKAGES = [
   'react-native',

@@ -7,7 +7,11 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 import { callableHandlers, documentCreatedTriggers, scheduledFunctions, taskHandlers } from './areas';
 import { createServerContext, type ServerContext, type ServerServices } from './core';
+import { getClientAddress } from './core/clientAddress';
 import { invokeCallable } from './core/invokeCallable';
+
+/** A cold start here would use up part of an offer's 15 s, and turn a timely accept into an expired one. */
+const WARM_CALLABLES: readonly CallableName[] = ['acceptOffer'];
 
 interface FunctionsConfiguration {
   /** Called on the first request, because secrets have no value while the CLI analyses the code. */
@@ -24,11 +28,12 @@ export function createFunctions({ createServices, secrets = [] }: FunctionsConfi
   const functions: Record<string, unknown> = {};
 
   function addCallable<Name extends CallableName>(name: Name): void {
-    functions[name] = onCall(options, ({ data, auth, rawRequest }) =>
+    const minInstances = WARM_CALLABLES.includes(name) ? 1 : 0;
+    functions[name] = onCall({ ...options, minInstances }, ({ data, auth, rawRequest }) =>
       invokeCallable(getContext(), name, callableHandlers[name], {
         data,
         identity: auth ? { userId: auth.uid, roleClaim: auth.token.role } : null,
-        ipAddress: rawRequest.ip ?? 'unknown',
+        ipAddress: getClientAddress(rawRequest.get('X-Forwarded-For'), rawRequest.socket.remoteAddress),
       }).catch((error: HttpsError) => {
         // A refusal's message may quote the input, so only its code and details are logged.
         logger.info('Callable refused', { callableName: name, userId: auth?.uid ?? null, details: error.details });

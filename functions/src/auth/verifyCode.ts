@@ -1,4 +1,4 @@
-import { timingSafeEqual } from 'node:crypto';
+import { randomUUID, timingSafeEqual } from 'node:crypto';
 import {
   DomainError,
   SIGN_IN_LOCKOUT_MS,
@@ -44,7 +44,7 @@ async function findOrCreateUser(
   if (existingUser) {
     return existingUser;
   }
-  const reference = context.collections.users.doc();
+  const reference = context.collections.users.doc(randomUUID());
   const user: User = {
     id: reference.id,
     phone,
