@@ -3,22 +3,25 @@ import { MATCHING_TIMEOUT_MS, type Order } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DrainingBar, StateArtwork, Text } from '@/components';
+import { DrainingBar, StateArtwork, Text, useAnnouncement } from '@/components';
+import { PromiseTag } from '../booking/PromiseTag';
 
 export function MatchingStatus({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { remainingMs, timeLeft, subtitle, paymentNote } = useMatchingProgress(order);
+  useAnnouncement(t('tracking.matching.title'));
 
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-2">
         <View className="flex-1 gap-1">
-          <Text variant="titleSmall" role="heading" accessibilityLiveRegion="polite">
+          <Text variant="titleSmall" role="heading">
             {t('tracking.matching.title')}
           </Text>
           <Text variant="bodySmall" tone="secondary">
             {subtitle}
           </Text>
+          {order.fitsDeliveryPromise && <PromiseTag />}
         </View>
         <StateArtwork name="searchingDriver" width={104} />
       </View>

@@ -74,7 +74,6 @@ export const tracking = {
     message: 'You can book the same delivery again whenever you’re ready.',
   },
   refunded: '{{amount}} refunded to your wallet',
-  promise: 'Within 55 min',
   rentalTimeLeft: 'Hourly rental: {{duration}} left',
   rentalEnded: 'The rental time has ended',
   driver: {

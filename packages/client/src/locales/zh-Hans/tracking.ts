@@ -76,7 +76,6 @@ export const tracking: typeof english = {
     message: '你可以随时重新预订相同的配送。',
   },
   refunded: '{{amount}} 已退回你的钱包',
-  promise: '55 分钟内送达',
   rentalTimeLeft: '包车时间剩余 {{duration}}',
   rentalEnded: '包车时间已结束',
   driver: {

@@ -76,7 +76,6 @@ export const tracking: typeof english = {
     message: '你可以隨時重新預訂相同的運送。',
   },
   refunded: '{{amount}} 已退回你的錢包',
-  promise: '55 分鐘內送達',
   rentalTimeLeft: '包車時間剩餘 {{duration}}',
   rentalEnded: '包車時間已結束',
   driver: {
