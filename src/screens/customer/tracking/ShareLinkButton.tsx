@@ -6,6 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, Icon, ListRow, ModalSheet, Notice, StopBadge, Text } from '@/components';
 import { useServices } from '@/services';
 
+/** Longer than the fade of a closing modal, during which iOS presents nothing else. */
+const SHEET_CLOSE_DELAY_MS = 500;
+
 export function ShareLinkButton({ job }: { job: Job }): ReactElement | null {
   const { t } = useTranslation();
   const { links, settings } = useServices();
@@ -15,14 +18,18 @@ export function ShareLinkButton({ job }: { job: Job }): ReactElement | null {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const openDropoffs = job.stops.filter(({ kind, doneAt }) => kind === 'dropoff' && doneAt === null);
 
+  /**
+   * The sheet closes first, because the order can end while the user shares. If a modal unmounts beneath the
+   * system's share sheet, iOS dismisses only the share sheet, and the empty modal blocks every touch.
+   */
+  function openShareSheet({ token }: { token: string }): void {
+    const message = t('tracking.share.message', { url: `${settings.webAppUrl}/track/${token}` });
+    setIsSheetVisible(false);
+    setTimeout(() => void links.share(message), SHEET_CLOSE_DELAY_MS);
+  }
+
   function shareLink(stopSeq: number): void {
-    createLink.mutate(
-      { orderId: job.order.id, stopSeq },
-      {
-        onSuccess: ({ token }) =>
-          void links.share(t('tracking.share.message', { url: `${settings.webAppUrl}/track/${token}` })),
-      },
-    );
+    createLink.mutate({ orderId: job.order.id, stopSeq }, { onSuccess: openShareSheet });
   }
 
   if (openDropoffs.length === 0) {
