@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useServices } from '@/services';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../foundation/Text';
@@ -27,6 +27,7 @@ export function NumberStepper({
 
   function changeValue(nextValue: number): void {
     haptics.play('selection');
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
     onChange(nextValue);
   }
 
@@ -41,11 +42,9 @@ export function NumberStepper({
         isDisabled={value <= min}
         onPress={() => changeValue(value - 1)}
       />
-      <View aria-live="polite">
-        <Text weight="bold" isTabular className="min-w-10 text-center">
-          {formatValue(value)}
-        </Text>
-      </View>
+      <Text weight="bold" isTabular className="min-w-10 text-center">
+        {formatValue(value)}
+      </Text>
       <IconButton
         icon="add"
         label={t('common.increase', { label })}

@@ -17,6 +17,7 @@ import {
   Screen,
   SkeletonList,
   Text,
+  useAnnouncement,
   useOpenUrl,
 } from '@/components';
 import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
@@ -48,6 +49,8 @@ function Conversation({ job, market }: ConversationProps): ReactElement {
   const recipientName = isCustomer ? (order.driver?.name ?? '') : order.customerName;
   const recipientPhone = isCustomer ? order.driver?.phone : stops[0]?.contactPhone;
   useMutedNotifications(({ type, orderId }) => type === 'new_message' && orderId === order.id);
+  const latestMessage = chat.data?.at(-1);
+  useAnnouncement(latestMessage?.isOwn ? null : latestMessage?.text);
 
   return (
     <Screen

@@ -6,7 +6,7 @@ import { TEXT_LIMITS, type Order } from '@oriole/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, FieldError, Text, TextField, Touchable } from '@/components';
+import { Button, FieldError, Text, TextField, Touchable, useAnnouncement } from '@/components';
 import { useServices } from '@/services';
 
 const STAR_COUNTS = [1, 2, 3, 4, 5];
@@ -37,6 +37,7 @@ export function RatingCard({ order, driverName }: { order: Order; driverName: st
   const [comment, setComment] = useState('');
   const isRated = order.ratingStars !== null;
   const stars = order.ratingStars ?? selectedStars;
+  useAnnouncement(rateOrder.isSuccess ? t('orders.rating.thanks', { name: driverName }) : null);
 
   function selectStars(count: number): void {
     haptics.play('selection');
@@ -45,7 +46,7 @@ export function RatingCard({ order, driverName }: { order: Order; driverName: st
 
   return (
     <View className="rounded-card border border-banner bg-surface-selected px-4 pb-2 pt-3">
-      <Text weight="semibold" className="text-center" accessibilityLiveRegion="polite">
+      <Text weight="semibold" className="text-center">
         {t(isRated ? 'orders.rating.thanks' : 'orders.rating.question', { name: driverName })}
       </Text>
       <View role="radiogroup" className="flex-row justify-center">

@@ -3,7 +3,7 @@ import { describeOutcome } from '@oriole/client/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton, Notice, Screen, StateArtwork, Text } from '@/components';
+import { Button, IconButton, Notice, Screen, StateArtwork, Text, useAnnouncement } from '@/components';
 import { useCustomerNavigation } from '@/routes/customerRouteTypes';
 import { useServices } from '@/services';
 import type { JobViewProps } from '../tracking/types';
@@ -24,6 +24,8 @@ export function ReceiptView({ job, market }: JobViewProps): ReactElement {
   const { startRebooking, dialog } = useRebooking(job);
   const isCompleted = order.state === 'completed';
   const subtitle = joinDetails(formatters.formatDate(order.endedAt ?? order.createdAt), order.reference);
+  const outcome = describeOutcome(order, { t, formatters });
+  useAnnouncement(outcome);
 
   function shareReceipt(): void {
     const stopLines = job.stops.map(({ title }) => title);
@@ -50,8 +52,8 @@ export function ReceiptView({ job, market }: JobViewProps): ReactElement {
         <View className="flex-row items-center gap-2">
           <StateArtwork name={isCompleted ? 'delivered' : 'parcels'} width={104} />
           <View className="flex-1">
-            <Text variant="titleSmall" role="heading" accessibilityLiveRegion="polite">
-              {describeOutcome(order, { t, formatters })}
+            <Text variant="titleSmall" role="heading">
+              {outcome}
             </Text>
             <Text variant="bodySmall" tone="muted">
               {subtitle}

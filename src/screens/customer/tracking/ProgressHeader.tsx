@@ -3,7 +3,7 @@ import { useTracking } from '@oriole/client/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Notice, Tag, Text } from '@/components';
+import { Notice, Tag, Text, useAnnouncement } from '@/components';
 import type { JobViewProps } from './types';
 
 function StopProgressBar({ stopProgress }: { stopProgress: number[] }): ReactElement {
@@ -30,6 +30,7 @@ export function ProgressHeader({ job, market }: JobViewProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { headline, stopProgress, staleMessage, rentalMessage, isLate, driverPosition } = useTracking(job, market);
+  useAnnouncement(headline.subtitle);
 
   return (
     <View className="gap-3">
@@ -38,7 +39,7 @@ export function ProgressHeader({ job, market }: JobViewProps): ReactElement {
           <Text variant="title" role="heading">
             {headline.title}
           </Text>
-          <Text variant="bodySmall" tone="secondary" accessibilityLiveRegion="polite">
+          <Text variant="bodySmall" tone="secondary">
             {headline.subtitle}
           </Text>
         </View>

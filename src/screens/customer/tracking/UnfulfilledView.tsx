@@ -3,7 +3,7 @@ import { describeOutcome } from '@oriole/client/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, IconButton, Screen, Tag } from '@/components';
+import { Button, EmptyState, IconButton, Screen, Tag, useAnnouncement } from '@/components';
 import { useCustomerNavigation } from '@/routes/customerRouteTypes';
 import { OrderSummaryCard } from './OrderSummaryCard';
 import type { JobViewProps } from './types';
@@ -20,6 +20,8 @@ export function UnfulfilledView({ job, market }: JobViewProps): ReactElement {
   const { startRebooking, dialog } = useRebooking(job);
   const isUnmatched = order.state === 'unmatched';
   const staffReason = order.cancelledBy === 'staff' ? order.cancelReason : null;
+  const outcome = describeOutcome(order, { t, formatters });
+  useAnnouncement(outcome);
 
   const footer = (
     <View className="gap-2">
@@ -48,7 +50,7 @@ export function UnfulfilledView({ job, market }: JobViewProps): ReactElement {
     >
       <EmptyState
         artwork={isUnmatched ? 'noDriver' : 'parcels'}
-        title={describeOutcome(order, { t, formatters })}
+        title={outcome}
         message={staffReason || t(isUnmatched ? 'tracking.unmatched.message' : 'tracking.cancelled.message')}
       >
         {order.refundedAmount > 0 && (

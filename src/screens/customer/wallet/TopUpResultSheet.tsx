@@ -4,7 +4,7 @@ import type { Market, WalletTransaction } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ModalSheet, StateArtwork, SuccessTick, Text } from '@/components';
+import { Button, ModalSheet, StateArtwork, SuccessTick, Text, useAnnouncement } from '@/components';
 import { TransferInstructions } from './TransferInstructions';
 
 interface TopUpResultSheetProps {
@@ -15,12 +15,15 @@ interface TopUpResultSheetProps {
 
 function TopUpStatus({ status, amount }: { status: WalletTransaction['status']; amount: string }): ReactElement {
   const { t } = useTranslation();
+  const title = status === 'succeeded' ? t('wallet.result.succeeded', { amount }) : t(`wallet.result.${status}Title`);
+  useAnnouncement(title);
+
   if (status === 'succeeded') {
     return (
       <View className="items-center gap-2">
         <SuccessTick size={120} />
         <Text variant="titleSmall" className="text-center">
-          {t('wallet.result.succeeded', { amount })}
+          {title}
         </Text>
       </View>
     );
@@ -29,7 +32,7 @@ function TopUpStatus({ status, amount }: { status: WalletTransaction['status']; 
     <View className="items-center gap-2">
       <StateArtwork name={status === 'failed' ? 'error' : 'reviewPending'} width={160} />
       <Text variant="titleSmall" className="text-center">
-        {t(`wallet.result.${status}Title`)}
+        {title}
       </Text>
       <Text variant="bodySmall" tone="secondary" className="text-center">
         {t(`wallet.result.${status}Message`, { amount })}
