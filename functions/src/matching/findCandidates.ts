@@ -23,7 +23,7 @@ import { filterOfferableDrivers } from './offerableDrivers';
 /** How many drivers are checked and routed at once. */
 const BATCH_SIZE = 2 * MAX_PENDING_OFFER_COUNT;
 
-/** A driver whose road is longer than this many query radii is not near, so the search goes on. */
+/** A driver whose road is longer than this many times the searched radius is not near, so the search goes on. */
 const MAX_DETOUR_FACTOR = 2;
 
 export interface CandidateSearch {
@@ -44,14 +44,6 @@ function listQueryRadii(firstRadiusM: number, lastRadiusM: number): number[] {
   return [...radii, lastRadiusM];
 }
 
-/**
- * A driver outside the query's circle may be farther than one whom the query missed. In a narrowed query that
- * difference is a street or two, and admitting the driver saves a wider query in a dense area.
- */
-function getAdmittedRadiusM(queryRadiusM: number): number {
-  return Math.max(queryRadiusM, Math.min(MAX_DETOUR_FACTOR * queryRadiusM, INITIAL_QUERY_RADIUS_M));
-}
-
 async function routeOfferableDrivers(
   context: ServerContext,
   search: CandidateSearch,
@@ -66,10 +58,9 @@ async function routeOfferableDrivers(
   });
 }
 
-function hasEnoughCandidates(candidates: Candidate[], state: MatchingState, queryRadiusM: number): boolean {
+function hasEnoughCandidates(candidates: Candidate[], state: MatchingState, nearRadiusM: number): boolean {
   const nearCandidates = candidates.filter(
-    ({ driverId, approach }) =>
-      !hasSeenOrder(state, driverId) && approach.distanceM <= MAX_DETOUR_FACTOR * queryRadiusM,
+    ({ driverId, approach }) => !hasSeenOrder(state, driverId) && approach.distanceM <= MAX_DETOUR_FACTOR * nearRadiusM,
   );
   return nearCandidates.length >= MAX_PENDING_OFFER_COUNT;
 }
@@ -84,16 +75,17 @@ export async function findCandidates(context: ServerContext, search: CandidateSe
   const candidates: Candidate[] = [];
   const checkedDriverIds = new Set<string>();
   for (const queryRadiusM of listQueryRadii(await chooseFirstQueryRadiusM(context, search), search.radiusM)) {
-    const admittedRadiusM = getAdmittedRadiusM(queryRadiusM);
+    // Narrowing a query saves reads. It does not make the few streets beyond its circle too far.
+    const nearRadiusM = Math.max(queryRadiusM, INITIAL_QUERY_RADIUS_M);
     const drivers = (await fetchNearbyDrivers(context, search, queryRadiusM)).filter(
-      (driver) => !checkedDriverIds.has(driver.driverId) && isEligibleDriver(driver, state, admittedRadiusM, now),
+      (driver) => !checkedDriverIds.has(driver.driverId) && isEligibleDriver(driver, state, nearRadiusM, now),
     );
     const queue = rankNearbyDrivers(drivers, state);
     do {
       const batch = queue.splice(0, BATCH_SIZE);
       batch.forEach(({ driverId }) => checkedDriverIds.add(driverId));
       candidates.push(...(await routeOfferableDrivers(context, search, batch)));
-      if (hasEnoughCandidates(candidates, state, queryRadiusM)) {
+      if (hasEnoughCandidates(candidates, state, nearRadiusM)) {
         return rankCandidates(candidates, state);
       }
     } while (queue.length > 0);
