@@ -1,8 +1,10 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState } from 'react-native';
+import { startBackgroundTimers, stopBackgroundTimers } from './backgroundTimers';
 import { deviceLocationSource } from './deviceLocationSource';
 
+jest.mock('./backgroundTimers');
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
@@ -56,6 +58,20 @@ test('starts a foreground service that also reports while standing still', async
       foregroundService: expect.objectContaining({ notificationTitle: 'Online', killServiceOnDestroy: false }),
     }),
   );
+});
+
+test('keeps timers running in the background once updates start', async () => {
+  AppState.currentState = 'active';
+
+  await deviceLocationSource.start(OPTIONS);
+
+  expect(startBackgroundTimers).toHaveBeenCalled();
+});
+
+test('lets timers pause in the background once updates stop', async () => {
+  await deviceLocationSource.stop();
+
+  expect(stopBackgroundTimers).toHaveBeenCalled();
 });
 
 test('leaves the running task alone in the background, where it could not start again', async () => {

@@ -2,6 +2,7 @@ import { colors } from '@oriole/client/design';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState } from 'react-native';
+import { startBackgroundTimers, stopBackgroundTimers } from './backgroundTimers';
 import type { DevicePosition, LocationSource } from './index';
 
 const LOCATION_TASK_NAME = 'driver-location';
@@ -56,8 +57,12 @@ export const deviceLocationSource: LocationSource = {
         killServiceOnDestroy: false,
       },
     });
+    await startBackgroundTimers();
   },
-  stop: stopLocationTask,
+  async stop() {
+    await stopBackgroundTimers();
+    await stopLocationTask();
+  },
   setListener(listener) {
     positionListener = listener;
   },
