@@ -1,11 +1,9 @@
-import { tokens } from '@oriole/client/design';
 import { formatAmountInput, sumAmounts, type DayKey } from '@oriole/domain';
 import clsx from 'clsx';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, Skeleton, SurfaceProvider, Text, Touchable } from '@/components';
+import { GradientCard, IconButton, Skeleton, Text, Touchable } from '@/components';
 import type { EarningsDay, Week } from '@/features/earnings/earningsWeek';
 import { useDriverContext } from '../DriverContext';
 
@@ -13,7 +11,6 @@ const MAX_BAR_HEIGHT = 120;
 const MIN_BAR_HEIGHT = 4;
 /** As a rounding unit, it leaves out the decimals that a bar has no room for. */
 const WHOLE_CURRENCY_UNIT = 100;
-const [GRADIENT_START_COLOR = '', GRADIENT_END_COLOR = ''] = tokens.gradient.balanceCard.colors;
 
 interface DayBarProps {
   day: EarningsDay;
@@ -91,52 +88,45 @@ export function WeekCard({
     .join(' – ');
 
   return (
-    <SurfaceProvider value="dark">
-      <LinearGradient
-        colors={[GRADIENT_START_COLOR, GRADIENT_END_COLOR]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={{ borderRadius: tokens.radius.balanceCard }}
-      >
-        <View className="flex-row items-center gap-2 px-5 pt-5">
-          <View accessible className="flex-1 gap-0.5">
-            <Text variant="bodySmall" weight="medium" tone="muted">
-              {isCurrentWeek ? t('earnings.thisWeek', { range }) : range}
+    <GradientCard>
+      <View className="flex-row items-center gap-2 px-5 pt-5">
+        <View accessible className="flex-1 gap-0.5">
+          <Text variant="bodySmall" weight="medium" tone="muted">
+            {isCurrentWeek ? t('earnings.thisWeek', { range }) : range}
+          </Text>
+          {status !== 'loading' ? (
+            <Text isTabular variant="display" weight="heavy" numberOfLines={1} adjustsFontSizeToFit>
+              {status === 'loaded' ? formatAmount(total) : '–'}
             </Text>
-            {status !== 'loading' ? (
-              <Text isTabular variant="display" weight="heavy" numberOfLines={1} adjustsFontSizeToFit>
-                {status === 'loaded' ? formatAmount(total) : '–'}
-              </Text>
-            ) : (
-              <Skeleton className="h-[38px] w-36" />
-            )}
-          </View>
-          <IconButton
-            variant="secondary"
-            icon="chevron-back"
-            label={t('earnings.previousWeek')}
-            onPress={() => onChangeWeek(-1)}
-          />
-          <IconButton
-            variant="secondary"
-            icon="chevron-forward"
-            label={t('earnings.nextWeek')}
-            isDisabled={isCurrentWeek}
-            onPress={() => onChangeWeek(1)}
-          />
+          ) : (
+            <Skeleton className="h-[38px] w-36" />
+          )}
         </View>
-        <View className={clsx('flex-row px-3 pb-5', total > 0 || status === 'loading' ? 'h-[196px]' : 'pt-4')}>
-          {days.map((day) => (
-            <DayBar
-              key={day.dayKey}
-              day={day}
-              maxEarning={Math.max(1, ...earnings)}
-              isSelected={day.dayKey === selectedDayKey}
-              onPress={() => onSelectDay(day.dayKey)}
-            />
-          ))}
-        </View>
-      </LinearGradient>
-    </SurfaceProvider>
+        <IconButton
+          variant="secondary"
+          icon="chevron-back"
+          label={t('earnings.previousWeek')}
+          onPress={() => onChangeWeek(-1)}
+        />
+        <IconButton
+          variant="secondary"
+          icon="chevron-forward"
+          label={t('earnings.nextWeek')}
+          isDisabled={isCurrentWeek}
+          onPress={() => onChangeWeek(1)}
+        />
+      </View>
+      <View className={clsx('flex-row px-3 pb-5', total > 0 || status === 'loading' ? 'h-[196px]' : 'pt-4')}>
+        {days.map((day) => (
+          <DayBar
+            key={day.dayKey}
+            day={day}
+            maxEarning={Math.max(1, ...earnings)}
+            isSelected={day.dayKey === selectedDayKey}
+            onPress={() => onSelectDay(day.dayKey)}
+          />
+        ))}
+      </View>
+    </GradientCard>
   );
 }
