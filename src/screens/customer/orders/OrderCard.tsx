@@ -3,8 +3,7 @@ import { isJobState, type Market, type Order, type OrderState, type StopSummary 
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Divider, StopRow, Tag, Text, VehicleArtwork } from '@/components';
-import { getStopBadge } from '../tracking/stopBadges';
+import { Card, Divider, getStopBadge, StopRow, Tag, Text, VehicleArtwork } from '@/components';
 import { OrderProgressStrip } from './OrderProgressStrip';
 
 const MAX_LISTED_STOP_COUNT = 3;
@@ -38,7 +37,7 @@ function StopSummaries({ stops, total }: { stops: StopSummary[]; total: string }
       {listedStops.map(([seq, { kind, status, title }]) => (
         <StopRow
           key={seq}
-          stop={getStopBadge(kind, seq, status)}
+          stop={getStopBadge({ kind, seq }, status)}
           title={title}
           subtitle={seq === 0 && hiddenCount > 0 ? t('orders.moreStops', { count: hiddenCount }) : undefined}
           trailing={

@@ -4,8 +4,7 @@ import type { Order, Proof, Stop } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, StopBadge, Text } from '@/components';
-import { getStopBadge } from '../tracking/stopBadges';
+import { Card, getStopBadge, StopBadge, Text } from '@/components';
 import type { JobViewProps } from '../tracking/types';
 import { ProofImage } from './ProofImage';
 
@@ -43,7 +42,7 @@ export function ReceiptStops({ job: { order, stops }, market }: JobViewProps): R
         return (
           <View key={stop.id} className="flex-row gap-3">
             <View className="items-center">
-              <StopBadge {...getStopBadge(stop.kind, stop.seq, stop.failure ? 'failed' : 'pending')} />
+              <StopBadge {...getStopBadge(stop, stop.failure ? 'failed' : 'pending')} />
               {!isLast && <View className="my-1 w-0.5 flex-1 rounded-pill bg-connector" />}
             </View>
             <View className={`flex-1 flex-row gap-2 ${isLast ? '' : 'pb-3'}`}>

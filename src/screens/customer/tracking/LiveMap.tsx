@@ -3,9 +3,8 @@ import { listJobRouteLines, useTracking } from '@oriole/client/orders';
 import { decodePolyline, findCurrentStop, getStopStatus, MINUTE_MS, type Coordinate, type Stop } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createStopMarker, MarketMap } from '@/components';
+import { createStopMarker, getStopBadge, MarketMap } from '@/components';
 import type { MapPadding } from '@/services';
-import { getStopBadge } from './stopBadges';
 import type { JobViewProps } from './types';
 
 interface LiveMapProps extends JobViewProps {
@@ -28,7 +27,7 @@ export function LiveMap({ job, market, padding, cameraRevision }: LiveMapProps):
     createStopMarker({
       id: stop.id,
       coordinate: stop,
-      stop: getStopBadge(stop.kind, stop.seq, getStopStatus(stop)),
+      stop: getStopBadge(stop, getStopStatus(stop)),
       callout: stop === currentStop && stop.arrivedAt === null ? formatTime(arrivals[stop.seq] ?? now) : undefined,
     }),
   );

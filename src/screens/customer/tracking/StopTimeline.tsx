@@ -4,8 +4,7 @@ import { findCurrentStop, getStopStatus, MINUTE_MS, type Stop } from '@oriole/do
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StopRow, Text } from '@/components';
-import { getStopBadge } from './stopBadges';
+import { getStopBadge, StopRow, Text } from '@/components';
 import type { JobViewProps } from './types';
 
 /** Its own component, so that a new position re-renders the time and not the row. */
@@ -30,7 +29,7 @@ export function StopTimeline({ job, market }: JobViewProps): ReactElement {
       {job.stops.map((stop) => (
         <StopRow
           key={stop.id}
-          stop={getStopBadge(stop.kind, stop.seq, getStopStatus(stop))}
+          stop={getStopBadge(stop, getStopStatus(stop))}
           title={stop.title}
           subtitle={describeStop(
             stop,

@@ -3,12 +3,11 @@ import { listJobRouteLines } from '@oriole/client/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createPulseMarker, createStopMarker, IconBadge, MapScreen, MarketMap, Text } from '@/components';
+import { createPulseMarker, createStopMarker, getStopBadge, IconBadge, MapScreen, MarketMap, Text } from '@/components';
 import type { MapPadding } from '@/services';
 import { CancelOrderButton } from './CancelOrderButton';
 import { MatchingStatus } from './MatchingStatus';
 import { OrderSummaryCard } from './OrderSummaryCard';
-import { getStopBadge } from './stopBadges';
 import { StopTimeline } from './StopTimeline';
 import { TrackingTopBar } from './TrackingTopBar';
 import type { JobViewProps } from './types';
@@ -21,7 +20,7 @@ function WaitingMap({ job: { order, stops }, market, padding }: JobViewProps & {
     createStopMarker({
       id: stop.id,
       coordinate: stop,
-      stop: getStopBadge(stop.kind, stop.seq, 'pending'),
+      stop: getStopBadge(stop),
       callout: stop.kind === 'pickup' ? t('catalog.stopKinds.pickup') : undefined,
     }),
   );

@@ -3,9 +3,8 @@ import { countDropoffs } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StopBadge, Text } from '@/components';
+import { getStopBadge, StopBadge, Text } from '@/components';
 import { useActiveJob } from '../DriverContext';
-import { getStopBadge } from '../shared/stopBadge';
 
 export function StopHeading(): ReactElement {
   const { t } = useTranslation();

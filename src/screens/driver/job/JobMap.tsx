@@ -2,10 +2,9 @@ import { useServerTime } from '@oriole/client/core';
 import { listJobRouteLines } from '@oriole/client/orders';
 import { estimateStopArrivals, getStopStatus, SECOND_MS, type Coordinate, type JobStep } from '@oriole/domain';
 import type { ReactElement } from 'react';
-import { createStopMarker, MarketMap } from '@/components';
+import { createStopMarker, getStopBadge, MarketMap } from '@/components';
 import type { MapPadding } from '@/services';
 import { useActiveJob, useDriverContext } from '../DriverContext';
-import { getStopBadge } from '../shared/stopBadge';
 import { useOwnVehicle } from '../shared/useOwnVehicle';
 import { useCoarsePosition } from '../shared/useCoarsePosition';
 

@@ -5,8 +5,7 @@ import type { TFunction } from 'i18next';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, StopBadge, Text } from '@/components';
-import { getStopBadge } from '../shared/stopBadge';
+import { getStopBadge, Icon, StopBadge, Text } from '@/components';
 
 /** With more stops, the labels no longer fit a 360 dp screen. */
 const MAX_LABELLED_STOP_COUNT = 5;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider, DrainingBar, Icon, StopRow, Tag, Text, VehicleArtwork } from '@/components';
 import { useDriverContext } from '../DriverContext';
-import { getOfferStopBadge } from '../shared/stopBadge';
+import { getOfferStopBadge } from './offerStopBadge';
 
 function OfferTags({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation();

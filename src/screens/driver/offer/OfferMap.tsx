@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { createStopMarker, MarketMap } from '@/components';
 import type { MapPadding } from '@/services';
 import { useDriverContext } from '../DriverContext';
-import { getOfferStopBadge } from '../shared/stopBadge';
+import { getOfferStopBadge } from './offerStopBadge';
 import { useOwnVehicle } from '../shared/useOwnVehicle';
 
 export function OfferMap({ offer: { stops }, padding }: { offer: Offer; padding: MapPadding }): ReactElement {

@@ -1,8 +1,7 @@
 import type { StopSummary } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { StopRow } from '@/components';
-import { getStopBadge } from './stopBadge';
+import { getStopBadge, StopRow } from '@/components';
 
 export function StopSummaryList({ stops }: { stops: StopSummary[] }): ReactElement {
   return (
