@@ -1,8 +1,10 @@
-import { convertActionImages, DomainError, type ImageUpload, type JobAction } from '@oriole/domain';
+import { convertActionImages, type ImageUpload, type JobAction } from '@oriole/domain';
 import type { ImageFiles } from '@/services/driver';
 
 const PNG_EXTENSION = '.png';
 const JPEG_EXTENSION = '.jpg';
+/** One zero byte, which is not an image. */
+const MISSING_IMAGE_BASE64 = 'AA==';
 
 /** Returns the action with a file name in place of each image. */
 export function writeActionImages(files: ImageFiles, actionId: string, action: JobAction): Promise<JobAction<string>> {
@@ -13,13 +15,10 @@ export function writeActionImages(files: ImageFiles, actionId: string, action: J
   });
 }
 
-/** A missing file is a refusal, since no retry can bring it back. */
+/** No retry can bring a missing file back. The server refuses its placeholder, and keeps the action for staff. */
 export function readActionImages(files: ImageFiles, action: JobAction<string>): Promise<JobAction> {
   return convertActionImages(action, async (fileName): Promise<ImageUpload> => {
-    const base64 = await files.read(fileName);
-    if (base64 === null) {
-      throw new DomainError('invalid_image', `image file ${fileName} does not exist`);
-    }
+    const base64 = (await files.read(fileName)) ?? MISSING_IMAGE_BASE64;
     return { contentType: fileName.endsWith(PNG_EXTENSION) ? 'image/png' : 'image/jpeg', base64 };
   });
 }

@@ -28,9 +28,14 @@ function useServerJob(store: QueueStore, orderId: string | null): JobSession['jo
   const isRemoved = order.error?.code === 'permission_denied';
 
   useEffect(() => {
-    if (order.data && stops.data) {
-      const job = { order: order.data, stops: stops.data };
-      void store.update((state) => withServerJob(state, job));
+    const serverOrder = order.data;
+    if (serverOrder) {
+      void store.update((state) => {
+        // The rules deny the stops of an ended order, so its end must not wait for them.
+        const storedStops = state.serverJob?.order.id === serverOrder.id ? state.serverJob.stops : undefined;
+        const jobStops = stops.data ?? storedStops;
+        return jobStops ? withServerJob(state, { order: serverOrder, stops: jobStops }) : state;
+      });
     }
   }, [store, order.data, stops.data]);
 

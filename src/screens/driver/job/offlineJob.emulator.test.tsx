@@ -113,6 +113,36 @@ test('explains the refusal, and gives staff the proof and cash, when the order w
   ]);
 });
 
+test('shows a cancellation that happened while the app was closed', async () => {
+  const { driver, orderId } = await startJob();
+  const phone = await launchApp(driver);
+  await screen.findByRole('button', { name: 'Arrived at pickup' });
+  screen.unmount();
+  await cancelAsStaff(await createStaff(), orderId);
+
+  await phone.open();
+
+  expect(await screen.findByText('This order was cancelled')).toBeOnTheScreen();
+});
+
+test('gives staff the cash of an action whose image file is missing', async () => {
+  const booking = { podRequired: true, stops: createStops({ codAmount: 4500 }) };
+  const phone = await launchOffline((await startJob(booking, STEP_COUNTS.atFirstDropoff)).driver);
+  await openProofCapture();
+  await drawSignature();
+  await press('I have collected the cash', 'checkbox');
+  await press('Complete stop');
+  await screen.findByText('1 to send');
+  phone.services.driver.imageFiles.contents.clear();
+
+  await phone.setNetwork('connected');
+
+  await screen.findByText('1 step wasn’t accepted');
+  expect(listData(await getAdminContext().collections.refusedActions.get())).toMatchObject([
+    { errorCode: 'invalid_image', cashAmount: 4500 },
+  ]);
+});
+
 test('shows the amount of the current cash stop while offline', async () => {
   const { driver } = await startJob(
     { stops: createStops({ codAmount: 1000 }, { codAmount: 2550 }) },
