@@ -80,6 +80,7 @@ async function captureOrder(context: ScenarioContext): Promise<void> {
   await fillField(context, t('booking.promo.title'), 'EXPIRED');
   await press(t('booking.promo.apply'));
   await waitForText(context, t('errors.promo_expired'));
+  await page.getByRole('heading', { name: t('booking.options.price') }).scrollIntoViewIfNeeded();
   await capture('book-options-promo-expired');
   await fillField(context, t('booking.promo.title'), 'save20');
   await press(t('booking.promo.apply'));

@@ -3,7 +3,7 @@ import { useFormatters } from '@oriole/client/formatting';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Notice, Text, TextButton } from '@/components';
+import { Button, Notice, Text, TextButton, useAnnouncement } from '@/components';
 import { useCustomerNavigation } from '@/routes/customerRouteTypes';
 import { RouteErrorNotice } from '../RouteErrorNotice';
 import { returnToRoute } from '../bookingNavigation';
@@ -41,6 +41,7 @@ export function ConfirmFooter({ plan, placement }: ConfirmFooterProps): ReactEle
   const { setOptions } = useDraftActions(plan.market.id);
   const { fare, shortfall, isOffline } = placement;
   const needsTopUp = shortfall > 0 && !isOffline;
+  useAnnouncement(fare && `${t('catalog.fare.total')} ${formatAmount(fare.total)}. ${getCaption()}`);
 
   function getCaption(): string {
     if (isOffline) {
@@ -56,7 +57,7 @@ export function ConfirmFooter({ plan, placement }: ConfirmFooterProps): ReactEle
       <RouteErrorNotice bookingRoute={plan} onEdit={() => returnToRoute(navigation)} />
       <PlacementNotice plan={plan} placement={placement} />
       {fare && (
-        <View accessible aria-live="polite" className="flex-row items-center gap-3 px-1">
+        <View accessible className="flex-row items-center gap-3 px-1">
           <View className="flex-1">
             <Text weight="bold">{t('catalog.fare.total')}</Text>
             <Text variant="caption" tone={needsTopUp ? 'error' : 'muted'}>

@@ -22,6 +22,7 @@ import {
   SkeletonGroup,
   StepHeading,
   Text,
+  useAnnouncement,
 } from '@/components';
 import { RecoveredOrderDialog } from '../RecoveredOrderDialog';
 import { RouteFooter } from './RouteFooter';
@@ -45,6 +46,7 @@ function RouteSkeleton(): ReactElement {
 
 function RouteSummary({ plan: { market, route, isLoading } }: { plan: BookingPlan }): ReactElement | null {
   const formatters = useFormatters(market);
+  useAnnouncement(route && describeRoute(route, formatters));
   if (!route) {
     return isLoading ? (
       <SkeletonGroup>
@@ -55,13 +57,7 @@ function RouteSummary({ plan: { market, route, isLoading } }: { plan: BookingPla
   // With hours in it, the summary does not fit on one line beside the heading.
   const isStacked = route.durationS * SECOND_MS >= HOUR_MS;
   return (
-    <Text
-      variant={isStacked ? 'caption' : 'bodySmall'}
-      weight="semibold"
-      isTabular
-      aria-live="polite"
-      className="max-w-[40%] text-right"
-    >
+    <Text variant={isStacked ? 'caption' : 'bodySmall'} weight="semibold" isTabular className="max-w-[40%] text-right">
       {isStacked
         ? `${formatters.formatDistance(route.distanceM)}\n${formatters.formatDuration(route.durationS)}`
         : describeRoute(route, formatters)}

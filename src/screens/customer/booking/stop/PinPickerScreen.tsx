@@ -5,7 +5,18 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, MarketMap, Notice, Screen, Skeleton, SkeletonGroup, StopPin, Text, TextButton } from '@/components';
+import {
+  Button,
+  MarketMap,
+  Notice,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  StopPin,
+  Text,
+  TextButton,
+  useAnnouncement,
+} from '@/components';
 import type { BookingStackParamList } from '@/routes/bookingRouteTypes';
 import { useCustomerNavigation } from '@/routes/customerRouteTypes';
 import { CatalogGate } from '../CatalogGate';
@@ -22,11 +33,12 @@ function PinPicker({ market, target, start, place: originalPlace }: PinPickerPro
   const [point, setPoint] = useState(start);
   const lookup = usePlaceAt(market, point);
   const place = lookup.place && resolvePinnedPlace(lookup.place, originalPlace);
+  useAnnouncement(place?.title);
 
   function renderAddress(): ReactElement {
     if (place) {
       return (
-        <View accessible aria-live="polite">
+        <View accessible>
           <Text variant="heading" numberOfLines={1}>
             {place.title}
           </Text>
