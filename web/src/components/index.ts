@@ -38,4 +38,4 @@ export * from './layout/useDiscardGuard';
 export * from './map/markers';
 export * from './map/MarketMap';
 export * from './map/PointLayer';
-export type { MapCamera, MapPadding } from './map/useMapCamera';
+export type { MapPadding } from './map/useMapCamera';

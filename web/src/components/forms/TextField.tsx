@@ -1,8 +1,6 @@
 import type { Market } from '@oriole/domain';
 import { clsx } from 'clsx';
-import { searchOutline } from 'ionicons/icons';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { Icon } from '../controls/Icon';
 import { CONTROL_CLASSES, Field, getControlFrameClasses, splitFieldProps, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, ComponentProps<'input'> {
@@ -66,19 +64,6 @@ export function PhoneField({ callingCode, ...props }: TextFieldProps & { calling
       type="tel"
       autoComplete="off"
       leading={<span className="font-semibold text-secondary">+{callingCode}</span>}
-      {...props}
-    />
-  );
-}
-
-export function SearchField(props: TextFieldProps): ReactElement {
-  return (
-    <TextField
-      type="search"
-      autoComplete="off"
-      isLabelHidden
-      placeholder={props.label}
-      leading={<Icon icon={searchOutline} className="text-muted" />}
       {...props}
     />
   );
