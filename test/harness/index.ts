@@ -2,7 +2,7 @@ import './selectTestStack';
 
 export { createBookingFixture, createStopFixture, estimateTotal, placeOrder } from '../../dev/seed/bookings';
 export { createDriver, refreshDriverPosition, setDriverPosition } from '../../dev/seed/drivers';
-export { SAMPLE_MARKET } from '../../dev/seed/markets';
+export { SAMPLE_MARKET, seedMarket } from '../../dev/seed/markets';
 export { seedPromo } from '../../dev/seed/promos';
 export { SAMPLE_IMAGES } from '../../dev/seed/sampleImages';
 export { offsetPosition, SAMPLE_PLACES } from '../../dev/seed/samplePlaces';

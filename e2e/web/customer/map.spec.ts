@@ -21,13 +21,11 @@ test('moving the map moves the stop to the address under the pin', async ({ page
   const dialog = page.getByRole('dialog');
   await expect(dialog.getByTestId('map')).toHaveAttribute('aria-busy', 'false');
 
-  await dialog
-    .locator('canvas')
-    .dragTo(dialog.locator('canvas'), {
-      sourcePosition: { x: 20, y: 20 },
-      targetPosition: { x: 300, y: 250 },
-      steps: 5,
-    });
+  await dialog.locator('canvas').dragTo(dialog.locator('canvas'), {
+    sourcePosition: { x: 20, y: 20 },
+    targetPosition: { x: 300, y: 250 },
+    steps: 5,
+  });
   await expect(dialog.getByRole('status')).not.toContainText(SAMPLE_PLACES.pickup.title);
   await page.getByRole('button', { name: 'Save stop' }).click();
 
