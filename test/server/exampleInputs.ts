@@ -57,6 +57,7 @@ export const EXAMPLE_INPUTS: { [Name in CallableName]: CallableInput<Name> } = {
   },
   cancelOrderAsStaff: { actionId, orderId, reason: 'Damaged', refundAmount: 100, driverPay: 100 },
   rematchOrder: { actionId, orderId },
+  postRefusedCash: { actionId, refusedActionId: actionId },
   dismissOrderAlerts: { actionId, orderId },
 
   listTopUpMethods: { marketId },

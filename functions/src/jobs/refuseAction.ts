@@ -55,6 +55,7 @@ export async function storeRefusedAction(
     errorCode: refusal.code,
     action: isErased ? anonymiseAction(action) : action,
     cashAmount: getReportedCash(job, action),
+    isCashPosted: false,
     occurredAt,
     receivedAt,
   });

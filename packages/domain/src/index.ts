@@ -26,6 +26,7 @@ export * from './job/jobAction';
 export * from './job/jobProgress';
 export * from './job/offer';
 export * from './ledger/moneyMovements';
+export * from './ledger/refusedCash';
 export * from './market/launchMarkets';
 export * from './market/market';
 export * from './market/money';

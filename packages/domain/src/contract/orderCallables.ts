@@ -70,6 +70,12 @@ export const orderCallables = {
     input: z.object({ actionId: uuidSchema, orderId: uuidSchema }),
     output: emptyOutput,
   },
+  /** Posts the cash on delivery of a refused action to the customer's wallet and the driver's ledger. */
+  postRefusedCash: {
+    access: ['staff'],
+    input: z.object({ actionId: uuidSchema, refusedActionId: uuidSchema }),
+    output: emptyOutput,
+  },
   dismissOrderAlerts: {
     access: ['staff'],
     input: z.object({ actionId: uuidSchema, orderId: uuidSchema }),

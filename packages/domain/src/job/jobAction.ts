@@ -111,6 +111,8 @@ export interface RefusedAction {
   action: JobAction<ImagePath | null>;
   /** The cash that the action reports as collected. */
   cashAmount: number;
+  /** True once staff have posted that cash with `postRefusedCash`. */
+  isCashPosted: boolean;
   occurredAt: EpochMs;
   receivedAt: EpochMs;
 }

@@ -39,6 +39,13 @@ export function getFullRefundMovements(order: PaidOrder): MoneyMovements {
   return createMovements({ wallet: [{ type: 'refund', amount: calculateWalletCharge(order, order.total) }] });
 }
 
+export function getCodMovements(amount: number): MoneyMovements {
+  return createMovements({
+    wallet: [{ type: 'cod_payout', amount }],
+    ledger: [{ type: 'cod_collected', amount: -amount }],
+  });
+}
+
 /** `stop` is the stop at which the driver took the action. */
 export function getJobActionMovements(order: PaidOrder, stop: Stop, action: JobAction<unknown>): MoneyMovements {
   const cashDue = getCashDue(order, stop);
@@ -54,10 +61,7 @@ export function getJobActionMovements(order: PaidOrder, stop: Stop, action: JobA
       });
     }
     case 'complete_stop':
-      return createMovements({
-        wallet: [{ type: 'cod_payout', amount: cashDue }],
-        ledger: [{ type: 'cod_collected', amount: -cashDue }],
-      });
+      return getCodMovements(cashDue);
     case 'arrive':
     case 'fail_stop':
       return createMovements({});
