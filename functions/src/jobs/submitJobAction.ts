@@ -10,7 +10,7 @@ import {
   type User,
 } from '@oriole/domain';
 import { readMarket, type CallableRequest, type ServerContext } from '../core';
-import { isActionRecorded, readJob, runInTransaction, type TransactionContext } from '../orders/orderStore';
+import { awaitReads, isActionRecorded, readJob, runInTransaction, type TransactionContext } from '../orders/orderStore';
 import { acceptAction } from './acceptAction';
 import { inspectSubmission, type JobSubmission } from './jobSubmission';
 import { storeRefusedAction } from './refuseAction';
@@ -45,7 +45,7 @@ async function processSubmission(
   submission: JobSubmission,
   user: User,
 ): Promise<Refusal | null> {
-  const [wasAccepted, earlierRefusal, job] = await Promise.all([
+  const [wasAccepted, earlierRefusal, job] = await awaitReads([
     isActionRecorded(context, submission, user),
     readEarlierRefusal(context, submission),
     readJob(context, submission.orderId),

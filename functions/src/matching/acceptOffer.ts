@@ -16,6 +16,7 @@ import { readMarket, type CallableRequest, type ServerContext } from '../core';
 import { assignDriver, readDriver } from '../jobs/driverAssignment';
 import { notifyUser } from '../notifications/notifyUser';
 import {
+  awaitReads,
   readJob,
   recordEvent,
   runInTransaction,
@@ -43,7 +44,7 @@ function planAcceptedStops(order: Order, stops: Stop[], offer: Offer, now: Epoch
 }
 
 async function assignOrder(context: TransactionContext, offer: Offer, user: User): Promise<void> {
-  const [{ order, stops }, state, driver, market] = await Promise.all([
+  const [{ order, stops }, state, driver, market] = await awaitReads([
     readJob(context, offer.orderId),
     requireMatchingState(context, offer.orderId),
     readDriver(context, user.id),

@@ -13,6 +13,7 @@ import { runStaffAction, type CallableRequest, type ServerContext } from '../cor
 import { readDriver, releaseDriver } from '../jobs/driverAssignment';
 import { notifyUser } from '../notifications/notifyUser';
 import {
+  awaitReads,
   isActionRecorded,
   readJob,
   recordEvent,
@@ -40,7 +41,7 @@ async function returnToMatching(
   if (!canReturnToMatching(order.state)) {
     throw new DomainError('job_already_picked_up', `order ${order.id} has state ${order.state}`);
   }
-  const [state, driver] = await Promise.all([requireMatchingState(context, order.id), readDriver(context, driverId)]);
+  const [state, driver] = await awaitReads([requireMatchingState(context, order.id), readDriver(context, driverId)]);
   const now = context.clock.now();
 
   const resetStops = stops.map((stop) => (stop.kind === 'pickup' ? { ...stop, leg: null, arrivedAt: null } : stop));
@@ -68,10 +69,7 @@ export async function releaseJob(
   { input, user }: CallableRequest<'releaseJob'>,
 ): Promise<CallableOutput<'releaseJob'>> {
   await runInTransaction(context, async (context) => {
-    const [isReplay, job] = await Promise.all([
-      isActionRecorded(context, input, user),
-      readJob(context, input.orderId),
-    ]);
+    const [isReplay, job] = await awaitReads([isActionRecorded(context, input, user), readJob(context, input.orderId)]);
     if (isReplay) {
       return;
     }

@@ -26,6 +26,14 @@ export function runInTransaction<Result>(
   return context.firestore.runTransaction((transaction) => mutate({ ...context, transaction }));
 }
 
+/** `Promise.all` for reads that can refuse. It lets all of them settle, so that none takes a lock after the rollback. */
+export async function awaitReads<Reads extends unknown[] | []>(
+  reads: Reads,
+): Promise<{ [Index in keyof Reads]: Awaited<Reads[Index]> }> {
+  await Promise.allSettled(reads);
+  return Promise.all(reads);
+}
+
 export async function readOrder({ transaction, collections }: TransactionContext, orderId: string): Promise<Order> {
   return requireData(await transaction.get(collections.orders.doc(orderId)));
 }
