@@ -194,11 +194,16 @@ const states = createStaffScenario(
 
     await openPage('/prices');
     await page.getByText(text.preview.title).waitFor();
-    const releases = [await stallRequests('firestore'), await stallRequests('getDailyOverview')];
+    const releaseFirestore = await stallRequests('firestore');
+    const releaseOverview = await stallRequests('getDailyOverview');
     await capturePages('loading', capture);
+    // A map cannot start offline, so it loads first.
+    await press(text.pages.board, 'link');
+    await page.locator('[data-testid="map"][aria-busy="false"]').waitFor();
     await setOffline(true);
+    await releaseOverview();
     await capturePages('unreachable', capture);
-    await Promise.all(releases.map((release) => release()));
+    await releaseFirestore();
     await setOffline(false);
     await openPage('/prices');
     await capturePages('empty', captureLoaded);

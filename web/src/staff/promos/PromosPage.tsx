@@ -31,7 +31,7 @@ function PromoUsage({ promo: { useCount, usesLeft } }: { promo: Promo }): ReactE
   const t = useStaffTranslate();
   const label = t('staff:promos.usedOf', { used: formatCount(useCount), total: formatCount(useCount + usesLeft) });
   return (
-    <div className="w-44 space-y-1.5 tabular-nums">
+    <div className="w-fit min-w-44 space-y-1.5 whitespace-nowrap tabular-nums">
       <p>{label}</p>
       <ProgressBar label={label} progress={useCount / Math.max(1, useCount + usesLeft)} />
     </div>
