@@ -8,7 +8,7 @@ import { Button, DriverCard, LinkButton, Notice, PanelBody, ProgressBar, Tag } f
 import type { JobViewProps } from '../orders/useRequestedJob';
 import { ChatDrawer } from './ChatDrawer';
 import { OrderActions } from './OrderActions';
-import { OrderDetails } from './OrderDetails';
+import { StopsAndFare } from './StopsAndFare';
 import { StatusHeading } from './StatusHeading';
 
 function DriverContact({ job, market }: JobViewProps): ReactElement | null {
@@ -72,7 +72,7 @@ export function LivePanel({ job, market }: JobViewProps): ReactElement {
           </Notice>
         )}
         <DriverContact job={job} market={market} />
-        <OrderDetails job={job} market={market} arrivals={arrivals} />
+        <StopsAndFare job={job} market={market} arrivals={arrivals} />
       </PanelBody>
       <OrderActions job={job} />
     </>

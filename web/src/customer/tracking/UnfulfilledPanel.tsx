@@ -7,7 +7,7 @@ import { EmptyState, LinkButton, PanelBody, PanelFooter, Tag } from '../../compo
 import { BookAgainButton } from '../orders/BookAgainButton';
 import type { JobViewProps } from '../orders/useRequestedJob';
 import { paths } from '../paths';
-import { OrderDetails } from './OrderDetails';
+import { StopsAndFare } from './StopsAndFare';
 
 /** An order that ended before pickup: unmatched, or cancelled. */
 export function UnfulfilledPanel({ job, market }: JobViewProps): ReactElement {
@@ -33,7 +33,7 @@ export function UnfulfilledPanel({ job, market }: JobViewProps): ReactElement {
             )}
           </EmptyState>
         </div>
-        <OrderDetails job={job} market={market} />
+        <StopsAndFare job={job} market={market} />
       </PanelBody>
       <PanelFooter>
         <div className="grid grid-cols-2 gap-2">

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Artwork, Notice, PanelBody, ProgressBar } from '../../components';
 import type { JobViewProps } from '../orders/useRequestedJob';
 import { OrderActions } from './OrderActions';
-import { OrderDetails } from './OrderDetails';
+import { StopsAndFare } from './StopsAndFare';
 import { StatusHeading } from './StatusHeading';
 
 function MatchingStatus({ order }: { order: Order }): ReactElement {
@@ -48,7 +48,7 @@ export function WaitingPanel({ job, market }: JobViewProps): ReactElement {
           />
         )}
         {order.scheduledAt !== null && <Notice icon={calendarOutline}>{formatDayAndTime(order.scheduledAt)}</Notice>}
-        <OrderDetails job={job} market={market} />
+        <StopsAndFare job={job} market={market} />
       </PanelBody>
       <OrderActions job={job} />
     </>

@@ -8,7 +8,7 @@ import { FareBreakdown, StopList, Tag, type StopListItem } from '../../component
 import type { JobViewProps } from '../orders/useRequestedJob';
 
 /** The stops and the price. `arrivals` holds the estimates once a driver has the order. */
-export function OrderDetails({
+export function StopsAndFare({
   job: { order, stops },
   market,
   arrivals = [],
