@@ -4,13 +4,14 @@ import {
   createCompleteStop,
   createDriverAt,
   createFundedCustomer,
+  createStops,
   INITIAL_BALANCE,
   startJob,
   STEP_COUNTS,
   submitAction,
 } from '../../../functions/src/orders/testing/scenarios';
 import { getBalance, getOrder, listLedgerPostings } from '../../../functions/src/orders/testing/storedData';
-import { advanceClock, createStaff, placeOrder, SAMPLE_IMAGES } from '../../../test/harness';
+import { advanceClock, createStaff, placeOrder, runScheduledFunctions, SAMPLE_IMAGES } from '../../../test/harness';
 import { expect, test } from '../support';
 import {
   clickButton,
@@ -119,6 +120,31 @@ test('a refused action shows its cause and its signature', async ({ page }) => {
   const refusals = page.getByRole('region', { name: 'Refused steps' });
   await expect(refusals).toContainText('The order had ended');
   await expect(refusals.getByRole('img', { name: 'Signature' })).toBeVisible();
+});
+
+test('the cash of a refused drop-off can be credited to the customer', async ({ page }) => {
+  const job = await startJob({ stops: createStops({ codAmount: 9000 }) }, STEP_COUNTS.atFirstDropoff);
+  await cancelAsStaff(await createStaff(), job.orderId);
+  await expect(submitAction(job, createCompleteStop(1, { isCashCollected: true }))).rejects.toMatchObject({
+    code: 'order_ended',
+  });
+  const balance = await getBalance(job.customer);
+  await openConsole(page, `?order=${job.orderId}`);
+
+  await clickButton(page, 'Credit the customer');
+  await confirmDialog(page, 'Credit the customer');
+
+  expect(await getBalance(job.customer)).toBe(balance + 9000);
+});
+
+test('a job that stalls between stops is flagged as late', async ({ page }) => {
+  await startJob({}, STEP_COUNTS.pickedUp);
+  await advanceClock(60 * 60_000);
+  await runScheduledFunctions('refreshOrderAlerts');
+
+  await openConsole(page);
+
+  await expect(page.getByRole('button', { name: /^OR-/ })).toContainText('Running late');
 });
 
 test('Escape closes the panel and returns the focus to the row', async ({ page }) => {

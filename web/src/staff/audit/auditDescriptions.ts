@@ -8,6 +8,7 @@ export const STAFF_ACTION_NAMES = [
   'cancelOrderAsStaff',
   'rematchOrder',
   'dismissOrderAlerts',
+  'postRefusedCash',
   'reviewDriver',
   'recordDriverSettlement',
   'answerSupportRequest',

@@ -35,7 +35,7 @@ function OrderContent({ order }: { order: Order }): ReactElement {
       <div className="relative min-h-0 flex-1 space-y-3 overflow-y-auto px-5 pb-5 [&>section]:border-t [&>section]:pb-1 [&>section]:pt-4 [&>section:first-of-type]:border-0 [&>section:first-of-type]:pt-1 [&_h2]:text-body [&_h2]:font-bold">
         <OrderAlerts order={order} />
         <OrderDriver order={order} />
-        <RefusedActions orderId={order.id} />
+        <RefusedActions order={order} />
         <OrderStops order={order} />
         <OrderPayment order={order} />
         <OrderFacts order={order} />

@@ -1,5 +1,11 @@
 import { useLiveQuery } from '@oriole/client/core';
-import { collectionPaths, type ImagePath, type RefusedAction } from '@oriole/domain';
+import {
+  collectionPaths,
+  findRefusedCashRefusal,
+  type ImagePath,
+  type Order,
+  type RefusedAction,
+} from '@oriole/domain';
 import { collection, query, where } from 'firebase/firestore';
 import type { ReactElement } from 'react';
 import { Section, StoredImage } from '../../components';
@@ -7,6 +13,7 @@ import { useStaffTranslate, type StaffTranslate } from '../locales';
 import { FactList, type Fact } from '../shared/FactList';
 import { useScopedMarket } from '../shared/MarketScope';
 import { UserName } from '../shared/users';
+import { RefusedCash } from './RefusedCash';
 
 const EVENT_TYPES = {
   arrive: 'arrived',
@@ -44,7 +51,7 @@ function listImages(action: RefusedAction['action'], t: StaffTranslate): { path:
   }
 }
 
-function RefusedActionCard({ refusal }: { refusal: RefusedAction }): ReactElement {
+function RefusedActionCard({ refusal, canPostCash }: { refusal: RefusedAction; canPostCash: boolean }): ReactElement {
   const t = useStaffTranslate();
   const { formatters } = useScopedMarket();
   const { action, errorCode, cashAmount } = refusal;
@@ -77,17 +84,18 @@ function RefusedActionCard({ refusal }: { refusal: RefusedAction }): ReactElemen
           ({ path, label }) => path && <StoredImage key={label} path={path} label={label} className="h-16 w-24" />,
         )}
       </div>
+      <RefusedCash refusal={refusal} canPost={canPostCash} />
     </li>
   );
 }
 
 /** The steps that a driver took and the server refused, with the proof and the cash that they reported. */
-export function RefusedActions({ orderId }: { orderId: string }): ReactElement | null {
+export function RefusedActions({ order }: { order: Order }): ReactElement | null {
   const t = useStaffTranslate();
   const { data: refusals = [] } = useLiveQuery<RefusedAction>({
-    queryKey: ['refusedActions', orderId],
+    queryKey: ['refusedActions', order.id],
     createQuery: (firestore) =>
-      query(collection(firestore, collectionPaths.refusedActions), where('orderId', '==', orderId)),
+      query(collection(firestore, collectionPaths.refusedActions), where('orderId', '==', order.id)),
   });
   if (refusals.length === 0) {
     return null;
@@ -98,7 +106,11 @@ export function RefusedActions({ orderId }: { orderId: string }): ReactElement |
         {refusals
           .toSorted((a, b) => a.occurredAt - b.occurredAt)
           .map((refusal) => (
-            <RefusedActionCard key={refusal.id} refusal={refusal} />
+            <RefusedActionCard
+              key={refusal.id}
+              refusal={refusal}
+              canPostCash={findRefusedCashRefusal(refusal, order, refusals) === null}
+            />
           ))}
       </ol>
     </Section>

@@ -91,6 +91,7 @@ export const finance = {
       cancelOrderAsStaff: 'Cancelled an order',
       rematchOrder: 'Rematched an order',
       dismissOrderAlerts: 'Dismissed alerts',
+      postRefusedCash: 'Credited collected cash',
       reviewDriver: 'Reviewed a driver',
       recordDriverSettlement: 'Settled with a driver',
       answerSupportRequest: 'Handled a request',

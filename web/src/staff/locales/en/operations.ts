@@ -103,6 +103,12 @@ export const operations = {
     note: 'Note',
     signature: 'Signature',
     photo: 'Photo',
+    credit: {
+      action: 'Credit the customer',
+      title: 'Credit {{amount}} to the customer?',
+      description: 'The cash goes into the customer’s wallet, and the driver owes it to Oriole. This can’t be undone.',
+      done: '{{amount}} credited to the customer',
+    },
     causes: {
       order_ended: 'The order had ended',
       job_not_assigned: 'The driver had changed',

@@ -93,6 +93,7 @@ export const finance: typeof english = {
       cancelOrderAsStaff: '取消订单',
       rematchOrder: '重新派单',
       dismissOrderAlerts: '解除警报',
+      postRefusedCash: '存入代收现金',
       reviewDriver: '审核司机',
       recordDriverSettlement: '与司机结算',
       answerSupportRequest: '处理咨询',

@@ -105,6 +105,12 @@ export const operations: typeof english = {
     note: '备注',
     signature: '签名',
     photo: '照片',
+    credit: {
+      action: '存入顾客钱包',
+      title: '要将 {{amount}} 存入顾客钱包吗？',
+      description: '款项会存入顾客的钱包，并记为司机应上缴的现金。此操作无法撤回。',
+      done: '已将 {{amount}} 存入顾客钱包',
+    },
     causes: {
       order_ended: '订单已结束',
       job_not_assigned: '司机已更换',

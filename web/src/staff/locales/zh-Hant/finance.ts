@@ -93,6 +93,7 @@ export const finance: typeof english = {
       cancelOrderAsStaff: '取消訂單',
       rematchOrder: '重新派單',
       dismissOrderAlerts: '解除警示',
+      postRefusedCash: '存入代收現金',
       reviewDriver: '審核司機',
       recordDriverSettlement: '與司機結算',
       answerSupportRequest: '處理查詢',

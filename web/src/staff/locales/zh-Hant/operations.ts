@@ -105,6 +105,12 @@ export const operations: typeof english = {
     note: '備註',
     signature: '簽名',
     photo: '照片',
+    credit: {
+      action: '存入顧客錢包',
+      title: '要將 {{amount}} 存入顧客錢包嗎？',
+      description: '款項會存入顧客的錢包，並記為司機應繳回的現金。此操作無法撤回。',
+      done: '已將 {{amount}} 存入顧客錢包',
+    },
     causes: {
       order_ended: '訂單已結束',
       job_not_assigned: '司機已更換',
