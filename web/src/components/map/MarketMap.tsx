@@ -28,6 +28,8 @@ interface MarketMapProps {
   camera: MapCamera;
   /** The margin that a `fit` camera leaves, in pixels. */
   padding?: MapPadding;
+  /** The width of a panel that covers the map's right edge, in pixels. */
+  controlsInset?: number;
   lines?: readonly RouteLine[];
   /** Runs when the user has panned the map. */
   onCenterChange?: (center: Coordinate) => void;
@@ -42,6 +44,7 @@ function MapView({
   label,
   camera,
   padding = DEFAULT_PADDING,
+  controlsInset = 0,
   lines = NO_LINES,
   onCenterChange,
   children,
@@ -105,7 +108,10 @@ function MapView({
         </Source>
         {children}
       </Map>
-      <div className="absolute right-4 top-4 flex flex-col gap-2 lg:right-6 lg:top-6">
+      <div
+        className="absolute right-4 top-4 flex flex-col gap-2 lg:right-6 lg:top-6"
+        style={{ marginRight: controlsInset }}
+      >
         <IconButton
           variant="floating"
           icon={add}

@@ -4,12 +4,14 @@ import type { MapRef } from '@vis.gl/react-maplibre';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 const MOVE_DURATION_MS = 700;
-/** The share of the map's width or height that the padding on one side may take. */
-const MAX_PADDING_RATIO = 0.35;
+/** The share of the map's width or height that the padding on both sides may take. */
+const MAX_PADDING_RATIO = 0.7;
 
 export type MapCamera =
   | { kind: 'fit'; coordinates: readonly Coordinate[]; lines?: readonly RouteLine[] }
-  | { kind: 'center'; center: Coordinate; zoom?: number };
+  | { kind: 'center'; center: Coordinate; zoom?: number }
+  /** Leaves the view where it is. Restoring it shows the city. */
+  | { kind: 'free' };
 
 export interface MapPadding {
   top: number;
@@ -19,14 +21,10 @@ export interface MapPadding {
 }
 
 function limitPadding(map: MapRef, { top, right, bottom, left }: MapPadding): MapPadding {
-  const maxX = map.getContainer().clientWidth * MAX_PADDING_RATIO;
-  const maxY = map.getContainer().clientHeight * MAX_PADDING_RATIO;
-  return {
-    top: Math.min(top, maxY),
-    right: Math.min(right, maxX),
-    bottom: Math.min(bottom, maxY),
-    left: Math.min(left, maxX),
-  };
+  const { clientWidth, clientHeight } = map.getContainer();
+  const scaleX = Math.min(1, (clientWidth * MAX_PADDING_RATIO) / (left + right));
+  const scaleY = Math.min(1, (clientHeight * MAX_PADDING_RATIO) / (top + bottom));
+  return { top: top * scaleY, right: right * scaleX, bottom: bottom * scaleY, left: left * scaleX };
 }
 
 /**
@@ -54,7 +52,11 @@ export function useMapCamera(map: MapRef | null, market: Market, camera: MapCame
     }
   }
 
-  const handleViewChange = useEffectEvent(() => moveCamera(hasInitialView.current ? MOVE_DURATION_MS : 0));
+  const handleViewChange = useEffectEvent(() => {
+    if (camera.kind !== 'free') {
+      moveCamera(hasInitialView.current ? MOVE_DURATION_MS : 0);
+    }
+  });
   useEffect(() => handleViewChange(), [map, viewKey]);
 
   const handleResize = useEffectEvent(() => bounds && !isMovedByUser.current && moveCamera(0));

@@ -1,14 +1,15 @@
+import { tokens } from '@oriole/client/design';
 import { listJobRouteLines, useDriverPosition, useJob } from '@oriole/client/orders';
 import { getStopStatus, type OnlineDriver, type Job, type Order } from '@oriole/domain';
-import { useMap } from '@vis.gl/react-maplibre';
-import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { MarketMap, StopMarker, VehicleMarker, type MapPadding } from '../../components';
 import { useStaffTranslate } from '../locales';
 import { MEMORY_ONLY } from '../shared/cacheOptions';
 import { useScopedMarket } from '../shared/MarketScope';
 import { FleetLayers } from './FleetLayers';
 
-const MAP_PADDING: MapPadding = { top: 96, right: 88, bottom: 64, left: 64 };
+const PANEL_WIDTH = tokens.size.desktop.drawer;
+const MAP_PADDING: MapPadding = { top: 96, right: PANEL_WIDTH + 88, bottom: 64, left: 64 };
 const NO_DRIVER = { driverId: null, state: 'draft' } as const;
 const NO_ITEMS: readonly never[] = [];
 
@@ -22,13 +23,6 @@ function useShownJob(orderId: string | null, marketId: string): Job | undefined 
   }
   // A deleted account's order has no coordinates.
   return shownJob?.order.marketId === marketId && shownJob.order.pickupPosition ? shownJob : undefined;
-}
-
-/** MapLibre notices the open panel only a frame later, and a route that is fitted before then runs off the map. */
-function MapResizer({ orderId }: { orderId: string }): null {
-  const { current: map } = useMap();
-  useLayoutEffect(() => void map?.resize(), [map, orderId]);
-  return null;
 }
 
 interface BoardMapProps {
@@ -56,12 +50,12 @@ export function BoardMap({
     <MarketMap
       market={market}
       label={t('staff:board.map')}
-      camera={{ kind: 'fit', coordinates: stops, lines: plannedLines }}
+      camera={order ? { kind: 'fit', coordinates: stops, lines: plannedLines } : { kind: 'free' }}
+      controlsInset={selectedOrderId ? PANEL_WIDTH : 0}
       padding={MAP_PADDING}
       lines={lines}
       className="min-w-0 flex-1"
     >
-      {order && <MapResizer orderId={order.id} />}
       <FleetLayers
         orders={orders}
         drivers={drivers}

@@ -45,7 +45,7 @@ export function BoardPage(): ReactElement {
         accessory={<LiveTag hasError={Boolean(orders.error ?? drivers.error)} />}
       />
       <BoardFigures orders={orders} drivers={drivers} />
-      <div className="flex min-h-0 flex-1">
+      <div className="relative flex min-h-0 flex-1">
         <div className="flex w-order-list shrink-0 flex-col border-r">
           <QueryState query={orders} skeleton={<SkeletonList rowCount={8} className="px-4" />}>
             {(boardOrders) => <BoardList orders={boardOrders} selectedOrderId={orderId} onSelect={selectOrder} />}
@@ -53,11 +53,14 @@ export function BoardPage(): ReactElement {
         </div>
         <BoardMap orders={orders.data} drivers={drivers.data} selectedOrderId={orderId} onSelect={selectOrder} />
         {orderId && (
-          <OrderPanel
-            orderId={orderId}
-            listedOrder={orders.data?.find(({ id }) => id === orderId)}
-            onClose={() => selectOrder(null)}
-          />
+          // The panel lies over the map, because resizing the map's canvas would delay the click.
+          <div className="absolute inset-y-0 right-0 flex">
+            <OrderPanel
+              orderId={orderId}
+              listedOrder={orders.data?.find(({ id }) => id === orderId)}
+              onClose={() => selectOrder(null)}
+            />
+          </div>
         )}
       </div>
     </>
