@@ -5,6 +5,7 @@ import { chromium } from '@playwright/test';
 import { addCleanup, runWithCleanup } from '../../dev/stack/stackLifetime';
 import { startStack } from '../../dev/stack/startStack';
 import { getChromiumLaunchOptions } from '../chromium';
+import { reseedStack } from './reseedStack';
 import { runScenario } from './runScenario';
 import type { Scenario } from './scenario';
 import { selectScenarioMarket } from './scenarioMarket';
@@ -54,6 +55,10 @@ runWithCleanup(async () => {
   addCleanup(() => browser.close());
 
   for (const { scenario, variant } of runs) {
+    if (!values.running) {
+      // An earlier scenario's drivers and orders would take part in this one's matching.
+      await reseedStack();
+    }
     const errors = await runScenario(browser, scenario, variant, scenarioMarket);
     console.log(`${errors.length === 0 ? 'ok    ' : 'FAILED'} ${variant.name} ${scenario.name}`);
     errors.forEach((error) => console.error(error));

@@ -1,8 +1,5 @@
-import { LAUNCH_MARKETS } from '@oriole/domain';
 import type { Page } from '@playwright/test';
-import { SAMPLE_MARKET, seedMarket } from '../../dev/seed/markets';
-import { seedDevData } from '../../dev/seed/seedDevData';
-import { createStaff, getAdminContext, resetStack, type SignedInUser } from '../../test/harness';
+import { createStaff, type SignedInUser } from '../../test/harness';
 import { staffTranslations } from '../../web/src/staff/locales';
 import { openWebApp } from '../web/support/openWebApp';
 import type { Scenario, ScenarioContext } from './scenario';
@@ -53,27 +50,13 @@ function createStaffContext(context: ScenarioContext, staff: SignedInUser): Staf
   };
 }
 
-/**
- * The console shows everything in a market, so its scenarios start on an empty stack and restore the seed afterwards.
- * For that reason they refuse `--running`.
- */
+/** The console shows everything in a market, so with `--running` its captures include that stack's own data. */
 export function createStaffScenario(name: string, run: (context: StaffScenarioContext) => Promise<void>): Scenario {
   return {
     name: `staff-${name}`,
     target: 'web',
     async run(context) {
-      const marketIds = (await getAdminContext().collections.markets.get()).docs.map(({ id }) => id);
-      const markets = [...LAUNCH_MARKETS, SAMPLE_MARKET].filter(({ id }) => marketIds.includes(id));
-      await resetStack();
-      try {
-        for (const market of markets) {
-          await seedMarket(market);
-        }
-        await run(createStaffContext(context, await createStaff({ ...context.userOptions, name: 'Sarah Wong' })));
-      } finally {
-        await resetStack();
-        await seedDevData(markets);
-      }
+      await run(createStaffContext(context, await createStaff({ ...context.userOptions, name: 'Sarah Wong' })));
     },
   };
 }
