@@ -7,7 +7,7 @@ import {
   type Order,
 } from '@oriole/domain';
 import { collection, query, where } from 'firebase/firestore';
-import { useLiveQuery, usePagedQuery, type Loadable, type PagedList } from '../core';
+import { useLiveQuery, usePagedQuery, type CacheOptions, type Loadable, type PagedList } from '../core';
 
 /** One item per day with earnings, from `firstDayKey` to `lastDayKey` inclusive. */
 export function useDailyEarnings(driverId: string, firstDayKey: DayKey, lastDayKey: DayKey): Loadable<DailyEarnings[]> {
@@ -39,12 +39,15 @@ export function useEndedJobs(driverId: string, dayKey: DayKey, timeZone: string)
   });
 }
 
-export function useDriverLedger(driverId: string): PagedList<DriverLedgerEntry> {
+export function useDriverLedger(
+  driverId: string,
+  cacheOptions: CacheOptions = { isPersisted: true },
+): PagedList<DriverLedgerEntry> {
   return usePagedQuery<DriverLedgerEntry>({
     queryKey: ['driverLedger', driverId],
     createQuery: (firestore) => collection(firestore, collectionPaths.driverLedgerEntries(driverId)),
     orderField: 'createdAt',
-    isPersisted: true,
+    ...cacheOptions,
   });
 }
 

@@ -4,6 +4,7 @@ import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { Button, Section, type TableColumn } from '../../components';
 import { useStaffTranslate } from '../locales';
+import { MEMORY_ONLY } from '../shared/cacheOptions';
 import { NO_VALUE } from '../shared/figureFormats';
 import { useScopedMarket } from '../shared/MarketScope';
 import { OrderLink } from '../shared/OrderLink';
@@ -21,7 +22,7 @@ export function DriverLedger({
 }): ReactElement {
   const t = useStaffTranslate();
   const { market, formatters } = useScopedMarket();
-  const entries = useDriverLedger(driver.userId);
+  const entries = useDriverLedger(driver.userId, MEMORY_ONLY);
   const [isSettling, setIsSettling] = useState(false);
   const { balance } = driver;
   const openBalanceLabel = t(balance < 0 ? 'staff:ledger.owedByDriver' : 'staff:ledger.owedToDriver');
