@@ -83,6 +83,8 @@ function MapView({
         maxZoom={MAP_ZOOM.max}
         maxBounds={getPanBounds(market)}
         maxPitch={0}
+        // Fading labels would redraw the map for 300 ms after each change of its data.
+        fadeDuration={0}
         dragRotate={false}
         // Zooming must not move a pin that stands at the centre.
         scrollZoom={onCenterChange ? { around: 'center' } : true}

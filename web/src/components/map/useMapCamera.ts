@@ -8,7 +8,7 @@ const MOVE_DURATION_MS = 700;
 const MAX_PADDING_RATIO = 0.7;
 
 export type MapCamera =
-  | { kind: 'fit'; coordinates: readonly Coordinate[]; lines?: readonly RouteLine[] }
+  | { kind: 'fit'; coordinates: readonly Coordinate[]; lines?: readonly RouteLine[]; isInstant?: boolean }
   | { kind: 'center'; center: Coordinate; zoom?: number }
   /** Leaves the view where it is. Restoring it shows the city. */
   | { kind: 'free' };
@@ -54,7 +54,8 @@ export function useMapCamera(map: MapRef | null, market: Market, camera: MapCame
 
   const handleViewChange = useEffectEvent(() => {
     if (camera.kind !== 'free') {
-      moveCamera(hasInitialView.current ? MOVE_DURATION_MS : 0);
+      const isInstant = !hasInitialView.current || (camera.kind === 'fit' && camera.isInstant);
+      moveCamera(isInstant ? 0 : MOVE_DURATION_MS);
     }
   });
   useEffect(() => handleViewChange(), [map, viewKey]);

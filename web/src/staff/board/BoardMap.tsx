@@ -50,7 +50,8 @@ export function BoardMap({
     <MarketMap
       market={market}
       label={t('staff:board.map')}
-      camera={order ? { kind: 'fit', coordinates: stops, lines: plannedLines } : { kind: 'free' }}
+      // Staff step through orders quickly, and a camera animation would delay the next click.
+      camera={order ? { kind: 'fit', coordinates: stops, lines: plannedLines, isInstant: true } : { kind: 'free' }}
       controlsInset={selectedOrderId ? PANEL_WIDTH : 0}
       padding={MAP_PADDING}
       lines={lines}
