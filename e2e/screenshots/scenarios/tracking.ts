@@ -86,6 +86,8 @@ export const scenarios: Scenario[] = [
       await sendMessage(job, job.customer, 'Coming down now with 6 boxes. Two are fragile.');
       await performSteps(job, 3);
       await sendMessage(job, job.driver, 'Heading to the last stop. Which lobby should I go to?');
+      await press(t('common.resizeSheet'));
+      await capture('tracking-expanded');
       await press(t('tracking.share.action'));
       await capture('tracking-share');
       await press(t('common.close'));

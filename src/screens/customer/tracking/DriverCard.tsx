@@ -50,7 +50,7 @@ export function DriverCard({ order, driver, market }: DriverCardProps): ReactEle
       <View className="flex-row items-center gap-2">
         <Avatar name={driver.name} size={48} tone="soft" />
         <View className="flex-1">
-          <Text weight="semibold" numberOfLines={1}>
+          <Text weight="semibold" numberOfLines={2}>
             {driver.name}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-1">
