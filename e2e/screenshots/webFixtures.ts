@@ -1,5 +1,5 @@
 import type { Booking, Place } from '@oriole/domain';
-import { acceptPendingOffer, type JobFixture } from '../../functions/src/orders/testing/scenarios';
+import { acceptPendingOffer, type JobFixture } from '../../test/server/orderScenarios';
 import {
   createCustomer,
   createDriver,

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createFundedCustomer, createStops, startJob, STEP_COUNTS } from '../../functions/src/orders/testing/scenarios';
+import { createFundedCustomer, createStops, startJob, STEP_COUNTS } from '../../test/server/orderScenarios';
 import { createDriver, createUser, generatePhone, placeOrder, SAMPLE_PLACES } from '../../test/harness';
 import { expect, listSeriousViolations, openWebApp, test } from './support';
 import { EXTRA_NAMES, openBooking, openStopDialog, pasteDropoffs, planVanRoute } from './support/bookingPage';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Timestamp } from 'firebase-admin/firestore';
-import { performSteps, startJob, STEP_COUNTS, type JobFixture } from '../../functions/src/orders/testing/scenarios';
+import { performSteps, startJob, STEP_COUNTS, type JobFixture } from '../server/orderScenarios';
 import { getAdminContext, listData, setUpEmulatorTests } from '../harness';
 import { fillField, press } from '../phone/interactions';
 import { launchAtOrder } from './orderSteps';

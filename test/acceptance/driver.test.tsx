@@ -3,19 +3,9 @@ import { TZDate } from '@date-fns/tz';
 import { screen, within } from '@testing-library/react-native';
 import { format } from 'date-fns';
 import { Image } from 'expo-image';
-import {
-  createDriverAt,
-  createFundedCustomer,
-  createStops,
-  startJob,
-  STEP_COUNTS,
-} from '../../functions/src/orders/testing/scenarios';
-import { getOrder, listOfferResults } from '../../functions/src/orders/testing/storedData';
-import {
-  drawSignature,
-  openProofCapture,
-  waitForOrderState,
-} from '../../src/screens/driver/testing/driverInteractions';
+import { createDriverAt, createFundedCustomer, createStops, startJob, STEP_COUNTS } from '../server/orderScenarios';
+import { getOrder, listOfferResults } from '../server/storedData';
+import { drawSignature, openProofCapture, waitForOrderState } from '../phone/driverInteractions';
 import {
   advanceClock,
   getServerTime,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { FlashList } from '@shopify/flash-list';
-import { createStops, startJob, STEP_COUNTS } from '../../functions/src/orders/testing/scenarios';
-import { getDriver } from '../../functions/src/orders/testing/storedData';
+import { createStops, startJob, STEP_COUNTS } from '../server/orderScenarios';
+import { getDriver } from '../server/storedData';
 import { createJobFixture } from '../fixtures/orders';
 import { createCustomer, getAdminContext, SAMPLE_PLACES, setUpEmulatorTests } from '../harness';
 import { press } from '../phone/interactions';

@@ -8,8 +8,8 @@ import {
   performSteps,
   startJob,
   STEP_COUNTS,
-} from '../../functions/src/orders/testing/scenarios';
-import { getOrder } from '../../functions/src/orders/testing/storedData';
+} from '../server/orderScenarios';
+import { getOrder } from '../server/storedData';
 import {
   advanceClock,
   createHttpClient,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@oriole/domain';
 import { seedBusyMarket } from '../../../dev/seed/busyMarket';
-import { cancelAsStaff, performSteps, STEP_COUNTS } from '../../../functions/src/orders/testing/scenarios';
+import { cancelAsStaff, performSteps, STEP_COUNTS } from '../../../test/server/orderScenarios';
 import { createCustomer, createDriver, getServerTime, placeOrder, seedPromo } from '../../../test/harness';
 import { createApplicant, requestBankTransfer, requestWithdrawal } from '../../web/staff/staffFixtures';
 import type { Scenario } from '../scenario';

@@ -9,8 +9,8 @@ import {
   STEP_COUNTS,
   submitAction,
   type JobFixture,
-} from '../../../functions/src/orders/testing/scenarios';
-import { getOrder } from '../../../functions/src/orders/testing/storedData';
+} from '../../../test/server/orderScenarios';
+import { getOrder } from '../../../test/server/storedData';
 import {
   createCustomer,
   createStopFixture,

@@ -7,8 +7,8 @@ import {
   STEP_COUNTS,
   submitAction,
   type JobFixture,
-} from '../../../functions/src/orders/testing/scenarios';
-import { listStops } from '../../../functions/src/orders/testing/storedData';
+} from '../../../test/server/orderScenarios';
+import { listStops } from '../../../test/server/storedData';
 import {
   createCustomer,
   createDriver,

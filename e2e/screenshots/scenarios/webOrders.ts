@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, decodePolyline } from '@oriole/domain';
 import { Timestamp } from 'firebase-admin/firestore';
-import { performSteps, STEP_COUNTS, type JobFixture } from '../../../functions/src/orders/testing/scenarios';
-import { listStops } from '../../../functions/src/orders/testing/storedData';
+import { performSteps, STEP_COUNTS, type JobFixture } from '../../../test/server/orderScenarios';
+import { listStops } from '../../../test/server/storedData';
 import { getAdminContext, getServerTime, placeOrder, setDriverPosition } from '../../../test/harness';
 import { openWebApp } from '../../web/support/openWebApp';
 import type { Scenario, ScenarioContext } from '../scenario';

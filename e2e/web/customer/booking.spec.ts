@@ -1,11 +1,6 @@
 import { DAY_MS, getDayKey, getDayRange, HOUR_MS } from '@oriole/domain';
-import {
-  acceptPendingOffer,
-  createDriverAt,
-  performSteps,
-  STEP_COUNTS,
-} from '../../../functions/src/orders/testing/scenarios';
-import { getOrder, listStops } from '../../../functions/src/orders/testing/storedData';
+import { acceptPendingOffer, createDriverAt, performSteps, STEP_COUNTS } from '../../../test/server/orderScenarios';
+import { getOrder, listStops } from '../../../test/server/storedData';
 import { getServerTime, SAMPLE_MARKET, SAMPLE_PLACES, seedPromo } from '../../../test/harness';
 import { expect, test } from '../support';
 import {

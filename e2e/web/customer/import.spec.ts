@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { listStops } from '../../../functions/src/orders/testing/storedData';
+import { listStops } from '../../../test/server/storedData';
 import { SAMPLE_PLACES } from '../../../test/harness';
 import { expect, test } from '../support';
 import { addStop, getStopRows, openBooking, pasteDropoffs, placeReviewedOrder } from '../support/bookingPage';

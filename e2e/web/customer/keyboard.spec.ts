@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { getOrder } from '../../../functions/src/orders/testing/storedData';
+import { getOrder } from '../../../test/server/storedData';
 import { SAMPLE_PLACES } from '../../../test/harness';
 import { expect, test } from '../support';
 import { addStop, getStopRows, openBooking, waitForOrderId } from '../support/bookingPage';

@@ -1,6 +1,6 @@
 import { MATCHING_TIMEOUT_MS } from '@oriole/domain';
-import { createFundedCustomer, startJob, STEP_COUNTS } from '../../../functions/src/orders/testing/scenarios';
-import { getOrder, listOrders } from '../../../functions/src/orders/testing/storedData';
+import { createFundedCustomer, startJob, STEP_COUNTS } from '../../../test/server/orderScenarios';
+import { getOrder, listOrders } from '../../../test/server/storedData';
 import { advanceClock, createCustomer, getAdminContext, listData, placeOrder } from '../../../test/harness';
 import { expect, openWebApp, test } from '../support';
 

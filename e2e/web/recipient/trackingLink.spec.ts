@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@oriole/domain';
-import { createStops, performSteps, startJob, STEP_COUNTS } from '../../../functions/src/orders/testing/scenarios';
+import { createStops, performSteps, startJob, STEP_COUNTS } from '../../../test/server/orderScenarios';
 import { advanceClock, SAMPLE_PLACES } from '../../../test/harness';
 import { expect, openWebApp, test } from '../support';
 

@@ -1,10 +1,5 @@
 import type { Page } from '@playwright/test';
-import {
-  cancelAsStaff,
-  createFundedCustomer,
-  startJob,
-  STEP_COUNTS,
-} from '../../../functions/src/orders/testing/scenarios';
+import { cancelAsStaff, createFundedCustomer, startJob, STEP_COUNTS } from '../../../test/server/orderScenarios';
 import { createCustomer, createStaff, placeOrder, seedPromo } from '../../../test/harness';
 import { expect, listSeriousViolations, test } from '../support';
 import {

@@ -9,8 +9,8 @@ import {
   startJob,
   STEP_COUNTS,
   submitAction,
-} from '../../../functions/src/orders/testing/scenarios';
-import { getBalance, getOrder, listLedgerPostings } from '../../../functions/src/orders/testing/storedData';
+} from '../../../test/server/orderScenarios';
+import { getBalance, getOrder, listLedgerPostings } from '../../../test/server/storedData';
 import { advanceClock, createStaff, placeOrder, runScheduledFunctions, SAMPLE_IMAGES } from '../../../test/harness';
 import { expect, test } from '../support';
 import {

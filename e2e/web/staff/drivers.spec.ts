@@ -1,5 +1,5 @@
-import { createFundedCustomer } from '../../../functions/src/orders/testing/scenarios';
-import { getDriver, getPendingOffer, listLedgerPostings } from '../../../functions/src/orders/testing/storedData';
+import { createFundedCustomer } from '../../../test/server/orderScenarios';
+import { getDriver, getPendingOffer, listLedgerPostings } from '../../../test/server/storedData';
 import { createDriver, offsetPosition, placeOrder, SAMPLE_PLACES, setDriverPosition } from '../../../test/harness';
 import { expect, test } from '../support';
 import { clickButton, clickDialogButton, confirmDialog, createApplicant, openConsole } from './staffFixtures';

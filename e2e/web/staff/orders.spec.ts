@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import Papa from 'papaparse';
 import { seedBusyMarket } from '../../../dev/seed/busyMarket';
-import { createFundedCustomer, startJob, STEP_COUNTS } from '../../../functions/src/orders/testing/scenarios';
+import { createFundedCustomer, startJob, STEP_COUNTS } from '../../../test/server/orderScenarios';
 import { createCustomer, placeOrder, SAMPLE_MARKET } from '../../../test/harness';
 import { expect, test } from '../support';
 import { clickButton, openConsole } from './staffFixtures';

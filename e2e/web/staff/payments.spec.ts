@@ -1,6 +1,6 @@
 import { formatMoney } from '@oriole/domain';
-import { createStops, startJob, STEP_COUNTS } from '../../../functions/src/orders/testing/scenarios';
-import { getBalance } from '../../../functions/src/orders/testing/storedData';
+import { createStops, startJob, STEP_COUNTS } from '../../../test/server/orderScenarios';
+import { getBalance } from '../../../test/server/storedData';
 import { createCustomer, SAMPLE_MARKET } from '../../../test/harness';
 import { expect, test } from '../support';
 import { clickButton, confirmDialog, openConsole, requestBankTransfer, requestWithdrawal } from './staffFixtures';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { createFundedCustomer } from '../../../functions/src/orders/testing/scenarios';
-import { getOrder, getPromo } from '../../../functions/src/orders/testing/storedData';
+import { createFundedCustomer } from '../../../test/server/orderScenarios';
+import { getOrder, getPromo } from '../../../test/server/storedData';
 import { createBookingFixture, estimateTotal, placeOrder, SAMPLE_MARKET, seedPromo } from '../../../test/harness';
 import { expect, test } from '../support';
 import { clickButton, clickDialogButton, confirmDialog, openConsole } from './staffFixtures';

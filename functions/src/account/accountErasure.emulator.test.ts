@@ -28,8 +28,8 @@ import {
   NEAR_PICKUP,
   requestWithdrawal,
   sendChatMessage,
-} from './testing/scenarios';
-import { getOrder } from '../orders/testing/storedData';
+} from '../../../test/server/accountScenarios';
+import { getOrder } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

@@ -17,8 +17,14 @@ import {
   type SignedInUser,
 } from '../../../test/harness';
 import { createInProcessClient } from '../../../test/harness/inProcess';
-import { assignOrder, completeOrder, NEAR_PICKUP, requestWithdrawal, startBankTransfer } from './testing/scenarios';
-import { getBalance, getDriver, getOrder, listOfferResults } from '../orders/testing/storedData';
+import {
+  assignOrder,
+  completeOrder,
+  NEAR_PICKUP,
+  requestWithdrawal,
+  startBankTransfer,
+} from '../../../test/server/accountScenarios';
+import { getBalance, getDriver, getOrder, listOfferResults } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

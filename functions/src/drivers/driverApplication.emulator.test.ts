@@ -9,7 +9,7 @@ import {
   setUpEmulatorTests,
   type SignedInUser,
 } from '../../../test/harness';
-import { getDriver } from '../orders/testing/storedData';
+import { getDriver } from '../../../test/server/storedData';
 
 const ANSWERS: TrainingAnswers = { loading: 'b', proof: 'a', cash: 'c', failed_delivery: 'b', road_safety: 'c' };
 const FAILING_ANSWERS: TrainingAnswers = { ...ANSWERS, loading: 'a', cash: 'a' };

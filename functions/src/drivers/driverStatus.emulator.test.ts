@@ -10,14 +10,14 @@ import {
   setUpEmulatorTests,
   type SignedInUser,
 } from '../../../test/harness';
-import { assignOrder, finishJob, NEAR_PICKUP, roundToWholeUnits } from '../account/testing/scenarios';
+import { assignOrder, finishJob, NEAR_PICKUP, roundToWholeUnits } from '../../../test/server/accountScenarios';
 import {
   getDriver,
   getLocation,
   getOrder,
   listNotificationTypes,
   listOfferResults,
-} from '../orders/testing/storedData';
+} from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

@@ -21,7 +21,7 @@ import {
   startJob,
   STEP_COUNTS,
   submitAction,
-} from '../orders/testing/scenarios';
+} from '../../../test/server/orderScenarios';
 import {
   getBalance,
   getDriver,
@@ -33,7 +33,7 @@ import {
   listProofs,
   listStops,
   listWalletPostings,
-} from '../orders/testing/storedData';
+} from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

@@ -9,8 +9,8 @@ import {
   startJob,
   STEP_COUNTS,
   type JobFixture,
-} from '../orders/testing/scenarios';
-import { listLedgerPostings, listWalletPostings } from '../orders/testing/storedData';
+} from '../../../test/server/orderScenarios';
+import { listLedgerPostings, listWalletPostings } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

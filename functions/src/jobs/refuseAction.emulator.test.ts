@@ -17,8 +17,8 @@ import {
   startJob,
   STEP_COUNTS,
   submitAction,
-} from '../orders/testing/scenarios';
-import { getOrder, listLedgerPostings, listStops } from '../orders/testing/storedData';
+} from '../../../test/server/orderScenarios';
+import { getOrder, listLedgerPostings, listStops } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

@@ -20,7 +20,7 @@ import {
   INITIAL_BALANCE,
   listOutcomes,
   startJob,
-} from '../orders/testing/scenarios';
+} from '../../../test/server/orderScenarios';
 import {
   getBalance,
   getDriver,
@@ -30,7 +30,7 @@ import {
   listOfferResults,
   listOrders,
   listStops,
-} from '../orders/testing/storedData';
+} from '../../../test/server/storedData';
 import { advanceMatching } from './advanceMatching';
 import { getOfferLocks } from './matchingStore';
 

@@ -12,8 +12,13 @@ import {
   setUpEmulatorTests,
 } from '../../../test/harness';
 import { createInProcessClient, createTestServerContext } from '../../../test/harness/inProcess';
-import { acceptPendingOffer, createDriverAt, createFundedCustomer, INITIAL_BALANCE } from '../orders/testing/scenarios';
-import { getBalance, getOrder, listNotificationTypes, listOfferResults } from '../orders/testing/storedData';
+import {
+  acceptPendingOffer,
+  createDriverAt,
+  createFundedCustomer,
+  INITIAL_BALANCE,
+} from '../../../test/server/orderScenarios';
+import { getBalance, getOrder, listNotificationTypes, listOfferResults } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

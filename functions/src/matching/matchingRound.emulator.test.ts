@@ -17,14 +17,14 @@ import {
   createStops,
   declinePendingOffer,
   startJob,
-} from '../orders/testing/scenarios';
+} from '../../../test/server/orderScenarios';
 import {
   getOrder,
   getPendingOffer,
   listNotificationTypes,
   listOfferResults,
   listOffers,
-} from '../orders/testing/storedData';
+} from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

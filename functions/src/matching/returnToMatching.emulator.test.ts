@@ -10,7 +10,7 @@ import {
   startJob,
   STEP_COUNTS,
   type JobFixture,
-} from '../orders/testing/scenarios';
+} from '../../../test/server/orderScenarios';
 import {
   getBalance,
   getLocation,
@@ -20,7 +20,7 @@ import {
   listNotificationTypes,
   listOfferResults,
   listStops,
-} from '../orders/testing/storedData';
+} from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

@@ -6,8 +6,8 @@ import {
   runScheduledFunctions,
   setUpEmulatorTests,
 } from '../../../test/harness';
-import { createDriverAt, createFundedCustomer, startJob } from '../orders/testing/scenarios';
-import { getDriver, getLocation, listOfferResults } from '../orders/testing/storedData';
+import { createDriverAt, createFundedCustomer, startJob } from '../../../test/server/orderScenarios';
+import { getDriver, getLocation, listOfferResults } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

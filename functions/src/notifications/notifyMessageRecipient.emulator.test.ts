@@ -8,7 +8,7 @@ import {
   type SignedInUser,
 } from '../../../test/harness';
 import { createTestServerContext } from '../../../test/harness/inProcess';
-import { assignOrder, NEAR_PICKUP, sendChatMessage } from '../account/testing/scenarios';
+import { assignOrder, NEAR_PICKUP, sendChatMessage } from '../../../test/server/accountScenarios';
 import { notifyMessageRecipient } from './notifyMessageRecipient';
 
 setUpEmulatorTests();

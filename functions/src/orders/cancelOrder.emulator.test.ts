@@ -19,7 +19,7 @@ import {
   INITIAL_BALANCE,
   startJob,
   STEP_COUNTS,
-} from './testing/scenarios';
+} from '../../../test/server/orderScenarios';
 import {
   getBalance,
   getDriver,
@@ -29,7 +29,7 @@ import {
   listNotificationTypes,
   listOfferResults,
   listWalletPostings,
-} from './testing/storedData';
+} from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

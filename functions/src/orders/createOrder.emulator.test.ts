@@ -16,8 +16,8 @@ import {
   createStops,
   INITIAL_BALANCE,
   listOutcomes,
-} from './testing/scenarios';
-import { getBalance, getOrder, listOrders, listStops, listWalletPostings } from './testing/storedData';
+} from '../../../test/server/orderScenarios';
+import { getBalance, getOrder, listOrders, listStops, listWalletPostings } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

@@ -9,8 +9,8 @@ import {
   runScheduledFunctions,
   setUpEmulatorTests,
 } from '../../../test/harness';
-import { createFundedCustomer, performSteps, startJob, STEP_COUNTS } from './testing/scenarios';
-import { getOrder } from './testing/storedData';
+import { createFundedCustomer, performSteps, startJob, STEP_COUNTS } from '../../../test/server/orderScenarios';
+import { getOrder } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

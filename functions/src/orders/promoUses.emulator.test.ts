@@ -8,8 +8,8 @@ import {
   setUpEmulatorTests,
 } from '../../../test/harness';
 import { createInProcessClient } from '../../../test/harness/inProcess';
-import { createFundedCustomer, createOrderInput, listOutcomes } from './testing/scenarios';
-import { getOrder, getPromo, listOrders } from './testing/storedData';
+import { createFundedCustomer, createOrderInput, listOutcomes } from '../../../test/server/orderScenarios';
+import { getOrder, getPromo, listOrders } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

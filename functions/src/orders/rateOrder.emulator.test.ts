@@ -1,6 +1,6 @@
 import { createCustomer, getAdminContext, setUpEmulatorTests } from '../../../test/harness';
-import { startJob, STEP_COUNTS } from './testing/scenarios';
-import { getDriver, getOrder } from './testing/storedData';
+import { startJob, STEP_COUNTS } from '../../../test/server/orderScenarios';
+import { getDriver, getOrder } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

@@ -3,7 +3,7 @@ import { getFunctions } from 'firebase-admin/functions';
 import { z } from 'zod';
 import { declareTask, getTaskKey } from '../core/tasks';
 import { CloudTaskScheduler } from './CloudTaskScheduler';
-import { startMockServer } from './testing/startMockServer';
+import { startMockServer } from '../../../test/server/startMockServer';
 
 const QUEUE_PATH = 'projects/demo-oriole/locations/asia-southeast1/queues/expireOffer';
 const task = declareTask('expireOffer', z.object({ offerId: z.string() }));

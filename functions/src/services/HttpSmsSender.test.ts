@@ -1,5 +1,5 @@
 import { HttpSmsSender } from './HttpSmsSender';
-import { startMockServer } from './testing/startMockServer';
+import { startMockServer } from '../../../test/server/startMockServer';
 
 const message = { phone: '+6591234567', text: '你的 Oriole 驗證碼是 123456' };
 

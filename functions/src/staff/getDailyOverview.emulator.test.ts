@@ -11,8 +11,8 @@ import {
   setUpEmulatorTests,
   type SignedInUser,
 } from '../../../test/harness';
-import { assignOrder, completeOrder, finishJob, NEAR_PICKUP } from '../account/testing/scenarios';
-import { getOrder } from '../orders/testing/storedData';
+import { assignOrder, completeOrder, finishJob, NEAR_PICKUP } from '../../../test/server/accountScenarios';
+import { getOrder } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

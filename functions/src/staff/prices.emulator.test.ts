@@ -12,8 +12,8 @@ import {
   setUpEmulatorTests,
   type SignedInUser,
 } from '../../../test/harness';
-import { roundToWholeUnits } from '../account/testing/scenarios';
-import { getOrder } from '../orders/testing/storedData';
+import { roundToWholeUnits } from '../../../test/server/accountScenarios';
+import { getOrder } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

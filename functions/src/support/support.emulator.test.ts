@@ -9,7 +9,7 @@ import {
   setUpEmulatorTests,
   type SignedInUser,
 } from '../../../test/harness';
-import { getOrder, listNotificationTypes } from '../orders/testing/storedData';
+import { getOrder, listNotificationTypes } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

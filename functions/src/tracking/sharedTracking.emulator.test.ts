@@ -18,7 +18,7 @@ import {
   STEP_COUNTS,
   submitAction,
   type JobFixture,
-} from '../orders/testing/scenarios';
+} from '../../../test/server/orderScenarios';
 
 setUpEmulatorTests();
 

@@ -10,8 +10,13 @@ import {
   type SignedInUser,
 } from '../../../test/harness';
 import { createInProcessClient, createTestServerContext } from '../../../test/harness/inProcess';
-import { BANK_ACCOUNT, requestWithdrawal, roundToWholeUnits, startBankTransfer } from '../account/testing/scenarios';
-import { getBalance, listNotificationTypes } from '../orders/testing/storedData';
+import {
+  BANK_ACCOUNT,
+  requestWithdrawal,
+  roundToWholeUnits,
+  startBankTransfer,
+} from '../../../test/server/accountScenarios';
+import { getBalance, listNotificationTypes } from '../../../test/server/storedData';
 import { BankTransferTopUpProvider } from './BankTransferTopUpProvider';
 
 setUpEmulatorTests();

@@ -9,8 +9,8 @@ import {
   type SignedInUser,
 } from '../../../test/harness';
 import { createInProcessClient } from '../../../test/harness/inProcess';
-import { completeOrder, NEAR_PICKUP, requestWithdrawal } from '../account/testing/scenarios';
-import { getBalance, getDriver, listNotificationTypes } from '../orders/testing/storedData';
+import { completeOrder, NEAR_PICKUP, requestWithdrawal } from '../../../test/server/accountScenarios';
+import { getBalance, getDriver, listNotificationTypes } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
 

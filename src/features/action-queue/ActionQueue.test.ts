@@ -1,6 +1,6 @@
 import { applyJobAction, DomainError, SECOND_MS, type ErrorCode, type JobAction } from '@oriole/domain';
 import { createJobFixture } from '../../../test/fixtures/orders';
-import { FakePhone } from './testing/FakePhone';
+import { FakePhone } from '../../../test/phone/FakePhone';
 
 const SIGNATURE = { contentType: 'image/png', base64: 'c2lnbmF0dXJl' } as const;
 const ARRIVE_AT_PICKUP = { type: 'arrive', stopSeq: 0 } as const;

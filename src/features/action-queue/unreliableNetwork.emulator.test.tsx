@@ -2,11 +2,11 @@ import { createFunctionCaller, type CallFunction } from '@oriole/client/core';
 import { DomainError, type Job } from '@oriole/domain';
 import fc from 'fast-check';
 import { createJobAction } from '../../../dev/simulators/jobActions';
-import { createStops, startJob } from '../../../functions/src/orders/testing/scenarios';
-import { getOrder, listEvents, listProofs, listStops } from '../../../functions/src/orders/testing/storedData';
+import { createStops, startJob } from '../../../test/server/orderScenarios';
+import { getOrder, listEvents, listProofs, listStops } from '../../../test/server/storedData';
 import { sampleMarket } from '../../../test/fixtures/orders';
 import { connectClientApp, getServerTime, resetStack, setUpEmulatorTests, waitUntil } from '../../../test/harness';
-import { FakePhone } from './testing/FakePhone';
+import { FakePhone } from '../../../test/phone/FakePhone';
 
 const DROPOFF_COUNT = 9;
 const STEP_COUNT = 2 * (DROPOFF_COUNT + 1);

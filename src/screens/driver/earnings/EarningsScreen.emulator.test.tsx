@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createStops, startJob, STEP_COUNTS } from '../../../../functions/src/orders/testing/scenarios';
+import { createStops, startJob, STEP_COUNTS } from '../../../../test/server/orderScenarios';
 import { createDriver, setUpEmulatorTests } from '../../../../test/harness';
 import { press } from '../../../../test/phone/interactions';
 import { launchApp } from '../../../../test/phone/launchApp';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_IMAGES } from '../../../../dev/seed/sampleImages';
 import { createJobFixture } from '../../../../test/fixtures/orders';
 import { fillField, press } from '../../../../test/phone/interactions';
-import { advanceJob, renderJobScreen } from '../testing/renderJobScreen';
+import { advanceJob, renderJobScreen } from '../../../../test/phone/renderJobScreen';
 import { FailedDropoffScreen } from './FailedDropoffScreen';
 import { PickupConfirmationScreen } from './PickupConfirmationScreen';
 import { ProofCaptureScreen } from './ProofCaptureScreen';

@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { createStops, performSteps, startJob, STEP_COUNTS } from '../../../../functions/src/orders/testing/scenarios';
-import {
-  getOrder,
-  listLedgerPostings,
-  listProofs,
-  listStops,
-} from '../../../../functions/src/orders/testing/storedData';
+import { createStops, performSteps, startJob, STEP_COUNTS } from '../../../../test/server/orderScenarios';
+import { getOrder, listLedgerPostings, listProofs, listStops } from '../../../../test/server/storedData';
 import {
   createStaff,
   getAdminContext,
@@ -17,7 +12,12 @@ import {
 } from '../../../../test/harness';
 import { fillField, press } from '../../../../test/phone/interactions';
 import { launchApp } from '../../../../test/phone/launchApp';
-import { drawSignature, openProofCapture, reviewDriver, waitForOrderState } from '../testing/driverInteractions';
+import {
+  drawSignature,
+  openProofCapture,
+  reviewDriver,
+  waitForOrderState,
+} from '../../../../test/phone/driverInteractions';
 
 setUpEmulatorTests();
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createJobFixture } from '../../../../test/fixtures/orders';
 import { press } from '../../../../test/phone/interactions';
-import { advanceJob, renderJobScreen } from '../testing/renderJobScreen';
+import { advanceJob, renderJobScreen } from '../../../../test/phone/renderJobScreen';
 import { ActiveJobScreen } from './ActiveJobScreen';
 
 test('hands the current stop to the map app of the platform', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { cancelAsStaff, createStops, startJob, STEP_COUNTS } from '../../../../functions/src/orders/testing/scenarios';
-import { listEvents, listProofs } from '../../../../functions/src/orders/testing/storedData';
+import { cancelAsStaff, createStops, startJob, STEP_COUNTS } from '../../../../test/server/orderScenarios';
+import { listEvents, listProofs } from '../../../../test/server/storedData';
 import { createStaff, getAdminContext, listData, setUpEmulatorTests, waitUntil } from '../../../../test/harness';
 import { press } from '../../../../test/phone/interactions';
 import { launchApp, type TestPhone } from '../../../../test/phone/launchApp';
@@ -9,7 +9,7 @@ import {
   drawSignature,
   openProofCapture,
   waitForOrderState,
-} from '../testing/driverInteractions';
+} from '../../../../test/phone/driverInteractions';
 
 setUpEmulatorTests();
 

@@ -1,11 +1,11 @@
 import { IDLE_POSITION_INTERVAL_MS, JOB_POSITION_INTERVAL_MS } from '@oriole/domain';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createDriverAt, startJob } from '../../../../functions/src/orders/testing/scenarios';
-import { getDriver, getLocation } from '../../../../functions/src/orders/testing/storedData';
+import { createDriverAt, startJob } from '../../../../test/server/orderScenarios';
+import { getDriver, getLocation } from '../../../../test/server/storedData';
 import { createDriver, SAMPLE_PLACES, setUpEmulatorTests } from '../../../../test/harness';
 import { press } from '../../../../test/phone/interactions';
 import { launchApp } from '../../../../test/phone/launchApp';
-import { reviewDriver } from '../testing/driverInteractions';
+import { reviewDriver } from '../../../../test/phone/driverInteractions';
 
 const { lat, lng } = SAMPLE_PLACES.firstDropoff;
 

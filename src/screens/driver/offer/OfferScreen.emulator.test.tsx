@@ -7,8 +7,8 @@ import {
   performSteps,
   startJob,
   STEP_COUNTS,
-} from '../../../../functions/src/orders/testing/scenarios';
-import { listOfferResults } from '../../../../functions/src/orders/testing/storedData';
+} from '../../../../test/server/orderScenarios';
+import { listOfferResults } from '../../../../test/server/storedData';
 import { advanceClock, placeOrder, setUpEmulatorTests } from '../../../../test/harness';
 import { press } from '../../../../test/phone/interactions';
 import { launchApp } from '../../../../test/phone/launchApp';

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getDriver } from '../../../../functions/src/orders/testing/storedData';
+import { getDriver } from '../../../../test/server/storedData';
 import { createDriver, SAMPLE_IMAGES, setUpEmulatorTests } from '../../../../test/harness';
 import { fillField, press } from '../../../../test/phone/interactions';
 import { launchApp } from '../../../../test/phone/launchApp';
-import { reviewDriver } from '../testing/driverInteractions';
+import { reviewDriver } from '../../../../test/phone/driverInteractions';
 
 const CORRECT_ANSWERS = [
   'Release the job before pickup',

@@ -1,6 +1,6 @@
 import { DAY_MS, DomainError, HOUR_MS, MINUTE_MS } from '@oriole/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createDraftFixture, fillField, press, renderOptions } from '../testing/renderBooking';
+import { createDraftFixture, fillField, press, renderOptions } from '../../../../../test/phone/renderBooking';
 
 const draft = createDraftFixture();
 const findTotal = (total: string) => screen.findByRole('button', { name: `Total ${total}. Show the breakdown` });

@@ -1,6 +1,6 @@
 import { DomainError, HOUR_MS } from '@oriole/domain';
 import { act, screen } from '@testing-library/react-native';
-import { createDraftFixture, createRouteFixture, press, renderBooking } from '../testing/renderBooking';
+import { createDraftFixture, createRouteFixture, press, renderBooking } from '../../../../../test/phone/renderBooking';
 
 const threeDropoffs = createDraftFixture({}, [{}, {}, {}]);
 const listDropoffIds = ({ dropoffs }) => dropoffs.map(({ id }) => id);

@@ -7,7 +7,7 @@ import {
   press,
   renderBooking,
   TOWER,
-} from '../testing/renderBooking';
+} from '../../../../../test/phone/renderBooking';
 
 const pickupOnly = createDraftFixture({}, []);
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { CallFunction } from '@oriole/client/core';
 import { getNextJobStep, type Job } from '@oriole/domain';
-import { FakeImageFiles } from '../../../../dev/fakes/driver/FakeImageFiles';
-import { MemoryStorage } from '../../../../test/phone/MemoryStorage';
-import { ActionQueue } from '../ActionQueue';
-import { projectJob, withServerJob } from '../queueState';
-import { QueueStore } from '../QueueStore';
+import { FakeImageFiles } from '../../dev/fakes/driver/FakeImageFiles';
+import { MemoryStorage } from './MemoryStorage';
+import { ActionQueue } from '@/features/action-queue/ActionQueue';
+import { projectJob, withServerJob } from '@/features/action-queue/queueState';
+import { QueueStore } from '@/features/action-queue/QueueStore';
 
 /** A queue with its storage and files. `restart` keeps only those two, as killing the app does. */
 export class FakePhone {

@@ -9,9 +9,9 @@ import {
   SAMPLE_MARKET,
   SAMPLE_PLACES,
   type SignedInUser,
-} from '../../../../test/harness';
-import { acceptPendingOffer, performSteps, STEP_COUNTS, type JobFixture } from '../../orders/testing/scenarios';
-import { getOrder } from '../../orders/testing/storedData';
+} from '../harness';
+import { acceptPendingOffer, performSteps, STEP_COUNTS, type JobFixture } from './orderScenarios';
+import { getOrder } from './storedData';
 
 export const NEAR_PICKUP = offsetPosition(SAMPLE_PLACES.pickup, 400, 45);
 export const BANK_ACCOUNT = { bankName: 'Harbour Bank', accountName: 'Zelda Quill', accountNumber: '5550001234' };

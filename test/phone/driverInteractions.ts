@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { CallableInput } from '@oriole/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { SAMPLE_IMAGES } from '../../../../dev/seed/sampleImages';
-import { getOrder } from '../../../../functions/src/orders/testing/storedData';
-import { createStaff, waitUntil } from '../../../../test/harness';
-import { fillField, press } from '../../../../test/phone/interactions';
+import { SAMPLE_IMAGES } from '../../dev/seed/sampleImages';
+import { getOrder } from '../server/storedData';
+import { createStaff, waitUntil } from '../harness';
+import { fillField, press } from './interactions';
 
 const SIGNATURE_STROKE = [20, 90, 160].map((x) => ({ x, y: x / 2 }));
 

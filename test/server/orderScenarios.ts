@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getErrorCode, getNextJobStep, type Booking, type BookingStop, type JobAction } from '@oriole/domain';
-import type { DriverOptions } from '../../../../dev/seed/drivers';
-import { createJobAction } from '../../../../dev/simulators/jobActions';
+import type { DriverOptions } from '../../dev/seed/drivers';
+import { createJobAction } from '../../dev/simulators/jobActions';
 import {
   createBookingFixture,
   createCustomer,
@@ -15,8 +15,8 @@ import {
   SAMPLE_MARKET,
   SAMPLE_PLACES,
   type SignedInUser,
-} from '../../../../test/harness';
-import { readMarket } from '../../core';
+} from '../harness';
+import { readMarket } from '../../functions/src/core';
 import { getOrder, getPendingOffer, listStops } from './storedData';
 
 export const INITIAL_BALANCE = 100_000;

@@ -1,5 +1,5 @@
 import { getPromoId, getWalletId } from '@oriole/domain';
-import { getAdminContext, listData, requireData, SAMPLE_MARKET } from '../../../../test/harness';
+import { getAdminContext, listData, requireData, SAMPLE_MARKET } from '../harness';
 
 interface Identified {
   id: string;

@@ -2,15 +2,15 @@ import { sessionSlice } from '@oriole/client/core';
 import { collectionPaths, getWalletId, type CallableName, type SavedAddress } from '@oriole/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { CustomerNavigator } from '@/routes/CustomerNavigator';
-import { bookingSlice, selectMarketBooking } from '../../../../../packages/client/src/booking/bookingSlice';
-import type { BookingDraft } from '../../../../../packages/client/src/booking/draft';
-import { createRouteFixture, sampleCatalog, sampleMarket } from '../../../../../test/fixtures/orders';
-import { press } from '../../../../../test/phone/interactions';
-import { createOfflineServices, renderComponent } from '../../../../../test/phone/renderComponent';
+import { bookingSlice, selectMarketBooking } from '../../packages/client/src/booking/bookingSlice';
+import type { BookingDraft } from '../../packages/client/src/booking/draft';
+import { createRouteFixture, sampleCatalog, sampleMarket } from '../fixtures/orders';
+import { press } from './interactions';
+import { createOfflineServices, renderComponent } from './renderComponent';
 
-export { createDraftFixture } from '../../../../../test/fixtures/drafts';
-export { createBookingStopFixture, createRouteFixture } from '../../../../../test/fixtures/orders';
-export { fillField, press } from '../../../../../test/phone/interactions';
+export { createDraftFixture } from '../fixtures/drafts';
+export { createBookingStopFixture, createRouteFixture } from '../fixtures/orders';
+export { fillField, press } from './interactions';
 
 const marketId = sampleMarket.id;
 const USER = { id: 'customer', name: 'Mei Ling', phone: '+6581230001', role: 'customer', language: 'en', marketId };

@@ -2,10 +2,10 @@ import { createFormatters } from '@oriole/client/formatting';
 import { applyJobAction, getNextJobStep, type Driver, type Job } from '@oriole/domain';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import { createJobAction } from '../../../../dev/simulators/jobActions';
-import { sampleMarket, sampleVan } from '../../../../test/fixtures/orders';
-import { createOfflineServices, renderComponent } from '../../../../test/phone/renderComponent';
-import { DriverContext, type DriverContextValue } from '../DriverContext';
+import { createJobAction } from '../../dev/simulators/jobActions';
+import { sampleMarket, sampleVan } from '../fixtures/orders';
+import { createOfflineServices, renderComponent } from './renderComponent';
+import { DriverContext, type DriverContextValue } from '@/screens/driver/DriverContext';
 
 const Stack = createNativeStackNavigator();
 
