@@ -7,7 +7,7 @@ import { DATASET_FILES, DATASET_FORMAT_VERSION, readMetadata, writeMetadata } fr
 import { getBounds, isInBounds, isInServiceArea } from '../dataset/serviceArea';
 import { writeRoadGraph } from '../routing/roadGraph';
 import { collectEntries, listCityNames } from './addresses/collectEntries';
-import { createEntryTokeniser } from './addresses/createEntryTokeniser';
+import { createEntryTokenizer } from './addresses/createEntryTokenizer';
 import { createNeighbourhoodFinder } from './addresses/createNeighbourhoodFinder';
 import { writeAddressIndex, writeStreets } from './addresses/writeAddressIndex';
 import { numberNodes } from './roads/adjacency';
@@ -68,7 +68,7 @@ async function buildDatabase(sourceDirectory: string, sourceHash: string): Promi
   }
 
   const entries = collectEntries({ addresses, places: extract.places, segments, bounds });
-  const tokeniseEntry = createEntryTokeniser(entries, createNeighbourhoodFinder(extract.places, addresses));
+  const tokenizeEntry = createEntryTokenizer(entries, createNeighbourhoodFinder(extract.places, addresses));
 
   const database = new Database(':memory:');
   try {
@@ -76,7 +76,7 @@ async function buildDatabase(sourceDirectory: string, sourceHash: string): Promi
       const cityNames = listCityNames(extract.places);
       writeMetadata(database, { formatVersion: DATASET_FORMAT_VERSION, sourceHash, serviceArea, cityNames });
       writeRoadGraph(database, buildRoadGraph(segments, writeStreets(database, segments)));
-      writeAddressIndex(database, entries, tokeniseEntry);
+      writeAddressIndex(database, entries, tokenizeEntry);
     })();
     return database.serialize();
   } finally {

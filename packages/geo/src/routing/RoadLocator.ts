@@ -29,8 +29,8 @@ export class RoadLocator {
       if (hasFlag(this.graph, segment, SegmentFlag.NO_STOPPING)) {
         return Infinity;
       }
-      const isPenalised = hasFlag(this.graph, segment, SegmentFlag.BRIDGE | SegmentFlag.RESTRICTED);
-      return isPenalised ? BRIDGE_OR_RESTRICTED_PENALTY_M : 0;
+      const isPenalized = hasFlag(this.graph, segment, SegmentFlag.BRIDGE | SegmentFlag.RESTRICTED);
+      return isPenalized ? BRIDGE_OR_RESTRICTED_PENALTY_M : 0;
     });
   }
 

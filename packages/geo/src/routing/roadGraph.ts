@@ -52,7 +52,7 @@ export interface RoadGraph extends Hierarchy {
   segmentPointOffsets: Uint32Array;
   pointLngs: Int32Array;
   pointLats: Int32Array;
-  /** A serialised Flatbush R-tree of the segments' bounding boxes. */
+  /** A serialized Flatbush R-tree of the segments' bounding boxes. */
   segmentTree: Uint8Array;
 }
 

@@ -58,7 +58,10 @@ function selectDistinctMatches(matches: Match[]): Match[] {
     const isDuplicate = selected.some(
       (other) => isSameSite(match, other) && (!match.isNameMatched || getNameKey(match) === getNameKey(other)),
     );
-    if (!isDuplicate && selected.push(match) === MAX_RESULT_COUNT) {
+    if (!isDuplicate) {
+      selected.push(match);
+    }
+    if (selected.length === MAX_RESULT_COUNT) {
       break;
     }
   }

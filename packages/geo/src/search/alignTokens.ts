@@ -45,8 +45,8 @@ function listRuns(queryTokens: QueryToken[], fields: string[][]): TokenRun[] {
         while (getSimilarity(queryTokens[queryStart + length], fieldTokens[fieldStart + length]) > 0) {
           length++;
         }
-        const tokens = length > 0 ? queryTokens.slice(queryStart, queryStart + length) : undefined;
-        if (tokens) {
+        if (length > 0) {
+          const tokens = queryTokens.slice(queryStart, queryStart + length);
           const similarities = tokens.map((token, offset) => getSimilarity(token, fieldTokens[fieldStart + offset]));
           runs.push({ field, queryStart, fieldStart, similarities });
         }

@@ -1,6 +1,6 @@
 import { getDistanceM, type Coordinate, type Language, type Place } from '@oriole/domain';
 import type { AddressIndex } from './AddressIndex';
-import { EntryKind, formatEntry, localiseText } from './entry';
+import { EntryKind, formatEntry, localizeText } from './entry';
 
 /** Further away, an address would send the driver to the wrong door, and the street's name is more useful. */
 const MAX_ADDRESS_DISTANCE_M = 80;
@@ -20,7 +20,7 @@ export function describePoint(index: AddressIndex, point: Coordinate, streetId: 
     }))
     .sort((a, b) => a.distanceM - b.distanceM);
   const street = index.getStreetName(streetId);
-  const streetName = localiseText(street.name, street.nameZh, language);
+  const streetName = localizeText(street.name, street.nameZh, language);
 
   if (nearest && (nearest.distanceM <= MAX_ADDRESS_DISTANCE_M || !streetName)) {
     return { ...formatEntry(nearest.entry, language, false), lat, lng };

@@ -1,5 +1,5 @@
 import { TEXT_LIMITS, type Coordinate, type Language, type Place } from '@oriole/domain';
-import { toSimplifiedChinese } from './normaliseText';
+import { toSimplifiedChinese } from './normalizeText';
 
 export const EntryKind = {
   /** A row of the address file. */
@@ -37,7 +37,7 @@ export function decodeTokenFields(text: string): string[][] {
 }
 
 /** Falls back to the other language where the data has no text in the user's. */
-export function localiseText(english: string, chinese: string, language: Language): string {
+export function localizeText(english: string, chinese: string, language: Language): string {
   if (language === 'en') {
     return english || chinese;
   }
@@ -45,9 +45,9 @@ export function localiseText(english: string, chinese: string, language: Languag
 }
 
 export function formatEntry(entry: Entry, language: Language, isNameFirst: boolean): Place {
-  const name = localiseText(entry.name, entry.nameZh, language);
-  const address = localiseText(entry.address, entry.addressZh, language);
-  const district = localiseText(entry.district, entry.districtZh, language);
+  const name = localizeText(entry.name, entry.nameZh, language);
+  const address = localizeText(entry.address, entry.addressZh, language);
+  const district = localizeText(entry.district, entry.districtZh, language);
   const lines = isNameFirst || entry.kind !== EntryKind.ADDRESS ? [name, address] : [address, name];
   const [title = '', ...details] = new Set(lines.filter(Boolean));
   const isDistrictRepeated = [title, ...details].some((line) => line === district || line.endsWith(`, ${district}`));

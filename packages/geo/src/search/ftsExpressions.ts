@@ -1,7 +1,7 @@
 import type { AddressIndex } from './AddressIndex';
 import type { Query, QueryToken } from './resolveQuery';
 import { findHanCorrections } from './spelling';
-import { getWholeNameTerm, isHanToken } from './tokenise';
+import { getWholeNameTerm, isHanToken } from './tokenize';
 
 /** An FTS5 expression, or null for one that is known to match nothing. */
 export type FtsExpression = string | null;

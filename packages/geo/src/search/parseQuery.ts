@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from '@oriole/domain';
-import { normaliseText } from './normaliseText';
-import { splitTokens, tokenise } from './tokenise';
+import { normalizeText } from './normalizeText';
+import { splitTokens, tokenize } from './tokenize';
 
 export interface ParsedToken {
   text: string;
@@ -46,15 +46,15 @@ const OPTIONAL_HAN_WORDS = [
 
 /** `cityNames` become optional words, so that a new city needs no change here. */
 export function createQueryParser(cityNames: string[]): (query: string) => ParsedToken[] {
-  const cityPatterns = cityNames.map((name) => splitTokens(normaliseText(name)).join('\\W*')).filter(Boolean);
+  const cityPatterns = cityNames.map((name) => splitTokens(normalizeText(name)).join('\\W*')).filter(Boolean);
   const words = [...OPTIONAL_WORDS, ...OPTIONAL_HAN_WORDS, ...cityPatterns].join('|');
   const optionalPattern = new RegExp(`((?<![a-z])(?:${words})(?![a-z]))`, 'u');
 
   return (query) => {
-    const normalisedQuery = normaliseText(query.slice(0, TEXT_LIMITS.searchQuery)).replace(/\s+/g, ' ');
-    const strippedQuery = IGNORED_PATTERNS.reduce((text, pattern) => text.replace(pattern, ' '), normalisedQuery);
+    const normalizedQuery = normalizeText(query.slice(0, TEXT_LIMITS.searchQuery)).replace(/\s+/g, ' ');
+    const strippedQuery = IGNORED_PATTERNS.reduce((text, pattern) => text.replace(pattern, ' '), normalizedQuery);
     // A shop may be called "Level 33" or "Room 18".
-    const text = splitTokens(strippedQuery).length > 0 ? strippedQuery : normalisedQuery;
+    const text = splitTokens(strippedQuery).length > 0 ? strippedQuery : normalizedQuery;
 
     // split() puts the captured matches at the odd indexes.
     const tokens = text
@@ -75,7 +75,7 @@ export function createQueryParser(cityNames: string[]): (query: string) => Parse
 
 function parsePart(part: string, isOptional: boolean): ParsedToken[] {
   return part.split(/[\s,;()]/).flatMap((chunk, chunkIndex) =>
-    tokenise(chunk).map((text, index) => ({
+    tokenize(chunk).map((text, index) => ({
       text,
       isOptional,
       isAfterSeparator: chunkIndex > 0 && index === 0,

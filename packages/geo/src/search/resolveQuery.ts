@@ -1,7 +1,7 @@
 import type { AddressIndex } from './AddressIndex';
 import type { ParsedToken } from './parseQuery';
 import { findCorrections } from './spelling';
-import { isHanToken, isNumberToken, listIndexTerms } from './tokenise';
+import { isHanToken, isNumberToken, listIndexTerms } from './tokenize';
 
 export interface QueryToken extends ParsedToken {
   /** How much the token narrows the search. Leaving it unmatched lowers a score by this much. */

@@ -47,7 +47,7 @@ const NO_FIELD_MATCH: FieldMatch = { coverage: 0, wholeWeight: 0 };
 
 export function scoreCandidate(queryTokens: QueryToken[], candidate: Candidate): Match {
   const fields = decodeTokenFields(candidate.tokens);
-  const allRuns = alignTokens(queryTokens, fields).map((run) => summariseRun(queryTokens, run));
+  const allRuns = alignTokens(queryTokens, fields).map((run) => summarizeRun(queryTokens, run));
   // A lone "Singapore" is the country at the end of an address, even if the building's name has that word too.
   const runs = allRuns.filter((run) => run.requiredCount > 0);
   const requiredTokens = queryTokens.filter((token) => !token.isOptional);
@@ -85,7 +85,7 @@ export function scoreCandidate(queryTokens: QueryToken[], candidate: Candidate):
   };
 }
 
-function summariseRun(queryTokens: QueryToken[], { field, queryStart, similarities }: TokenRun): RunSummary {
+function summarizeRun(queryTokens: QueryToken[], { field, queryStart, similarities }: TokenRun): RunSummary {
   const summary = {
     field,
     tokenCount: similarities.length,

@@ -1,7 +1,7 @@
 import { expandAbbreviation } from './abbreviations';
 import type { AddressIndex } from './AddressIndex';
 import type { ParsedToken } from './parseQuery';
-import { isWordToken } from './tokenise';
+import { isWordToken } from './tokenize';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const MIN_CORRECTED_LENGTH = 3;

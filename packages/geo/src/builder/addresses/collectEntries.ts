@@ -8,7 +8,7 @@ import { getBilingualName, type BilingualName } from '../sources/osmNames';
 import type { AddressRow } from '../sources/readAddresses';
 import type { OsmPlace } from '../sources/readOsmExtract';
 import { expandNumberRanges, listNamelessRows } from './derivedAddresses';
-import { categorisePlace, isStation } from './placeCategories';
+import { categorizePlace, isStation } from './placeCategories';
 
 interface EntrySources {
   addresses: AddressRow[];
@@ -65,7 +65,7 @@ function createAddressFinder(addresses: AddressRow[]): (point: Coordinate) => Ad
 
 function listPlaces(places: OsmPlace[]): NamedFeature[] {
   return places.flatMap(({ tags, lat, lng }) => {
-    const category = categorisePlace(tags);
+    const category = categorizePlace(tags);
     const names = getBilingualName(tags);
     const hasLetter = /\p{L}/u.test(names.name + names.nameZh);
     return category && hasLetter

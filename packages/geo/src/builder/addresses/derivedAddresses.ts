@@ -1,5 +1,5 @@
 import type { AddressRow } from '../sources/readAddresses';
-import { splitLocality } from './createEntryTokeniser';
+import { splitLocality } from './createEntryTokenizer';
 
 const NUMBER_RANGE_PATTERN = /^(\d+)[A-Z]?-(\d+)[A-Z]?(?= )/;
 

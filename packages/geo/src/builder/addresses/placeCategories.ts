@@ -18,7 +18,7 @@ export function isStation(tags: OsmTags): boolean {
 }
 
 /** Returns null for a named feature that nobody delivers to, such as a river or a bus stop. */
-export function categorisePlace(tags: OsmTags): Pick<Entry, 'kind' | 'prominence'> | null {
+export function categorizePlace(tags: OsmTags): Pick<Entry, 'kind' | 'prominence'> | null {
   if (tags.place) {
     return { kind: EntryKind.AREA, prominence: DISTRICT_TYPES.includes(tags.place) ? 3 : 1 };
   }

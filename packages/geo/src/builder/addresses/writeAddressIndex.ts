@@ -1,11 +1,11 @@
 import type { Database } from 'better-sqlite3';
 import { encodeTokenFields, EntryKind, Field, type Entry } from '../../search/entry';
 import { COARSE_CELL_DEGREES, FINE_CELL_DEGREES, getCell, getCellTerm } from '../../search/grid';
-import { getWholeNameTerm, listIndexTerms } from '../../search/tokenise';
+import { getWholeNameTerm, listIndexTerms } from '../../search/tokenize';
 import type { RoadSegment } from '../roads/splitRoads';
-import type { EntryTokens } from './createEntryTokeniser';
+import type { EntryTokens } from './createEntryTokenizer';
 
-interface TokenisedEntry {
+interface TokenizedEntry {
   entry: Entry;
   tokens: string;
   terms: string;
@@ -15,7 +15,7 @@ interface TokenisedEntry {
 /** Keeps the shops of a street, whose names are short, from displacing the street itself. */
 const ORDINARY_PLACE_EXTRA_LENGTH = 3;
 
-// Terms arrive already tokenised, and ranking uses `entries.tokens`, so FTS5 stores neither text nor positions.
+// Terms arrive already tokenized, and ranking uses `entries.tokens`, so FTS5 stores neither text nor positions.
 // FTS5 seeks to a page and then scans it, so small pages make the intersection of frequent terms far faster.
 const CREATE_TABLES = `
   CREATE TABLE entries (
@@ -40,13 +40,13 @@ const FINISH_TABLES = `
 export function writeAddressIndex(
   database: Database,
   entries: Entry[],
-  tokeniseEntry: (entry: Entry) => EntryTokens,
+  tokenizeEntry: (entry: Entry) => EntryTokens,
 ): void {
   database.exec(CREATE_TABLES);
   const insertEntry = database.prepare('INSERT INTO entries VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const insertTerms = database.prepare('INSERT INTO staged_terms VALUES (?, ?)');
 
-  sortByProbability(tokeniseEntries(entries, tokeniseEntry)).forEach(({ entry, tokens, terms }, index) => {
+  sortByProbability(tokenizeEntries(entries, tokenizeEntry)).forEach(({ entry, tokens, terms }, index) => {
     const { kind, prominence, lat, lng, name, nameZh, address, addressZh, district, districtZh, postcode } = entry;
     const id = index + 1;
     const texts = [name, nameZh, address, addressZh, district, districtZh, postcode];
@@ -69,9 +69,9 @@ export function writeStreets(database: Database, segments: RoadSegment[]): numbe
   });
 }
 
-function tokeniseEntries(entries: Entry[], tokeniseEntry: (entry: Entry) => EntryTokens): TokenisedEntry[] {
+function tokenizeEntries(entries: Entry[], tokenizeEntry: (entry: Entry) => EntryTokens): TokenizedEntry[] {
   return entries.map((entry) => {
-    const { fields, chineseAddressTokens } = tokeniseEntry(entry);
+    const { fields, chineseAddressTokens } = tokenizeEntry(entry);
     const terms = [...fields, chineseAddressTokens].map((tokens) => listIndexTerms(tokens).join(' '));
     const names = [fields[Field.NAME]!, fields[Field.NAME_ZH]!].filter((tokens) => tokens.length > 0);
     const titleFields =
@@ -86,8 +86,8 @@ function tokeniseEntries(entries: Entry[], tokeniseEntry: (entry: Entry) => Entr
 }
 
 /** A search reads only its first matches. Of the entries that contain a query, the short ones match it best. */
-function sortByProbability(entries: TokenisedEntry[]): TokenisedEntry[] {
-  const getSortKey = ({ entry, titleLength }: TokenisedEntry): number => {
+function sortByProbability(entries: TokenizedEntry[]): TokenizedEntry[] {
+  const getSortKey = ({ entry, titleLength }: TokenizedEntry): number => {
     const isOrdinaryPlace = entry.kind === EntryKind.PLACE && entry.prominence === 0;
     return titleLength + (isOrdinaryPlace ? ORDINARY_PLACE_EXTRA_LENGTH : -entry.prominence);
   };

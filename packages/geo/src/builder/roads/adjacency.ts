@@ -62,3 +62,7 @@ export function createAdjacency(nodeCount: number, pairs: [node: number, value: 
   }
   return { offsets, values };
 }
+
+export function listAdjacentValues({ offsets, values }: Adjacency, node: number): Uint32Array {
+  return values.subarray(offsets[node], offsets[node + 1]);
+}

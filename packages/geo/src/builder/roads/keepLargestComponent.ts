@@ -1,4 +1,4 @@
-import { createAdjacency, listEdges, type Adjacency, type RoadNetwork } from './adjacency';
+import { createAdjacency, listAdjacentValues, listEdges, type Adjacency, type RoadNetwork } from './adjacency';
 import type { RoadSegment } from './splitRoads';
 
 const UNASSIGNED = -1;
@@ -27,10 +27,7 @@ export function keepLargestComponent({ nodeCount, segments }: RoadNetwork): Road
     componentRoots[root] = root;
     const members = [root];
     for (const node of members) {
-      for (const neighbour of predecessors.values.subarray(
-        predecessors.offsets[node],
-        predecessors.offsets[node + 1],
-      )) {
+      for (const neighbour of listAdjacentValues(predecessors, node)) {
         if (componentRoots[neighbour] === UNASSIGNED) {
           componentRoots[neighbour] = root;
           members.push(neighbour);

@@ -61,7 +61,10 @@ function findJunctionIds(roads: Road[]): Set<number> {
   const junctionIds = new Set<number>();
   for (const { nodeIds } of roads) {
     for (const id of nodeIds) {
-      (seenIds.has(id) ? junctionIds : seenIds).add(id);
+      if (seenIds.has(id)) {
+        junctionIds.add(id);
+      }
+      seenIds.add(id);
     }
   }
   return junctionIds;

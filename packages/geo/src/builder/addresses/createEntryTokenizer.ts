@@ -1,7 +1,7 @@
 import type { Coordinate } from '@oriole/domain';
 import { EntryKind, type Entry } from '../../search/entry';
-import { normaliseText } from '../../search/normaliseText';
-import { tokenise } from '../../search/tokenise';
+import { normalizeText } from '../../search/normalizeText';
+import { tokenize } from '../../search/tokenize';
 
 export interface EntryTokens {
   /** In the order of `Field`. */
@@ -10,15 +10,15 @@ export interface EntryTokens {
   chineseAddressTokens: string[];
 }
 
-export function createEntryTokeniser(
+export function createEntryTokenizer(
   entries: Entry[],
   findNeighbourhoods: (point: Coordinate) => string[],
 ): (entry: Entry) => EntryTokens {
   const chineseLocalities = findChineseLocalities(entries);
   const areaTokens = new Map<string, string[]>();
 
-  function tokeniseArea(areaName: string): string[] {
-    const tokens = areaTokens.get(areaName) ?? tokeniseField(areaName);
+  function tokenizeArea(areaName: string): string[] {
+    const tokens = areaTokens.get(areaName) ?? tokenizeField(areaName);
     areaTokens.set(areaName, tokens);
     return tokens;
   }
@@ -29,22 +29,22 @@ export function createEntryTokeniser(
     const hasLocalityZh = localityZh !== '' && entry.addressZh.startsWith(localityZh);
     const streetAddressZh = hasLocalityZh ? entry.addressZh.slice(localityZh.length) : entry.addressZh;
 
-    const names = [entry.name, entry.nameZh].map(tokeniseField);
-    const addresses = [streetAddress, streetAddressZh].map(tokeniseField);
+    const names = [entry.name, entry.nameZh].map(tokenizeField);
+    const addresses = [streetAddress, streetAddressZh].map(tokenizeField);
     const neighbourhoods = entry.kind === EntryKind.AREA ? [] : findNeighbourhoods(entry);
     const areaNames = [entry.district, entry.districtZh, locality, hasLocalityZh ? localityZh : '', ...neighbourhoods];
-    const areas = [...new Set(areaNames)].filter(Boolean).map(tokeniseArea);
+    const areas = [...new Set(areaNames)].filter(Boolean).map(tokenizeArea);
     // A borrowed address is only context, so that a search for that address finds its own row.
     const fields =
       entry.kind === EntryKind.ADDRESS
-        ? [...names, ...addresses, tokeniseField(entry.postcode), ...areas]
+        ? [...names, ...addresses, tokenizeField(entry.postcode), ...areas]
         : [...names, [], [], [], ...addresses.map(removeHouseNumber), ...areas];
-    return { fields, chineseAddressTokens: hasLocalityZh ? tokeniseField(entry.addressZh) : [] };
+    return { fields, chineseAddressTokens: hasLocalityZh ? tokenizeField(entry.addressZh) : [] };
   };
 }
 
-function tokeniseField(text: string): string[] {
-  return text ? tokenise(normaliseText(text)) : [];
+function tokenizeField(text: string): string[] {
+  return text ? tokenize(normalizeText(text)) : [];
 }
 
 function removeHouseNumber(tokens: string[]): string[] {

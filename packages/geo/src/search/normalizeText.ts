@@ -16,7 +16,7 @@ export function toSimplifiedChinese(text: string): string {
 }
 
 /** Removes the differences that never distinguish two addresses: case, width, accents, script and numerals. */
-export function normaliseText(text: string): string {
+export function normalizeText(text: string): string {
   return text
     .replace(/['’‘`´]/g, '')
     .normalize('NFKD')

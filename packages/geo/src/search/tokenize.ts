@@ -6,15 +6,15 @@ const TOKEN_PATTERN = /\d+(?:[段巷弄]|(?:st|nd|rd|th)\b)?|\p{Script=Han}|[^\P
 /** 76之3號, 76號之3 and 76-3 are the same house number. */
 const HOUSE_NUMBER_MARKER_PATTERN = /(?<=\d[a-z]?)(?:号之|号|之)/g;
 
-/** Splits text from `normaliseText`, and leaves abbreviations as they were typed. */
-export function splitTokens(normalisedText: string): string[] {
-  return normalisedText.replace(HOUSE_NUMBER_MARKER_PATTERN, ' ').match(TOKEN_PATTERN) ?? [];
+/** Splits text from `normalizeText`, and leaves abbreviations as they were typed. */
+export function splitTokens(normalizedText: string): string[] {
+  return normalizedText.replace(HOUSE_NUMBER_MARKER_PATTERN, ' ').match(TOKEN_PATTERN) ?? [];
 }
 
 /** Entries and queries both go through this function, so equal tokens mean equal text. */
-export function tokenise(normalisedText: string): string[] {
+export function tokenize(normalizedText: string): string[] {
   // "MRT Station" expands to "station station".
-  return splitTokens(normalisedText)
+  return splitTokens(normalizedText)
     .flatMap(expandAbbreviation)
     .filter((token, index, tokens) => token !== 'station' || tokens[index - 1] !== token);
 }
