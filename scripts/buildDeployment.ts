@@ -3,7 +3,9 @@ import path from 'node:path';
 import { LAUNCH_MARKETS } from '@oriole/domain';
 import { parseSettings, serverSettingsSchema } from '../functions/src/settings';
 import { packageFunctions } from './deployment/packageFunctions';
-import { reportFailure, ROOT_DIRECTORY, runCommand } from './deployment/runCommand';
+import { reportFailure } from './common/reportFailure';
+import { ROOT_DIRECTORY } from './common/rootDirectory';
+import { runCommand } from './common/runCommand';
 import { buildLaunchMarkets } from './markets/buildLaunchMarkets';
 import { GEODATA_DIRECTORY } from './markets/marketPaths';
 

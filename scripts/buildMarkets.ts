@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { marketDefinitionSchema } from '@oriole/domain';
+import { reportFailure } from './common/reportFailure';
 import { buildLaunchMarkets, buildMarket } from './markets/buildLaunchMarkets';
 
 /** `--definition <market.json>` also builds that market, from the source files in the definition's directory. */
@@ -18,7 +19,4 @@ async function buildMarkets(): Promise<void> {
   await buildLaunchMarkets();
 }
 
-buildMarkets().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+buildMarkets().catch(reportFailure);

@@ -3,7 +3,9 @@ import path from 'node:path';
 import { build } from 'esbuild';
 import { createFunctionsBuildOptions } from './deployment/functionsBundle';
 import { FUNCTIONS_ENTRY_PATH } from './deployment/packageFunctions';
-import { reportFailure, ROOT_DIRECTORY, runCommand } from './deployment/runCommand';
+import { reportFailure } from './common/reportFailure';
+import { ROOT_DIRECTORY } from './common/rootDirectory';
+import { runCommand } from './common/runCommand';
 import { buildLaunchMarkets } from './markets/buildLaunchMarkets';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundle-check');

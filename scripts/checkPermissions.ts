@@ -1,7 +1,9 @@
 import { copyFileSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { reportFailure, ROOT_DIRECTORY, runCommand } from './deployment/runCommand';
+import { reportFailure } from './common/reportFailure';
+import { ROOT_DIRECTORY } from './common/rootDirectory';
+import { runCommand } from './common/runCommand';
 import { listPermissionDifferences } from './permissions/expectedPermissions';
 import { readNativePermissions } from './permissions/nativePermissions';
 

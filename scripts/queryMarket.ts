@@ -1,5 +1,6 @@
 import { createInterface } from 'node:readline';
 import { createMarketDatasets } from '@oriole/geo';
+import { reportFailure } from './common/reportFailure';
 import { answerRequest } from './markets/answerRequest';
 import { MARKETS_DIRECTORY } from './markets/marketPaths';
 
@@ -15,7 +16,4 @@ async function queryMarket(marketId: string | undefined): Promise<void> {
   }
 }
 
-queryMarket(process.argv[2]).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+queryMarket(process.argv[2]).catch(reportFailure);

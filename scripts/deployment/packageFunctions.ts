@@ -4,7 +4,8 @@ import { DATASET_FILES } from '@oriole/geo';
 import { build } from 'esbuild';
 import { MARKETS_DIRECTORY } from '../markets/marketPaths';
 import { createFunctionsBuildOptions, EXTERNAL_PACKAGES } from './functionsBundle';
-import { ROOT_DIRECTORY, runCommand } from './runCommand';
+import { ROOT_DIRECTORY } from '../common/rootDirectory';
+import { runCommand } from '../common/runCommand';
 
 export const FUNCTIONS_ENTRY_PATH = path.join(ROOT_DIRECTORY, 'functions/src/index.ts');
 

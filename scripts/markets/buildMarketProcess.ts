@@ -1,9 +1,7 @@
 // The entry point of the processes that buildLaunchMarkets starts.
+import { reportFailure } from '../common/reportFailure';
 import { buildMarket } from './buildLaunchMarkets';
 
 const [marketId, sourceDirectory] = process.argv.slice(2);
 
-buildMarket(marketId!, sourceDirectory!).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+buildMarket(marketId!, sourceDirectory!).catch(reportFailure);

@@ -1,6 +1,5 @@
 import path from 'node:path';
-
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+import { ROOT_DIRECTORY } from '../common/rootDirectory';
 
 /** Holds one dataset directory per market id. */
 export const MARKETS_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/markets');

@@ -3,6 +3,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createCollections, type ServerContext } from '../../functions/src/core';
+import { reportFailure } from '../common/reportFailure';
 
 export type OperatorContext = Pick<ServerContext, 'firestore' | 'auth' | 'collections'>;
 
@@ -30,8 +31,5 @@ async function executeCommand(usage: string, command: OperatorCommand): Promise<
 
 /** Runs `command` on the project that `--project` names. There is no default, so that none is changed by accident. */
 export function runOperatorCommand(usage: string, command: OperatorCommand): void {
-  executeCommand(usage, command).then(console.log, (error: Error) => {
-    console.error(error.message);
-    process.exitCode = 1;
-  });
+  executeCommand(usage, command).then(console.log, reportFailure);
 }

@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
-import { ROOT_DIRECTORY } from '../deployment/runCommand';
+import { ROOT_DIRECTORY } from '../common/rootDirectory';
 import type { DeclaredPermissions } from './expectedPermissions';
 
 interface ExpoModules {

@@ -1,7 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import path from 'node:path';
-
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+import { ROOT_DIRECTORY } from './rootDirectory';
 
 interface CommandOptions {
   cwd?: string;
@@ -14,9 +12,4 @@ export function runCommand(command: string, args: string[], { cwd = ROOT_DIRECTO
   if (status !== 0) {
     throw new Error(`${command} ${args.join(' ')} exited with status ${status}`);
   }
-}
-
-export function reportFailure(error: Error): void {
-  console.error(error.message);
-  process.exitCode = 1;
 }
