@@ -11,6 +11,7 @@ import {
 } from '@oriole/domain';
 import { readMarketCatalog } from '../../functions/src/core/marketCatalog';
 import { getAdminContext } from '../stack/adminContext';
+import { DEFAULT_BOOKING_OPTIONS } from './defaultBookingOptions';
 import { marketDatasets, SAMPLE_MARKET } from './markets';
 import { SAMPLE_PLACES } from './samplePlaces';
 import type { SignedInUser } from './users';
@@ -37,18 +38,9 @@ export function createStopFixture(
 /** By default a van for now in the sample market, with one drop-off and wallet payment. */
 export function createBookingFixture(overrides: Partial<Booking> = {}): Booking {
   return {
+    ...DEFAULT_BOOKING_OPTIONS,
     marketId: SAMPLE_MARKET.id,
-    vehicleTypeId: 'van',
-    category: 'parcels',
     stops: [createStopFixture(SAMPLE_PLACES.pickup), createStopFixture(SAMPLE_PLACES.firstDropoff)],
-    scheduledAt: null,
-    podRequired: false,
-    paymentMethod: 'wallet',
-    promoCode: null,
-    hours: null,
-    pet: null,
-    purchaseRequest: null,
-    moving: null,
     ...overrides,
   };
 }

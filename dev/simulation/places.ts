@@ -1,4 +1,5 @@
-import { DomainError, type Coordinate, type Place } from '@oriole/domain';
+import type { Coordinate, Place } from '@oriole/domain';
+import { findStopPlace } from '../seed/findStopPlace';
 import { marketDatasets } from '../seed/markets';
 import type { Random } from './Random';
 
@@ -13,13 +14,9 @@ export function pickPlace(random: Random, marketId: string): Place {
     random.getInteger(Math.ceil(min * COORDINATE_SCALE), Math.floor(max * COORDINATE_SCALE)) / COORDINATE_SCALE;
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
     const point: Coordinate = { lat: pickBetween(south, north), lng: pickBetween(west, east) };
-    try {
-      return dataset.reverseGeocode(point, 'en');
-    } catch (error) {
-      // Water, or too far from a road.
-      if (!(error instanceof DomainError)) {
-        throw error;
-      }
+    const place = findStopPlace(dataset, point);
+    if (place) {
+      return place;
     }
   }
   throw new Error(`market ${marketId} has no stop in ${MAX_ATTEMPT_COUNT} random points`);

@@ -1,4 +1,5 @@
-import { DomainError, type Coordinate, type Place } from '@oriole/domain';
+import type { Coordinate, Place } from '@oriole/domain';
+import { findStopPlace } from '../seed/findStopPlace';
 import { marketDatasets } from '../seed/markets';
 import { offsetPosition } from '../seed/samplePlaces';
 
@@ -9,13 +10,9 @@ export function findNearbyPlace(marketId: string, center: Coordinate, radiusM: n
   const dataset = marketDatasets.getDataset(marketId);
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
     const point = offsetPosition(center, (radiusM * (1 + Math.random())) / 2, Math.random() * 360);
-    try {
-      return dataset.reverseGeocode(point, 'en');
-    } catch (error) {
-      // Water, or outside the service area.
-      if (!(error instanceof DomainError)) {
-        throw error;
-      }
+    const place = findStopPlace(dataset, point);
+    if (place) {
+      return place;
     }
   }
   throw new Error(`market ${marketId} has no road within ${radiusM} m of ${center.lat}, ${center.lng}`);
