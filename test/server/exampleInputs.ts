@@ -29,7 +29,7 @@ const promo = {
 export const EXAMPLE_INPUTS: { [Name in CallableName]: CallableInput<Name> } = {
   getServerTime: {},
   requestCode: { phone, language: 'en' },
-  verifyCode: { phone, code: '123456', language: 'en' },
+  verifyCode: { phone, code: '123456', language: 'en', requestId: randomUUID() },
   selectRole: { role: 'customer', name: 'Mei' },
   getDeletionSummary: {},
   deleteAccount: {},

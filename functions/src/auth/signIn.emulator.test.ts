@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   createMarketCatalog,
   HOUR_MS,
@@ -224,4 +225,44 @@ describe('verifyCode', () => {
     expect(checkedErrors.map(({ details }) => details.attemptsLeft).sort()).toEqual([1, 2, 3, 4]);
     await expect(api.verifyCode({ phone, code })).rejects.toMatchObject({ code: 'sign_in_locked' });
   }, 120_000);
+});
+
+describe('a code that was used with a requestId', () => {
+  const requestId = randomUUID();
+  let code: string;
+  let firstToken: string;
+
+  beforeEach(async () => {
+    code = await sendCode();
+    firstToken = (await api.verifyCode({ phone, code, requestId })).token;
+  });
+
+  test('signs the same user in when that request is repeated', async () => {
+    const { token } = await api.verifyCode({ phone, code, requestId });
+
+    expect(decodeTokenClaims(token).uid).toBe((await exchangeCustomToken(firstToken)).userId);
+  });
+
+  test.each([
+    ['another requestId', { requestId: randomUUID() }],
+    ['no requestId', {}],
+  ])('is refused with %s', async (_name, request) => {
+    await expect(api.verifyCode({ phone, code, ...request })).rejects.toMatchObject({ code: 'invalid_code' });
+  });
+
+  test('is still checked when that request is repeated', async () => {
+    const retry = api.verifyCode({ phone, code: getWrongCode(code), requestId });
+
+    await expect(retry).rejects.toMatchObject({ code: 'invalid_code' });
+  });
+
+  test('still expires after 5 minutes', async () => {
+    await advanceClock(SIGN_IN_CODE_LIFETIME_MS);
+
+    await expect(api.verifyCode({ phone, code, requestId })).rejects.toMatchObject({ code: 'invalid_code' });
+  });
+
+  test('does not delay the next sign-in', async () => {
+    await expect(signIn()).resolves.toHaveProperty('userId');
+  });
 });

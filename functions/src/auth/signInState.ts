@@ -11,6 +11,8 @@ export interface SignInState {
   /** Failures since the last sign-in or lockout. A new code does not reset it. */
   failureCount: number;
   lockedUntil: EpochMs | null;
+  /** The keyed hash of the `requestId` that used the code. Absent while the code is unused. */
+  requestIdHash?: string;
 }
 
 export function getSignInStateReference(

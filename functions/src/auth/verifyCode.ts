@@ -9,7 +9,7 @@ import {
   type User,
 } from '@oriole/domain';
 import type { Transaction } from 'firebase-admin/firestore';
-import { listData, type CallableRequest, type ServerContext } from '../core';
+import { hashWithSecret, listData, type CallableRequest, type ServerContext } from '../core';
 import { parseSignInPhone, selectFirstMarketId } from './signInPhone';
 import {
   createLockoutError,
@@ -22,6 +22,10 @@ import { createSignInToken, queryActiveUserByPhone } from './users';
 
 function isCodeValid({ codeHash, expiresAt }: SignInState, typedCodeHash: string, now: EpochMs): boolean {
   return codeHash !== null && now < expiresAt && timingSafeEqual(Buffer.from(codeHash), Buffer.from(typedCodeHash));
+}
+
+function isUsedByAnotherRequest(state: SignInState, requestIdHash: string | null): boolean {
+  return state.requestIdHash !== undefined && state.requestIdHash !== requestIdHash;
 }
 
 function countFailure(state: SignInState, now: EpochMs): { changes: Partial<SignInState>; refusal: DomainError } {
@@ -65,13 +69,14 @@ export async function verifyCode(
 ): Promise<CallableOutput<'verifyCode'>> {
   const phone = parseSignInPhone(input.phone);
   const stateReference = getSignInStateReference(context, phone);
+  const requestIdHash = input.requestId ? hashWithSecret(context, `request:${input.requestId}`) : null;
 
   // A failure is returned, not thrown, so that the transaction commits its count.
   const result = await context.firestore.runTransaction(async (transaction) => {
     const state = (await transaction.get(stateReference)).data();
     const now = context.clock.now();
     throwIfLocked(state, now);
-    if (!state) {
+    if (!state || isUsedByAnotherRequest(state, requestIdHash)) {
       throw new DomainError('invalid_code', 'no code is pending for this phone');
     }
     if (!isCodeValid(state, hashSignInCode(context, phone, input.code), now)) {
@@ -80,7 +85,12 @@ export async function verifyCode(
       return refusal;
     }
     const user = await findOrCreateUser(context, transaction, { phone, language: input.language });
-    transaction.delete(stateReference);
+    if (requestIdHash === null) {
+      transaction.delete(stateReference);
+    } else {
+      // The response may be lost, so the code stays valid for a retry of this request.
+      transaction.update(stateReference, { requestIdHash, failureCount: 0, resendAt: now });
+    }
     return user;
   });
 

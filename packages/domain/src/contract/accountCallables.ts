@@ -21,9 +21,15 @@ export const accountCallables = {
     input: z.object({ phone: typedPhoneSchema, language: languageSchema.default('en') }),
     output: declareOutput<{ phone: string; resendAfterS: number }>(),
   },
+  /** A code works once, except that the `requestId` that used it can repeat the call until the code expires. */
   verifyCode: {
     access: 'public',
-    input: z.object({ phone: typedPhoneSchema, code: signInCodeSchema, language: languageSchema.default('en') }),
+    input: z.object({
+      phone: typedPhoneSchema,
+      code: signInCodeSchema,
+      language: languageSchema.default('en'),
+      requestId: uuidSchema.optional(),
+    }),
     output: declareOutput<{ token: string }>(),
   },
   selectRole: {
