@@ -205,6 +205,11 @@ service cloud.firestore {
       }
     }
 
+    // Staff find orders by a contact's phone number with a collection group query.
+    match /{parentPath=**}/stops/{stopId} {
+      allow list: if isStaff();
+    }
+
     match /ratings/{orderId} {
       allow read: if isStaff() || isUser(resource.data.customerId) || isUser(resource.data.driverId);
     }

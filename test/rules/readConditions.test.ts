@@ -1,5 +1,5 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { ENDED_ORDER_STATES } from '@oriole/domain';
+import { ENDED_ORDER_STATES, type Role } from '@oriole/domain';
 import { collection, collectionGroup, doc, getDoc, getDocs, query, where } from 'firebase/firestore';
 import { ACTIVE, BASE_DOCUMENTS, createMessage } from './fixtures';
 import { connectAs, seedDocuments, setUpRulesTests } from './rulesEnvironment';
@@ -40,6 +40,19 @@ describe('chat', () => {
 
   test('a collection group query does not bypass the order', () =>
     assertFails(getDocs(query(collectionGroup(connectAs('driver'), 'messages'), where('driverId', '==', 'driver')))));
+});
+
+describe("a search of every order's stops", () => {
+  const searchStops = (userId: string, roleClaim: Role) =>
+    getDocs(query(collectionGroup(connectAs(userId, roleClaim), 'stops'), where('contactPhone', '==', '+6591234567')));
+
+  test('is open to staff', () => assertSucceeds(searchStops('staff', 'staff')));
+
+  test.each([
+    ['customer', 'customer'],
+    ['driver', 'driver'],
+    ['removedStaff', 'staff'],
+  ] as const)('is closed to %s', (userId, roleClaim) => assertFails(searchStops(userId, roleClaim)));
 });
 
 describe.each(ENDED_ORDER_STATES)('an order in state %s', (state) => {
