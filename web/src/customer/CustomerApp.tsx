@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Navigate, Route, Routes } from 'react-router';
-import { EmptyState, LinkButton, OfflineBanner, PageTitle } from '../components';
+import { EmptyState, LinkButton, MAIN_CONTENT_ID, OfflineBanner, PageTitle } from '../components';
 import { BookingPage } from './booking/BookingPage';
 import { HelpPage } from './help/HelpPage';
 import { OrdersPage } from './orders/OrdersPage';
@@ -29,7 +29,7 @@ export function CustomerApp(): ReactElement {
       <TopBar />
       <OfflineBanner />
       <main
-        id="content"
+        id={MAIN_CONTENT_ID}
         tabIndex={-1}
         className="relative flex min-h-0 flex-1 flex-col overflow-y-auto !outline-none print:block print:overflow-visible"
       >

@@ -1,6 +1,5 @@
-import { useUpdateProfile, type ProfileChanges } from '@oriole/client/account';
 import { useCurrentUser } from '@oriole/client/core';
-import { useErrorMessage, useLanguage } from '@oriole/client/formatting';
+import { useLanguage } from '@oriole/client/formatting';
 import { useCurrentMarket, useMarkets } from '@oriole/client/markets';
 import { useWalletBalance } from '@oriole/client/wallet';
 import { formatInternationalPhone, formatMoney } from '@oriole/domain';
@@ -20,9 +19,9 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, NavLink } from 'react-router';
-import { toast } from 'sonner';
+import { useSaveProfile } from '../auth/useSaveProfile';
 import { useSignOut } from '../auth/useSignOut';
-import { Avatar, Icon, LanguageActions, Logo, Menu, MenuAction } from '../components';
+import { Avatar, Icon, LanguageActions, Logo, Menu, MenuAction, SkipLink } from '../components';
 import { paths } from './paths';
 
 const NAVIGATION_ITEMS = [
@@ -31,12 +30,6 @@ const NAVIGATION_ITEMS = [
   { path: paths.wallet, labelKey: 'orders.tabs.wallet', icon: walletOutline, activeIcon: wallet },
   { path: paths.help, labelKey: 'common.help', icon: helpBuoyOutline, activeIcon: helpBuoy },
 ] as const;
-
-function useSaveProfile(): (changes: ProfileChanges) => void {
-  const getErrorMessage = useErrorMessage();
-  const { mutate } = useUpdateProfile();
-  return (changes) => mutate(changes, { onError: (error) => toast.error(getErrorMessage(error)) });
-}
 
 function CityMenu(): ReactElement {
   const { t } = useTranslation();
@@ -112,12 +105,7 @@ export function TopBar(): ReactElement {
   const { t } = useTranslation(['translation', 'web']);
   return (
     <header className="z-20 flex min-h-top-bar shrink-0 flex-wrap items-center gap-x-10 gap-y-2 border-b bg-background px-desktop-gutter py-2 max-sm:gap-x-2 print:hidden">
-      <a
-        href="#content"
-        className="absolute left-4 top-3 -translate-y-20 rounded-pill bg-foreground px-5 py-2.5 font-semibold text-inverse focus:translate-y-0"
-      >
-        {t('web:navigation.skipToContent')}
-      </a>
+      <SkipLink />
       <Logo />
       <nav
         aria-label={t('web:navigation.label')}

@@ -1,16 +1,16 @@
-import { createFormatters, type Formatters } from '@oriole/client/formatting';
+import { createFormatters } from '@oriole/client/formatting';
 import { describeStalePosition } from '@oriole/client/orders';
 import { resolveLanguage, type SharedTracking } from '@oriole/domain';
 import { clsx } from 'clsx';
-import { cashOutline, cloudOfflineOutline, location, radioOutline } from 'ionicons/icons';
+import { cashOutline, cloudOfflineOutline, location } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../components/controls/Icon';
 import { LanguageMenu } from '../components/controls/LanguageMenu';
 import { Logo } from '../components/delivery/Artwork';
 import { DriverCard } from '../components/delivery/DriverCard';
+import { FreshnessTag } from '../components/delivery/FreshnessTag';
 import { Notice } from '../components/feedback/Notice';
-import { Tag } from '../components/feedback/Tag';
 import { PageTitle } from '../components/layout/PageTitle';
 import { MapMarker, StopPin, VehicleMarker } from '../components/map/markers';
 import { MarketMap } from '../components/map/MarketMap';
@@ -84,32 +84,16 @@ function StageProgress({ reachedCount }: { reachedCount: number }): ReactElement
   );
 }
 
-function FreshnessTag({
-  tracking: { driverPosition, serverTime },
-  formatters,
-}: TrackingProps & { formatters: Formatters }): ReactElement | null {
-  const { t } = useTranslation();
-  if (!driverPosition) {
-    return null;
-  }
-  const staleMessage = describeStalePosition(driverPosition.lastSeenAt, serverTime, { t, formatters });
-  return staleMessage ? (
-    <Tag tone="warning">{staleMessage}</Tag>
-  ) : (
-    <Tag tone="success" icon={radioOutline}>
-      {t('tracking.live')}
-    </Tag>
-  );
-}
-
 /** `isOutdated` is true while the latest poll has failed. */
 export function SharedTrackingView({ tracking, isOutdated }: TrackingProps & { isOutdated: boolean }): ReactElement {
   const { t: translateShared, i18n } = useTranslation();
   const { t } = useTranslation('web');
-  const { market, status, destination, driver, codAmount, estimatedArrivalAt, serverTime } = tracking;
+  const { market, status, destination, driver, driverPosition, codAmount, estimatedArrivalAt, serverTime } = tracking;
   const language = resolveLanguage(i18n.language);
   const formatters = createFormatters({ market, language, t: translateShared, getNow: () => serverTime });
   const { title, subtitle } = describeSharedTracking(tracking, t, formatters);
+  const staleMessage =
+    driverPosition && describeStalePosition(driverPosition.lastSeenAt, serverTime, { t: translateShared, formatters });
   const reachedCount = REACHED_STAGE_COUNTS[status];
 
   return (
@@ -130,7 +114,7 @@ export function SharedTrackingView({ tracking, isOutdated }: TrackingProps & { i
           <div role="status">
             <div className="flex flex-wrap items-center justify-between gap-x-3 gap-y-1">
               <h1 className="text-title">{title}</h1>
-              {!isOutdated && <FreshnessTag tracking={tracking} formatters={formatters} />}
+              {driverPosition && !isOutdated && <FreshnessTag staleMessage={staleMessage} />}
             </div>
             <p className="mt-1 break-words text-secondary">{subtitle}</p>
           </div>

@@ -1,7 +1,7 @@
 import { useClient, useCurrentUser } from '@oriole/client/core';
 import { useState, type ReactElement } from 'react';
 import { Navigate, Route, Routes } from 'react-router';
-import { OfflineBanner } from '../components';
+import { MAIN_CONTENT_ID, OfflineBanner } from '../components';
 import { AuditPage } from './audit/AuditPage';
 import { BoardPage } from './board/BoardPage';
 import { DriverPage } from './drivers/DriverPage';
@@ -26,7 +26,7 @@ export function StaffConsole(): ReactElement {
   return (
     <div className="flex h-dvh">
       <Sidebar />
-      <main className="flex min-w-0 flex-1 flex-col">
+      <main id={MAIN_CONTENT_ID} tabIndex={-1} className="flex min-w-0 flex-1 flex-col !outline-none">
         <OfflineBanner />
         <MarketScope marketId={marketId}>
           <Routes>

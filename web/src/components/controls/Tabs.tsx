@@ -32,9 +32,10 @@ export function Tabs<Value extends string>({
     >
       <TabList aria-label={label} className={clsx('flex flex-wrap gap-2', listClassName)}>
         {options.map((option) => (
+          // A tab takes the focus by script, so `:focus-visible` matches after a click too; `data-focus` does not.
           <Tab
             key={option.value}
-            className="min-h-chip rounded-pill border px-4 font-semibold tabular-nums transition hover:bg-surface-muted data-[selected]:border-foreground data-[selected]:bg-foreground data-[selected]:text-inverse"
+            className="min-h-chip rounded-pill border px-4 font-semibold tabular-nums transition hover:bg-surface-muted [&:not([data-focus])]:outline-none data-[selected]:border-foreground data-[selected]:bg-foreground data-[selected]:text-inverse"
           >
             {option.label}
           </Tab>

@@ -78,3 +78,12 @@ export function StopList({ stops, className }: { stops: readonly StopListItem[];
     </ol>
   );
 }
+
+/** A stop's `trailing` time. That of the stop that the driver is heading to is bold. */
+export function StopTime({ text, isCurrent }: { text: string; isCurrent: boolean }): ReactElement {
+  return (
+    <span className={clsx('whitespace-nowrap pt-0.5 tabular-nums', isCurrent ? 'font-bold' : 'text-muted')}>
+      {text}
+    </span>
+  );
+}

@@ -16,7 +16,7 @@ export function EmptyState({ artwork, title, message, children, className }: Emp
     <div className={clsx('m-auto flex max-w-md flex-col items-center px-6 py-10 text-center', className)}>
       <Artwork name={artwork} className="aspect-[6/5] w-56" />
       <h2 className="mt-4 text-title-small">{title}</h2>
-      <p className="mt-2 text-body text-secondary">{message}</p>
+      <p className="mt-2 text-balance text-body text-secondary">{message}</p>
       {children && <div className="mt-6 flex flex-wrap justify-center gap-2">{children}</div>}
     </div>
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlocker } from 'react-router';
+import { useBeforeUnload, useBlocker, type Location } from 'react-router';
 import { ConfirmDialog } from './ConfirmDialog';
 
 function DiscardDialog({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }): ReactElement {
@@ -18,6 +18,15 @@ function DiscardDialog({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: (
   );
 }
 
+/** The browser asks, in its own words, before it reloads or closes the tab. */
+function useUnloadGuard(isDirty: boolean): void {
+  useBeforeUnload((event) => {
+    if (isDirty) {
+      event.preventDefault();
+    }
+  });
+}
+
 interface DiscardGuard {
   /** Use it as the dialog's `onClose`. */
   requestClose: () => void;
@@ -28,14 +37,22 @@ interface DiscardGuard {
 /** Asks before a dialog with typed text closes. */
 export function useDiscardGuard(isDirty: boolean, onClose: () => void): DiscardGuard {
   const [isAsking, setIsAsking] = useState(false);
+  useUnloadGuard(isDirty);
   return {
     requestClose: () => (isDirty ? setIsAsking(true) : onClose()),
     discardDialog: isAsking ? <DiscardDialog onDiscard={onClose} onKeep={() => setIsAsking(false)} /> : null,
   };
 }
 
+interface NavigationGuardProps {
+  isDirty: boolean;
+  /** True for a destination that keeps the text on screen. */
+  isTextKept?: (nextLocation: Location) => boolean;
+}
+
 /** Asks before the user leaves a page with typed text. The router supports one at a time. */
-export function NavigationGuard({ isDirty }: { isDirty: boolean }): ReactElement | null {
-  const blocker = useBlocker(isDirty);
+export function NavigationGuard({ isDirty, isTextKept }: NavigationGuardProps): ReactElement | null {
+  const blocker = useBlocker(({ nextLocation }) => isDirty && !isTextKept?.(nextLocation));
+  useUnloadGuard(isDirty);
   return blocker.state === 'blocked' ? <DiscardDialog onDiscard={blocker.proceed} onKeep={blocker.reset} /> : null;
 }

@@ -1,7 +1,7 @@
 import type { BookingPlan } from '@oriole/client/booking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, LinkButton, Notice } from '../../components';
+import { EmptyState, LinkButton, RetryNotice } from '../../components';
 import { paths } from '../paths';
 
 /** True when the customer must change the stops before a later step can work. */
@@ -23,15 +23,5 @@ export function IncompleteRouteState(): ReactElement {
 }
 
 export function RouteErrorNotice({ plan }: { plan: BookingPlan }): ReactElement | null {
-  const { t } = useTranslation();
-  const retryButton = (
-    <Button variant="outline" size="small" onClick={() => plan.refetch()}>
-      {t('common.retry')}
-    </Button>
-  );
-  return plan.error ? (
-    <Notice tone="error" action={plan.canRetry && retryButton}>
-      {plan.error}
-    </Notice>
-  ) : null;
+  return plan.error ? <RetryNotice message={plan.error} onRetry={plan.canRetry ? plan.refetch : undefined} /> : null;
 }

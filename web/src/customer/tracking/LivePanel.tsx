@@ -1,10 +1,10 @@
 import { useFormatters } from '@oriole/client/formatting';
 import { useTracking, useUnreadMessageCount } from '@oriole/client/orders';
 import { formatInternationalPhone } from '@oriole/domain';
-import { call, chatbubbleEllipses, radioOutline, timeOutline } from 'ionicons/icons';
+import { call, chatbubbleEllipses, timeOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, DriverCard, LinkButton, Notice, PanelBody, ProgressBar, Tag } from '../../components';
+import { Button, DriverCard, FreshnessTag, LinkButton, Notice, PanelBody, ProgressBar, Tag } from '../../components';
 import type { JobViewProps } from '../orders/useRequestedJob';
 import { ChatDrawer } from './ChatDrawer';
 import { OrderActions } from './OrderActions';
@@ -23,7 +23,11 @@ function DriverContact({ job, market }: JobViewProps): ReactElement | null {
       <div className="space-y-2">
         <DriverCard driver={driver} detail={localize(vehicleName)} />
         <div className="grid grid-cols-2 gap-2">
-          <Button icon={chatbubbleEllipses} onClick={() => setIsChatOpen(true)}>
+          <Button
+            icon={chatbubbleEllipses}
+            aria-label={unreadCount > 0 ? t('tracking.driver.chatWithUnread', { number: unreadCount }) : undefined}
+            onClick={() => setIsChatOpen(true)}
+          >
             {t('tracking.driver.chat')}
             {unreadCount > 0 && <Tag tone="inverse">{unreadCount}</Tag>}
           </Button>
@@ -47,18 +51,13 @@ export function LivePanel({ job, market }: JobViewProps): ReactElement {
     job,
     market,
   );
-  const liveTag = (
-    <Tag tone="success" icon={radioOutline}>
-      {t('tracking.live')}
-    </Tag>
-  );
 
   return (
     <>
       <PanelBody>
         <StatusHeading
           {...headline}
-          accessory={staleMessage ? <Tag tone="warning">{staleMessage}</Tag> : driverPosition && liveTag}
+          accessory={(staleMessage || driverPosition) && <FreshnessTag staleMessage={staleMessage} />}
         />
         <div className="flex gap-1">
           {job.stops.map(({ id, seq, title }) => (

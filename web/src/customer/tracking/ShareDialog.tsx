@@ -4,8 +4,7 @@ import type { Stop } from '@oriole/domain';
 import { refresh } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, IconButton, StopBadge, TextField } from '../../components';
-import { CopyButton } from '../CopyButton';
+import { CopyButton, Dialog, IconButton, StopBadge, TextField } from '../../components';
 
 function TrackingLink({ stop }: { stop: Stop }): ReactElement {
   const { t } = useTranslation(['translation', 'web']);

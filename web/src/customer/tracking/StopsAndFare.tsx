@@ -1,10 +1,9 @@
 import { useFormatters } from '@oriole/client/formatting';
 import { describePayment, describeStop, useProofs } from '@oriole/client/orders';
 import { findCurrentStop, getStopStatus, type EpochMs } from '@oriole/domain';
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FareBreakdown, StopList, Tag, type StopListItem } from '../../components';
+import { FareBreakdown, StopList, StopTime, Tag, type StopListItem } from '../../components';
 import type { JobViewProps } from '../orders/useRequestedJob';
 
 /** The stops and the price. `arrivals` holds the estimates once a driver has the order. */
@@ -25,11 +24,7 @@ export function StopsAndFare({
       ...stop,
       status: getStopStatus(stop),
       subtitle: describeStop(stop, proof, { t, formatters }),
-      trailing: time !== undefined && (
-        <span className={clsx('pt-0.5 tabular-nums', stop === currentStop ? 'font-bold' : 'text-muted')}>
-          {formatters.formatTime(time)}
-        </span>
-      ),
+      trailing: time !== undefined && <StopTime text={formatters.formatTime(time)} isCurrent={stop === currentStop} />,
     };
   });
 

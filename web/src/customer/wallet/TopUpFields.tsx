@@ -4,7 +4,16 @@ import type { Market } from '@oriole/domain';
 import { businessOutline, card } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountField, Button, ChoiceChip, ChoiceGroup, Notice, OptionCard, Skeleton } from '../../components';
+import {
+  AmountField,
+  Button,
+  ChoiceChip,
+  ChoiceGroup,
+  Notice,
+  OptionCard,
+  RetryNotice,
+  Skeleton,
+} from '../../components';
 
 const METHOD_ICONS = { card, bank_transfer: businessOutline };
 
@@ -29,18 +38,7 @@ function MethodChoices({ form }: { form: TopUpForm }): ReactElement {
       </ChoiceGroup>
     );
   }
-  const retryButton = (
-    <Button variant="outline" size="small" onClick={() => refetch()}>
-      {t('common.retry')}
-    </Button>
-  );
-  return error ? (
-    <Notice tone="error" action={retryButton}>
-      {getErrorMessage(error)}
-    </Notice>
-  ) : (
-    <Skeleton className="h-12" />
-  );
+  return error ? <RetryNotice message={getErrorMessage(error)} onRetry={refetch} /> : <Skeleton className="h-12" />;
 }
 
 /** The amount, the method and the submit button. The caller supplies the form element. */

@@ -3,8 +3,7 @@ import { useWalletTransaction } from '@oriole/client/wallet';
 import type { BankAccount, Market, WalletTransaction } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, EmptyState } from '../../components';
-import { CopyButton } from '../CopyButton';
+import { Button, CopyButton, Dialog, EmptyState } from '../../components';
 
 const STATUS_ARTWORK = {
   succeeded: 'state-empty-wallet',

@@ -8,7 +8,7 @@ import { AmountField, ChoiceGroup, OptionCard } from '../../components';
 import { useStaffTranslate } from '../locales';
 import { NO_VALUE } from '../shared/figureFormats';
 import { FormDialog } from '../shared/actionDialogs';
-import { FactList } from '../shared/FactList';
+import { FactCard } from '../shared/FactList';
 import { useScopedMarket } from '../shared/MarketScope';
 import { useFieldSchemas } from '../shared/useFieldSchemas';
 import { useStaffAction } from '../shared/useStaffAction';
@@ -72,8 +72,7 @@ export function SettlementDialog({
         error={errors.amount?.message}
         {...register('amount')}
       />
-      <FactList
-        className="rounded-inset bg-surface p-4"
+      <FactCard
         facts={[
           { label: t('staff:settlement.balanceBefore'), value: formatters.formatAmount(balance) },
           {

@@ -1,9 +1,8 @@
-import { useUpdateProfile } from '@oriole/client/account';
-import { useErrorMessage, useLanguage } from '@oriole/client/formatting';
+import { useLanguage } from '@oriole/client/formatting';
 import { useMarkets } from '@oriole/client/markets';
 import { chevronDown, locationOutline } from 'ionicons/icons';
 import type { ReactElement, ReactNode } from 'react';
-import { toast } from 'sonner';
+import { useSaveProfile } from '../../auth/useSaveProfile';
 import { Icon, Menu, MenuAction, PageTitle } from '../../components';
 import { useStaffTranslate } from '../locales';
 import { ConsoleSearch } from '../search/ConsoleSearch';
@@ -15,8 +14,7 @@ function MarketMenu(): ReactElement {
   const language = useLanguage();
   const { market } = useScopedMarket();
   const markets = useMarkets().data ?? [];
-  const updateProfile = useUpdateProfile();
-  const getErrorMessage = useErrorMessage();
+  const saveProfile = useSaveProfile();
 
   return (
     <Menu
@@ -31,13 +29,7 @@ function MarketMenu(): ReactElement {
       }
     >
       {markets.map(({ id, name }) => (
-        <MenuAction
-          key={id}
-          isSelected={id === market.id}
-          onSelect={() =>
-            updateProfile.mutate({ marketId: id }, { onError: (error) => toast.error(getErrorMessage(error)) })
-          }
-        >
+        <MenuAction key={id} isSelected={id === market.id} onSelect={() => saveProfile({ marketId: id })}>
           {name[language]}
         </MenuAction>
       ))}

@@ -1,6 +1,6 @@
-import { LANGUAGE_NAMES, useUpdateProfile } from '@oriole/client/account';
+import { LANGUAGE_NAMES } from '@oriole/client/account';
 import { useCurrentUser } from '@oriole/client/core';
-import { useErrorMessage, useLanguage } from '@oriole/client/formatting';
+import { useLanguage } from '@oriole/client/formatting';
 import { useCurrentMarket } from '@oriole/client/markets';
 import type { Market } from '@oriole/domain';
 import { clsx } from 'clsx';
@@ -18,9 +18,9 @@ import {
 } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { NavLink } from 'react-router';
-import { toast } from 'sonner';
+import { useSaveProfile } from '../../auth/useSaveProfile';
 import { useSignOut } from '../../auth/useSignOut';
-import { Artwork, Avatar, Icon, IconButton, LanguageActions, Menu } from '../../components';
+import { Artwork, Avatar, Icon, IconButton, LanguageActions, Menu, SkipLink } from '../../components';
 import { useStaffTranslate } from '../locales';
 import { staffPaths } from '../paths';
 import { formatQueueCount, useWorkQueueCount } from '../shared/workQueues';
@@ -83,8 +83,7 @@ function AccountControls(): ReactElement {
   const t = useStaffTranslate();
   const name = useCurrentUser().data?.name ?? '';
   const language = useLanguage();
-  const updateProfile = useUpdateProfile();
-  const getErrorMessage = useErrorMessage();
+  const saveProfile = useSaveProfile();
   const signOut = useSignOut();
 
   return (
@@ -101,11 +100,7 @@ function AccountControls(): ReactElement {
           </>
         }
       >
-        <LanguageActions
-          onSelect={(newLanguage) =>
-            updateProfile.mutate({ language: newLanguage }, { onError: (error) => toast.error(getErrorMessage(error)) })
-          }
-        />
+        <LanguageActions onSelect={(newLanguage) => saveProfile({ language: newLanguage })} />
       </Menu>
       <IconButton variant="plain" icon={logOutOutline} label={t('staff:console.signOut')} onClick={signOut} />
     </div>
@@ -118,6 +113,7 @@ export function Sidebar(): ReactElement {
 
   return (
     <header className="dark flex shrink-0 flex-col gap-5 overflow-y-auto bg-dark-background px-3 py-4 text-inverse xl:w-sidebar">
+      <SkipLink />
       <div className="flex items-center gap-2 px-1.5">
         <Artwork name="app-icon" className="size-9 rounded-callout" />
         <p className="text-body font-bold leading-5 max-xl:sr-only">

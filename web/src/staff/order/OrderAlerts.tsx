@@ -24,9 +24,11 @@ export function OrderAlerts({ order }: { order: Order }): ReactElement | null {
 
   return (
     <Notice tone="error" action={dismissButton}>
-      {order.alerts.map((alert) => (
-        <p key={alert}>{t(`staff:alerts.${alert}`)}</p>
-      ))}
+      <ul className="space-y-1.5">
+        {order.alerts.map((alert) => (
+          <li key={alert}>{t(`staff:alerts.${alert}`)}</li>
+        ))}
+      </ul>
       {dismissal.error && <p className="mt-1 font-normal">{dismissal.error}</p>}
     </Notice>
   );

@@ -8,10 +8,8 @@ import {
   type Job,
   type Order,
 } from '@oriole/domain';
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { QueryState, Section, SkeletonList, StopList, type StopListItem } from '../../components';
-import { StopImages } from '../../customer/receipt/ReceiptStops';
+import { QueryState, Section, SkeletonList, StopImages, StopList, StopTime, type StopListItem } from '../../components';
 import { useStaffTranslate } from '../locales';
 import { MEMORY_ONLY } from '../shared/cacheOptions';
 import { useScopedMarket } from '../shared/MarketScope';
@@ -28,13 +26,15 @@ function JobStops({ job }: { job: Job }): ReactElement {
   const items = job.stops.map((stop): StopListItem => {
     const proof = proofs.find(({ stopId }) => stopId === stop.id);
     const time = stop.doneAt ?? (isUnderWay ? arrivals[stop.seq] : undefined);
+    // A cancelled order keeps `arrivedAt`, which would read as a driver who is still there.
+    const describedStop = isUnderWay ? stop : { ...stop, arrivedAt: null };
     return {
       ...stop,
       status: getStopStatus(stop),
       title: stop.title || t('staff:order.erasedAddress'),
       subtitle: (
         <div className="space-y-1 [&>:empty]:hidden">
-          <p className="text-secondary">{describeStop(stop, proof, { t, formatters })}</p>
+          <p className="text-secondary">{describeStop(describedStop, proof, { t, formatters })}</p>
           <p>{joinDetails(stop.unit, stop.address)}</p>
           <p className="italic">{joinDetails(stop.note, stop.failure?.note)}</p>
           <p className="py-1">
@@ -43,13 +43,7 @@ function JobStops({ job }: { job: Job }): ReactElement {
           <StopImages stop={stop} proof={proof} />
         </div>
       ),
-      trailing: time !== undefined && (
-        <span
-          className={clsx('whitespace-nowrap pt-0.5 tabular-nums', stop === currentStop ? 'font-bold' : 'text-muted')}
-        >
-          {formatters.formatTime(time)}
-        </span>
-      ),
+      trailing: time !== undefined && <StopTime text={formatters.formatTime(time)} isCurrent={stop === currentStop} />,
     };
   });
 

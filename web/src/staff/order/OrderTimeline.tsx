@@ -1,5 +1,5 @@
 import { useLiveQuery } from '@oriole/client/core';
-import { getStopLabel, joinDetails } from '@oriole/client/formatting';
+import { joinDetails } from '@oriole/client/formatting';
 import { collectionPaths, MINUTE_MS, type Order, type OrderEvent } from '@oriole/domain';
 import { collection } from 'firebase/firestore';
 import type { ReactElement } from 'react';
@@ -7,13 +7,13 @@ import { QueryState, Section, SkeletonList } from '../../components';
 import { useStaffTranslate } from '../locales';
 import { useScopedMarket } from '../shared/MarketScope';
 import { useUserName } from '../shared/users';
+import { describeStopAt } from './orderDescriptions';
 
 function TimelineEntry({ event, order }: { event: OrderEvent; order: Order }): ReactElement {
   const t = useStaffTranslate();
   const { formatters } = useScopedMarket();
   const actorName = useUserName(event.actorId);
-  const seq = event.stopSeq ?? 0;
-  const stop = getStopLabel({ kind: order.stopSummaries[seq]?.kind ?? 'dropoff', seq }, t);
+  const stop = describeStopAt(order, event.stopSeq ?? 0, t);
   const isDelayed = Math.abs(event.receivedAt - event.occurredAt) > MINUTE_MS;
 
   return (

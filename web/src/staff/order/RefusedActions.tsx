@@ -13,6 +13,7 @@ import { useStaffTranslate, type StaffTranslate } from '../locales';
 import { FactList, type Fact } from '../shared/FactList';
 import { useScopedMarket } from '../shared/MarketScope';
 import { UserName } from '../shared/users';
+import { describeStopAt } from './orderDescriptions';
 import { RefusedCash } from './RefusedCash';
 
 const EVENT_TYPES = {
@@ -21,19 +22,6 @@ const EVENT_TYPES = {
   complete_stop: 'stop_completed',
   fail_stop: 'stop_failed',
 } as const;
-
-/** The shared error messages address the driver, so these codes have their own wording for staff. */
-const REFUSAL_CAUSES = [
-  'order_ended',
-  'job_not_assigned',
-  'action_out_of_sequence',
-  'signature_required',
-  'signature_blank',
-  'cash_confirmation_required',
-  'purchase_required',
-  'purchase_exceeds_budget',
-  'invalid_image',
-] as const;
 
 function listImages(action: RefusedAction['action'], t: StaffTranslate): { path: ImagePath | null; label: string }[] {
   switch (action.type) {
@@ -51,13 +39,20 @@ function listImages(action: RefusedAction['action'], t: StaffTranslate): { path:
   }
 }
 
-function RefusedActionCard({ refusal, canPostCash }: { refusal: RefusedAction; canPostCash: boolean }): ReactElement {
+interface RefusedActionCardProps {
+  order: Order;
+  refusal: RefusedAction;
+  canPostCash: boolean;
+}
+
+function RefusedActionCard({ order, refusal, canPostCash }: RefusedActionCardProps): ReactElement {
   const t = useStaffTranslate();
   const { formatters } = useScopedMarket();
   const { action, errorCode, cashAmount } = refusal;
-  const cause = REFUSAL_CAUSES.find((code) => code === errorCode) ?? 'invalid_input';
+  // The shared error messages address the driver, so staff have their own wording.
+  const cause = t(`staff:refused.causes.${errorCode}`, { defaultValue: t('staff:refused.causes.invalid_input') });
   const facts: Fact[] = [
-    { label: t('staff:refused.cause'), value: t(`staff:refused.causes.${cause}`) },
+    { label: t('staff:refused.cause'), value: cause },
     { label: t('staff:people.roles.driver'), value: <UserName userId={refusal.driverId} /> },
     { label: t('staff:refused.occurredAt'), value: formatters.formatDayAndTime(refusal.occurredAt) },
     { label: t('staff:refused.cash'), value: cashAmount > 0 && formatters.formatAmount(cashAmount) },
@@ -72,8 +67,7 @@ function RefusedActionCard({ refusal, canPostCash }: { refusal: RefusedAction; c
     },
     { label: t('staff:refused.note'), value: action.type === 'fail_stop' && action.note },
   ];
-  const stopSeq = action.type === 'pick_up' ? 0 : action.stopSeq;
-  const stop = stopSeq === 0 ? t('catalog.stopKinds.pickup') : t('catalog.stopKinds.dropoff', { number: stopSeq });
+  const stop = describeStopAt(order, action.type === 'pick_up' ? 0 : action.stopSeq, t);
 
   return (
     <li className="space-y-2 rounded-inset border p-3">
@@ -108,6 +102,7 @@ export function RefusedActions({ order }: { order: Order }): ReactElement | null
           .map((refusal) => (
             <RefusedActionCard
               key={refusal.id}
+              order={order}
               refusal={refusal}
               canPostCash={findRefusedCashRefusal(refusal, order, refusals) === null}
             />

@@ -1,3 +1,4 @@
+import { getStopLabel } from '@oriole/client/formatting';
 import { CANCEL_REASONS, type Order } from '@oriole/domain';
 import type { StaffTranslate } from '../locales';
 
@@ -10,6 +11,15 @@ export function describeOrderRoute({ stopSummaries }: Pick<Order, 'stopSummaries
   }
   const route = t('staff:order.route', { from, to: dropoffs.at(-1)?.title });
   return dropoffs.length > 1 ? `${route} +${dropoffs.length - 1}` : route;
+}
+
+/** A refused step can name a stop that the order does not have, which is labelled as a drop-off. */
+export function describeStopAt(
+  { stopSummaries }: Pick<Order, 'stopSummaries'>,
+  seq: number,
+  t: StaffTranslate,
+): string {
+  return getStopLabel({ kind: stopSummaries[seq]?.kind ?? 'dropoff', seq }, t);
 }
 
 /** A customer picks a reason from a list, and staff write their own. */

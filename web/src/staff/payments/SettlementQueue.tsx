@@ -4,7 +4,7 @@ import { Button, Notice, type TableColumn } from '../../components';
 import { useStaffTranslate } from '../locales';
 import { NO_VALUE } from '../shared/figureFormats';
 import { ActionDialog } from '../shared/actionDialogs';
-import { FactList } from '../shared/FactList';
+import { FactCard } from '../shared/FactList';
 import { useScopedMarket } from '../shared/MarketScope';
 import { PagedTable } from '../shared/PagedTable';
 import { usePaymentQueue } from './usePaymentQueue';
@@ -32,8 +32,7 @@ function CloseSettlementDialog({
       successMessage={t('staff:payments.settlements.done', { reference })}
       onClose={onClose}
     >
-      <FactList
-        className="rounded-inset bg-surface p-4"
+      <FactCard
         facts={[
           {
             label: t(owedAmount < 0 ? 'staff:payments.settlements.collect' : 'staff:payments.settlements.pay'),

@@ -3,32 +3,25 @@ import type { ReactElement } from 'react';
 import type { TableColumn } from '../../components';
 import { useStaffTranslate } from '../locales';
 import { ActionDialog } from '../shared/actionDialogs';
-import { FactList } from '../shared/FactList';
+import { FactCard } from '../shared/FactList';
 import { useScopedMarket } from '../shared/MarketScope';
 import { UserName } from '../shared/users';
 import { TransactionQueue, type ResolutionProps } from './TransactionQueue';
 
-function TopUpDialog({ transaction, isAccepted, onClose }: ResolutionProps): ReactElement {
+function TopUpDialog({ transaction, isAccepted, ...dialogProps }: ResolutionProps): ReactElement {
   const t = useStaffTranslate();
-  const amount = useScopedMarket().formatters.formatAmount(transaction.amount);
-  const section = `staff:payments.topUps.${isAccepted ? 'accept' : 'refuse'}` as const;
+  const { formatters } = useScopedMarket();
   return (
     <ActionDialog
       name="resolveTopUp"
       input={{ transactionId: transaction.id, outcome: isAccepted ? 'succeeded' : 'failed' }}
-      title={t(`${section}.title`, { amount })}
-      description={t(`${section}.description`)}
-      confirmLabel={t(`${section}.action`)}
-      successMessage={t(`${section}.done`, { amount })}
-      isDestructive={!isAccepted}
-      onClose={onClose}
+      {...dialogProps}
     >
-      <FactList
-        className="rounded-inset bg-surface p-4"
+      <FactCard
         facts={[
           { label: t('staff:people.roles.customer'), value: <UserName userId={transaction.userId} /> },
           { label: t('staff:payments.reference'), value: transaction.providerRef },
-          { label: t('staff:columns.amount'), value: amount },
+          { label: t('staff:columns.amount'), value: formatters.formatAmount(transaction.amount) },
         ]}
       />
     </ActionDialog>

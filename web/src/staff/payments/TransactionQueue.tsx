@@ -7,9 +7,21 @@ import { PagedTable } from '../shared/PagedTable';
 import { UserSummary } from '../shared/users';
 import { usePaymentQueue } from './usePaymentQueue';
 
-export interface ResolutionProps {
+interface Resolution {
   transaction: WalletTransaction;
   isAccepted: boolean;
+}
+
+/** The props of `ActionDialog` that describe a resolution. */
+interface ResolutionWording {
+  title: string;
+  description: string;
+  confirmLabel: string;
+  successMessage: string;
+  isDestructive: boolean;
+}
+
+export interface ResolutionProps extends Resolution, ResolutionWording {
   onClose: () => void;
 }
 
@@ -25,7 +37,19 @@ export function TransactionQueue({ queue, detailColumn, ResolutionDialog }: Tran
   const t = useStaffTranslate();
   const { formatters } = useScopedMarket();
   const transactions = usePaymentQueue<WalletTransaction>(queue);
-  const [resolution, setResolution] = useState<Omit<ResolutionProps, 'onClose'> | null>(null);
+  const [resolution, setResolution] = useState<Resolution | null>(null);
+
+  function describeResolution({ transaction, isAccepted }: Resolution): ResolutionWording {
+    const amount = formatters.formatAmount(Math.abs(transaction.amount));
+    const section = `staff:payments.${queue}.${isAccepted ? 'accept' : 'refuse'}` as const;
+    return {
+      title: t(`${section}.title`, { amount }),
+      description: t(`${section}.description`),
+      confirmLabel: t(`${section}.confirm`),
+      successMessage: t(`${section}.done`, { amount }),
+      isDestructive: !isAccepted,
+    };
+  }
 
   const columns: TableColumn<WalletTransaction>[] = [
     { header: t('staff:people.roles.customer'), renderCell: ({ userId }) => <UserSummary userId={userId} /> },
@@ -66,7 +90,9 @@ export function TransactionQueue({ queue, detailColumn, ResolutionDialog }: Tran
           message: t(`staff:payments.${queue}.emptyMessage`),
         }}
       />
-      {resolution && <ResolutionDialog {...resolution} onClose={() => setResolution(null)} />}
+      {resolution && (
+        <ResolutionDialog {...resolution} {...describeResolution(resolution)} onClose={() => setResolution(null)} />
+      )}
     </>
   );
 }

@@ -2,10 +2,10 @@ import { useCallableQuery } from '@oriole/client/core';
 import { joinDetails, useErrorMessage } from '@oriole/client/formatting';
 import type { WalletTransaction } from '@oriole/domain';
 import type { ReactElement } from 'react';
-import { Button, Notice, Skeleton, SkeletonGroup, type TableColumn } from '../../components';
+import { Notice, RetryNotice, Skeleton, SkeletonGroup, type TableColumn } from '../../components';
 import { useStaffTranslate } from '../locales';
 import { ActionDialog } from '../shared/actionDialogs';
-import { FactList } from '../shared/FactList';
+import { FactCard } from '../shared/FactList';
 import { useScopedMarket } from '../shared/MarketScope';
 import { TransactionQueue, type ResolutionProps } from './TransactionQueue';
 
@@ -16,15 +16,8 @@ function UnsettledCash({ transactionId }: { transactionId: string }): ReactEleme
   const { data, error, refetch } = useCallableQuery('getUnsettledDriverCash', { transactionId }, { gcTime: 0 });
 
   if (error) {
-    const retryButton = (
-      <Button variant="outline" size="small" onClick={() => refetch()}>
-        {t('common.retry')}
-      </Button>
-    );
     return (
-      <Notice tone="error" action={retryButton}>
-        {t('staff:payments.cash.failed', { cause: getErrorMessage(error) })}
-      </Notice>
+      <RetryNotice message={t('staff:payments.cash.failed', { cause: getErrorMessage(error) })} onRetry={refetch} />
     );
   }
   if (!data) {
@@ -50,29 +43,22 @@ function UnsettledCash({ transactionId }: { transactionId: string }): ReactEleme
   );
 }
 
-function WithdrawalDialog({ transaction, isAccepted, onClose }: ResolutionProps): ReactElement {
+function WithdrawalDialog({ transaction, isAccepted, ...dialogProps }: ResolutionProps): ReactElement {
   const t = useStaffTranslate();
-  const amount = useScopedMarket().formatters.formatAmount(-transaction.amount);
-  const section = `staff:payments.withdrawals.${isAccepted ? 'accept' : 'refuse'}` as const;
+  const { formatters } = useScopedMarket();
   const { bankName, accountName, accountNumber } = transaction.bankAccount ?? {};
   return (
     <ActionDialog
       name="resolveWithdrawal"
       input={{ transactionId: transaction.id, outcome: isAccepted ? 'paid' : 'rejected' }}
-      title={t(`${section}.title`, { amount })}
-      description={t(`${section}.description`)}
-      confirmLabel={t(`${section}.confirm`)}
-      successMessage={t(`${section}.done`, { amount })}
-      isDestructive={!isAccepted}
-      onClose={onClose}
+      {...dialogProps}
     >
-      <FactList
-        className="rounded-inset bg-surface p-4"
+      <FactCard
         facts={[
           { label: t('staff:payments.bankName'), value: bankName },
           { label: t('staff:payments.accountName'), value: accountName },
           { label: t('staff:payments.accountNumber'), value: accountNumber },
-          { label: t('staff:columns.amount'), value: amount },
+          { label: t('staff:columns.amount'), value: formatters.formatAmount(-transaction.amount) },
         ]}
       />
       <UnsettledCash transactionId={transaction.id} />

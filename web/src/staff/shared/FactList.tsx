@@ -21,3 +21,8 @@ export function FactList({ facts, className }: { facts: readonly Fact[]; classNa
     </dl>
   );
 }
+
+/** The facts to check before confirming a dialog. */
+export function FactCard({ facts }: { facts: readonly Fact[] }): ReactElement {
+  return <FactList facts={facts} className="rounded-inset bg-surface p-4" />;
+}

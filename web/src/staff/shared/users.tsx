@@ -9,7 +9,7 @@ export function useUser(userId: string | null): User | null | undefined {
   return useLiveDocument<User>(userId && `${collectionPaths.users}/${userId}`).data;
 }
 
-export function getUserName(user: User | null, t: StaffTranslate): string {
+function getUserName(user: User | null, t: StaffTranslate): string {
   return user?.status === 'active' ? user.name || t('staff:people.unnamed') : t('staff:people.deleted');
 }
 

@@ -1,8 +1,7 @@
 import { TEXT_LIMITS, type SupportRequest } from '@oriole/domain';
 import { checkmark, send } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
-import { useBlocker } from 'react-router';
-import { Button, ConfirmDialog, TextArea } from '../../components';
+import { Button, NavigationGuard, TextArea } from '../../components';
 import { useStaffTranslate } from '../locales';
 import { REQUEST_PARAM } from '../paths';
 import { useStaffAction } from '../shared/useStaffAction';
@@ -15,9 +14,6 @@ export function ReplyForm({ request }: { request: SupportRequest }): ReactElemen
   const closure = useStaffAction('answerSupportRequest', t('staff:support.closed'), clearText);
   const input = { requestId: request.id, text: text.trim() };
   const hasText = input.text !== '';
-  const blocker = useBlocker(
-    ({ nextLocation }) => hasText && new URLSearchParams(nextLocation.search).get(REQUEST_PARAM) !== request.id,
-  );
 
   return (
     <div className="space-y-3 border-t px-desktop-gutter py-4">
@@ -50,17 +46,10 @@ export function ReplyForm({ request }: { request: SupportRequest }): ReactElemen
           {t('staff:support.send')}
         </Button>
       </div>
-      {blocker.state === 'blocked' && (
-        <ConfirmDialog
-          title={t('common.discard.title')}
-          description={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          isDestructive
-          onConfirm={blocker.proceed}
-          onClose={blocker.reset}
-        />
-      )}
+      <NavigationGuard
+        isDirty={hasText}
+        isTextKept={({ search }) => new URLSearchParams(search).get(REQUEST_PARAM) === request.id}
+      />
     </div>
   );
 }

@@ -35,16 +35,18 @@ export function RequestThread({ request }: { request: SupportRequest }): ReactEl
         <Tag tone={STATUS_TONES[request.status]} className="mr-auto">
           {t(`staff:support.statuses.${request.status}`)}
         </Tag>
-        {request.userRole === 'driver' && (
-          <LinkButton variant="outline" size="small" icon={personOutline} to={staffPaths.driver(request.userId)}>
-            {t('staff:people.roles.driver')}
-          </LinkButton>
-        )}
-        {request.orderId && (
-          <Button variant="outline" size="small" icon={receiptOutline} onClick={() => selectOrder(request.orderId)}>
-            {request.orderReference}
-          </Button>
-        )}
+        <div className="flex gap-2 empty:hidden">
+          {request.userRole === 'driver' && (
+            <LinkButton variant="outline" size="small" icon={personOutline} to={staffPaths.driver(request.userId)}>
+              {t('staff:people.roles.driver')}
+            </LinkButton>
+          )}
+          {request.orderId && (
+            <Button variant="outline" size="small" icon={receiptOutline} onClick={() => selectOrder(request.orderId)}>
+              {request.orderReference}
+            </Button>
+          )}
+        </div>
       </div>
       {request.kind === 'refused_action' && (
         <Notice className="mx-desktop-gutter mt-4">{t('staff:support.refusedAction')}</Notice>

@@ -5,7 +5,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
-import { Button, PanelBody, PanelFooter, Select, StopBadge } from '../../../components';
+import { Button, FareBreakdown, PanelBody, PanelFooter, Select, StopBadge } from '../../../components';
 import { paths } from '../../paths';
 import { IncompleteRouteState, isRouteIncomplete, RouteErrorNotice } from '../RouteProblem';
 import { TotalPrice } from '../TotalPrice';
@@ -81,6 +81,8 @@ export function OptionsStep({ plan }: { plan: BookingPlan }): ReactElement {
             <PromoField plan={plan} />
           </div>
         </div>
+        {/* A wide window shows the price on the map. */}
+        {plan.fare && <FareBreakdown fare={plan.fare} market={market} className="border-t pt-4 lg:hidden" />}
       </PanelBody>
       <PanelFooter>
         <RouteErrorNotice plan={plan} />

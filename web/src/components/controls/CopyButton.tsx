@@ -2,7 +2,7 @@ import { copyOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
-import { IconButton } from '../components';
+import { IconButton } from './IconButton';
 
 export function CopyButton({ label, text }: { label: string; text: string }): ReactElement {
   const { t } = useTranslation('web');
