@@ -1,8 +1,9 @@
 import { colors, tokens } from '@oriole/client/design';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconName } from '../foundation/Icon';
 import { Text } from '../foundation/Text';
@@ -61,7 +62,32 @@ const TOAST_CONFIG: ToastConfig = {
   error: createToastRenderer('alert-circle', colors.dark.error),
 };
 
+/**
+ * Toasts appear in the host that was mounted last, so a modal renders its own above the app's.
+ * A host that unmounts passes its visible toast to the next one.
+ */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + tokens.spacing.xs} visibilityTime={VISIBILITY_MS} />;
+  const isMotionReduced = useReducedMotion();
+  const visibleToast = useRef<ToastShowParams | null>(null);
+
+  useEffect(
+    () => () => {
+      if (visibleToast.current) {
+        Toast.show(visibleToast.current);
+      }
+    },
+    [],
+  );
+
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + tokens.spacing.xs}
+      visibilityTime={VISIBILITY_MS}
+      animationConfig={isMotionReduced ? { type: 'timing', duration: 0 } : undefined}
+      onShow={(toast) => (visibleToast.current = toast)}
+      onHide={() => (visibleToast.current = null)}
+    />
+  );
 }
