@@ -9,6 +9,7 @@ import {
   IconButton,
   NumberStepper,
   PhoneField,
+  RadioRow,
   SurfaceProvider,
   Switch,
   Text,
@@ -57,6 +58,14 @@ test('a switch reports the opposite of its value', () => {
   fireEvent.press(screen.getByRole('switch', { name: 'Online', checked: true }));
 
   expect(onValueChange).toHaveBeenCalledWith(false);
+});
+
+test('a radio row plays the selection haptic', () => {
+  const { haptics } = renderComponent(<RadioRow label="English" isSelected={false} onPress={jest.fn()} />);
+
+  fireEvent.press(screen.getByRole('radio'));
+
+  expect(haptics.playedEffects).toEqual(['selection']);
 });
 
 test('a text field shows its error as an alert', () => {

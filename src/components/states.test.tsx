@@ -1,8 +1,8 @@
 import { DomainError } from '@oriole/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Modal, StatusBar } from 'react-native';
+import { Modal, ScrollView, StatusBar } from 'react-native';
 import { renderComponent, TEST_INSETS } from '../../test/phone/renderComponent';
-import { Dialog, QueryState, Screen, SkeletonList, Text } from '.';
+import { Dialog, Divider, QueryState, Screen, SkeletonList, Text } from '.';
 import { Footer } from './layout/Footer';
 
 const SERVER_ERROR = new DomainError('internal', 'the test failed the query');
@@ -59,6 +59,14 @@ describe('Screen', () => {
     renderComponent(<Screen footer={<Text>Total</Text>}>{null}</Screen>);
 
     expect(screen.UNSAFE_getByType(Footer).props.bottomInset).toBe(TEST_INSETS.bottom);
+  });
+
+  test('draws a line below its header once the content has scrolled', () => {
+    renderComponent(<Screen title="Profile">{null}</Screen>);
+
+    fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), { nativeEvent: { contentOffset: { y: 20 } } });
+
+    expect(screen.UNSAFE_getByType(Divider).props.className).toBe('opacity-100');
   });
 
   test('lightens the status bar on charcoal', () => {

@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useServices } from '@/services';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../foundation/Text';
+import { useIsTextLarge } from '../foundation/useIsTextLarge';
 
 interface NumberStepperProps {
   label: string;
@@ -24,6 +25,7 @@ export function NumberStepper({
 }: NumberStepperProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const isTextLarge = useIsTextLarge();
 
   function changeValue(nextValue: number): void {
     haptics.play('selection');
@@ -32,8 +34,8 @@ export function NumberStepper({
   }
 
   return (
-    <View className="min-h-touch-target flex-row items-center gap-2">
-      <Text weight="medium" className="flex-1">
+    <View className="min-h-touch-target flex-row flex-wrap items-center gap-2">
+      <Text weight="medium" className={isTextLarge ? 'w-full' : 'flex-1'}>
         {label}
       </Text>
       <IconButton

@@ -1,11 +1,22 @@
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Speaks `message` whenever it changes. `aria-live` would cover Android only. */
+/**
+ * Speaks `message` whenever it changes. `aria-live` would cover Android only.
+ * Covered screens stay mounted, so only the focused one speaks.
+ */
 export function useAnnouncement(message: string | null | undefined): void {
+  const isFocused = useIsFocused();
+  const announce = useEffectEvent((text: string) => {
+    if (isFocused) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  });
+
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announce(message);
     }
   }, [message]);
 }

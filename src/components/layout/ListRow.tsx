@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconName } from '../foundation/Icon';
 import { Text } from '../foundation/Text';
+import { useIsTextLarge } from '../foundation/useIsTextLarge';
 
 interface ListRowProps {
   title: string;
@@ -29,8 +30,14 @@ export function ListRow({
   isDestructive = false,
   className,
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const tone = isDestructive ? 'error' : 'default';
   const rowClass = clsx('min-h-list-row flex-row items-center gap-3 py-2', className);
+  const valueText = Boolean(value) && (
+    <Text variant="bodySmall" tone="muted" className={clsx(!isTextLarge && 'max-w-[50%] text-right')}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon ? <Icon name={icon} size={22} tone={tone} /> : leading}
@@ -39,16 +46,13 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="bodySmall" tone="muted" numberOfLines={3}>
+          <Text variant="bodySmall" tone="muted" numberOfLines={isTextLarge ? undefined : 3}>
             {subtitle}
           </Text>
         )}
+        {isTextLarge && valueText}
       </View>
-      {Boolean(value) && (
-        <Text variant="bodySmall" tone="muted" className="max-w-[50%] text-right">
-          {value}
-        </Text>
-      )}
+      {!isTextLarge && valueText}
       {trailing === undefined && onPress ? <Icon name="chevron-forward" size={18} tone="muted" /> : trailing}
     </>
   );

@@ -3,6 +3,7 @@ import { clsx } from 'clsx';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { Divider } from '../foundation/Divider';
 import { Footer } from './Footer';
 import { useBottomEdge } from './useBottomEdge';
 
@@ -30,15 +31,18 @@ export function ScrollingBody({
   const [footerHeight, setFooterHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <>
       {header}
+      <Divider className={isScrolled ? 'opacity-100' : 'opacity-0'} />
       <KeyboardAwareScrollView
         bottomOffset={(footer ? footerHeight - bottomInset : 0) + FOCUSED_INPUT_MARGIN}
         scrollEnabled={!isScrollLocked}
         keyboardShouldPersistTaps="handled"
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         style={{ flex: 1 }}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: tokens.spacing.lg + (footer ? 0 : bottomInset) }}

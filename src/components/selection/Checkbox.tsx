@@ -1,11 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useServices } from '@/services';
-import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../foundation/Icon';
 import { useSurface } from '../foundation/surface';
 import { Text } from '../foundation/Text';
+import { Selectable } from './Selectable';
 
 interface CheckboxProps {
   label: string;
@@ -16,16 +15,12 @@ interface CheckboxProps {
 
 export function Checkbox({ label, isChecked, onChange, className }: CheckboxProps): ReactElement {
   const isDark = useSurface() === 'dark';
-  const { haptics } = useServices();
   const checkedClass = isDark ? 'bg-brand' : 'bg-foreground';
   return (
-    <Touchable
+    <Selectable
       role="checkbox"
       aria-checked={isChecked}
-      onPress={() => {
-        haptics.play('selection');
-        onChange(!isChecked);
-      }}
+      onPress={() => onChange(!isChecked)}
       className={clsx('min-h-touch-target flex-row items-center gap-3', className)}
     >
       <View
@@ -39,6 +34,6 @@ export function Checkbox({ label, isChecked, onChange, className }: CheckboxProp
       <Text weight="medium" className="flex-1">
         {label}
       </Text>
-    </Touchable>
+    </Selectable>
   );
 }

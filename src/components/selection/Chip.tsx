@@ -1,10 +1,11 @@
 import { tokens } from '@oriole/client/design';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { getHitSlop, Touchable } from '../buttons/Touchable';
+import { getHitSlop } from '../buttons/Touchable';
 import { Icon, type IconName } from '../foundation/Icon';
 import { useSurface } from '../foundation/surface';
 import { Text } from '../foundation/Text';
+import { Selectable } from './Selectable';
 
 const UNSELECTED_CLASSES = {
   light: 'border border-hairline bg-background px-3.5',
@@ -25,12 +26,12 @@ export function Chip({ label, onPress, icon, isSelected, isDisabled = false, cla
   const surface = useSurface();
   const tone = isSelected ? 'onBrand' : 'default';
   return (
-    <Touchable
+    <Selectable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       disabled={isDisabled}
       hitSlop={getHitSlop(tokens.size.chip)}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={clsx(
         'min-h-chip flex-row items-center justify-center gap-1.5 rounded-pill py-1',
         isSelected ? 'border-2 border-brand bg-surface-selected px-[13px]' : UNSELECTED_CLASSES[surface],
@@ -42,6 +43,6 @@ export function Chip({ label, onPress, icon, isSelected, isDisabled = false, cla
       <Text variant="bodySmall" weight="semibold" tone={tone} className="shrink">
         {label}
       </Text>
-    </Touchable>
+    </Selectable>
   );
 }

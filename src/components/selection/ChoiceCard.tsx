@@ -1,8 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { useServices } from '@/services';
-import { Touchable } from '../buttons/Touchable';
 import { SurfaceProvider, useSurface } from '../foundation/surface';
+import { Selectable } from './Selectable';
 
 const UNSELECTED_CLASSES = {
   light: 'border border-hairline bg-background p-3',
@@ -29,17 +28,13 @@ export function ChoiceCard({
   className,
 }: ChoiceCardProps): ReactElement {
   const surface = useSurface();
-  const { haptics } = useServices();
   return (
-    <Touchable
+    <Selectable
       role="radio"
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       disabled={isDisabled}
-      onPress={() => {
-        haptics.play('selection');
-        onPress();
-      }}
+      onPress={onPress}
       className={clsx(
         'min-h-touch-target rounded-card',
         isSelected ? SELECTED_CLASS : UNSELECTED_CLASSES[surface],
@@ -48,6 +43,6 @@ export function ChoiceCard({
       )}
     >
       <SurfaceProvider value={isSelected ? 'light' : surface}>{children}</SurfaceProvider>
-    </Touchable>
+    </Selectable>
   );
 }

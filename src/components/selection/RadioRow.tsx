@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Touchable } from '../buttons/Touchable';
 import { Text } from '../foundation/Text';
 import { Radio } from './Radio';
+import { Selectable } from './Selectable';
 
 interface RadioRowProps {
   label: string;
@@ -13,10 +13,10 @@ interface RadioRowProps {
 
 export function RadioRow({ label, subtitle, isSelected, onPress }: RadioRowProps): ReactElement {
   return (
-    <Touchable
+    <Selectable
       role="radio"
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-list-row flex-row items-center gap-3 py-2"
     >
       <View className="flex-1">
@@ -28,6 +28,6 @@ export function RadioRow({ label, subtitle, isSelected, onPress }: RadioRowProps
         )}
       </View>
       <Radio isSelected={isSelected} />
-    </Touchable>
+    </Selectable>
   );
 }

@@ -1,9 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useServices } from '@/services';
-import { Touchable } from '../buttons/Touchable';
 import { Text } from '../foundation/Text';
+import { Selectable } from './Selectable';
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -18,7 +17,6 @@ export function SegmentedControl<Value extends string>({
   onChange,
   className,
 }: SegmentedControlProps<Value>): ReactElement {
-  const { haptics } = useServices();
   return (
     <View
       role="tablist"
@@ -27,15 +25,12 @@ export function SegmentedControl<Value extends string>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <Selectable
             key={option.value}
             role="tab"
             aria-selected={isSelected}
             hitSlop={{ top: 4, bottom: 4 }}
-            onPress={() => {
-              haptics.play('selection');
-              onChange(option.value);
-            }}
+            onPress={() => onChange(option.value)}
             className={clsx('flex-1 items-center justify-center rounded-pill px-2', isSelected && 'bg-foreground')}
           >
             <Text
@@ -46,7 +41,7 @@ export function SegmentedControl<Value extends string>({
             >
               {option.label}
             </Text>
-          </Touchable>
+          </Selectable>
         );
       })}
     </View>

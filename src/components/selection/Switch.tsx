@@ -3,8 +3,8 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useServices } from '@/services';
-import { getHitSlop, Touchable } from '../buttons/Touchable';
+import { getHitSlop } from '../buttons/Touchable';
+import { Selectable } from './Selectable';
 
 const { width, height, thumb } = tokens.size.switch;
 const THUMB_INSET = (height - thumb) / 2;
@@ -19,23 +19,19 @@ interface SwitchProps {
 }
 
 export function Switch({ label, value, onValueChange, isDisabled = false }: SwitchProps): ReactElement {
-  const { haptics } = useServices();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
   }));
 
   return (
-    <Touchable
+    <Selectable
       role="switch"
       aria-label={label}
       aria-checked={value}
       disabled={isDisabled}
       hitSlop={getHitSlop(height)}
-      onPress={() => {
-        haptics.play('selection');
-        onValueChange(!value);
-      }}
-      className={clsx('rounded-pill', value ? 'bg-brand' : 'bg-secondary', isDisabled && 'opacity-50')}
+      onPress={() => onValueChange(!value)}
+      className={clsx('rounded-pill', value ? 'bg-brand' : 'bg-control-border', isDisabled && 'opacity-50')}
       style={{ width, height, padding: THUMB_INSET }}
     >
       <Animated.View style={thumbStyle}>
@@ -44,6 +40,6 @@ export function Switch({ label, value, onValueChange, isDisabled = false }: Swit
           style={{ width: thumb, height: thumb, boxShadow: tokens.shadow.callout }}
         />
       </Animated.View>
-    </Touchable>
+    </Selectable>
   );
 }
