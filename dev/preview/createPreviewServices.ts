@@ -1,3 +1,4 @@
+import { listenToNotifications } from '@oriole/client/core';
 import { createClient } from '@oriole/client/provider';
 import { FUNCTIONS_REGION } from '@oriole/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -7,7 +8,6 @@ import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import type { LinkService, NetworkService, Services } from '@/services';
 import { deviceImagePicker } from '@/services/device/deviceImagePicker';
-import { listenToNotifications } from '@/services/firebase/listenToNotifications';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { connectEmulators } from '../fakes/emulatorConnection';
 import { DEV_FIREBASE_OPTIONS } from '../stackAddresses';

@@ -1,17 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { personNameSchema, TEXT_LIMITS } from '@oriole/domain';
+import type { NameForm } from '@oriole/client/account';
+import { TEXT_LIMITS } from '@oriole/domain';
 import type { ReactElement } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { FormTextField } from '@/components';
-
-const nameFormSchema = z.object({ name: personNameSchema });
-type NameForm = UseFormReturn<z.infer<typeof nameFormSchema>>;
-
-export function useNameForm(name: string): NameForm {
-  return useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { name } });
-}
 
 interface NameFieldProps {
   control: NameForm['control'];

@@ -2,6 +2,8 @@ export * from './languageNames';
 export * from './phoneCountries';
 export * from './useAccountDeletion';
 export * from './useCodeEntry';
+export * from './useNameForm';
+export * from './useOpenBalanceRows';
 export * from './useRequestCode';
 export * from './useSelectRole';
 export * from './useUpdateProfile';

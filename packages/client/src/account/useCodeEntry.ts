@@ -8,7 +8,7 @@ import {
 } from '@oriole/domain';
 import { useMutation } from '@tanstack/react-query';
 import { signInWithCustomToken } from 'firebase/auth';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { awaitRequest, useClient, useServerTime } from '../core';
 import { useErrorMessage, useLanguage } from '../formatting';
@@ -36,13 +36,14 @@ function getRemainingMs(endAt: EpochMs, now: EpochMs, durationMs: number): numbe
 /** The second step of sign-in. On success the session changes, and the app leaves the sign-in screens. */
 export function useCodeEntry({ phone, resendAt }: SentCode): CodeEntry {
   const { t } = useTranslation();
-  const { auth, callFunction, connection } = useClient();
+  const { auth, callFunction, connection, createId } = useClient();
   const language = useLanguage();
   const getErrorMessage = useErrorMessage();
   const now = useServerTime();
   const [nextResendAt, setNextResendAt] = useState(resendAt);
   const [lockedUntil, setLockedUntil] = useState<EpochMs>(0);
-  const issuedToken = useRef<string | null>(null);
+  // A used code is accepted again with the same requestId, so a retry after a lost response succeeds.
+  const [requestId] = useState(createId);
   const resend = useRequestCode();
 
   function recordLockout({ code, details }: DomainError): void {
@@ -53,9 +54,8 @@ export function useCodeEntry({ phone, resendAt }: SentCode): CodeEntry {
 
   const verification = useMutation<unknown, DomainError, string>({
     mutationFn: async (code) => {
-      // A code works once, so a retry after a failed token exchange must reuse the token.
-      issuedToken.current ??= (await callFunction('verifyCode', { phone, code, language })).token;
-      return awaitRequest(signInWithCustomToken(auth, issuedToken.current));
+      const { token } = await callFunction('verifyCode', { phone, code, language, requestId });
+      return awaitRequest(signInWithCustomToken(auth, token));
     },
     onError: recordLockout,
   });
@@ -80,7 +80,6 @@ export function useCodeEntry({ phone, resendAt }: SentCode): CodeEntry {
     errorMessage: describeError(verification.error ?? resend.error),
     resendCode: (onSent) => {
       verification.reset();
-      issuedToken.current = null;
       resend.mutate(
         { phoneText: phone },
         {

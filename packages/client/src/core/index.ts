@@ -3,6 +3,7 @@ export * from './callFunction';
 export * from './client';
 export * from './documents';
 export * from './firebaseErrors';
+export * from './listenToNotifications';
 export * from './queryCache';
 export * from './session';
 export * from './useCallable';

@@ -1,6 +1,8 @@
 import { TZDate } from '@date-fns/tz';
 import { formatMoney, SECOND_MS, type EpochMs, type Language, type LocalizedText, type Market } from '@oriole/domain';
-import { differenceInCalendarDays, format, type Locale } from 'date-fns';
+import type { Locale } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { zhCN } from 'date-fns/locale/zh-CN';
 import { zhTW } from 'date-fns/locale/zh-TW';

@@ -3,7 +3,7 @@ import { formatInternationalPhone, type User } from '@oriole/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Button, IconButton, ListGroup, ListRow, Screen, Text } from '@/components';
+import { Avatar, Button, IconButton, ListGroup, ListRow, Screen, Text, useIsTextLarge } from '@/components';
 import { useCommonNavigation } from '@/routes/types';
 import { useServices } from '@/services';
 import { AccountExitSection } from './AccountExitSection';
@@ -13,17 +13,17 @@ const LONG_NAME_LENGTH = 20;
 
 function AccountSummary({ user, onEdit }: { user: User; onEdit: () => void }): ReactElement {
   const { t } = useTranslation();
-  const isNameLong = user.name.length > LONG_NAME_LENGTH;
+  const isCompact = useIsTextLarge() || user.name.length > LONG_NAME_LENGTH;
   return (
     <View className="flex-row items-center gap-4">
-      <Avatar name={user.name} size={72} tone="brand" />
+      <Avatar name={user.name} size={isCompact ? 56 : 72} tone="brand" />
       <View className="flex-1">
-        <Text variant={isNameLong ? 'body' : 'titleSmall'} weight="bold">
+        <Text variant={isCompact ? 'body' : 'titleSmall'} weight="bold">
           {user.name}
         </Text>
         <Text tone="muted">{formatInternationalPhone(user.phone)}</Text>
       </View>
-      {isNameLong ? (
+      {isCompact ? (
         <IconButton icon="pencil" label={t('profile.editName')} onPress={onEdit} />
       ) : (
         <Button

@@ -1,11 +1,11 @@
-import { useUpdateProfile } from '@oriole/client/account';
+import { useNameForm, useUpdateProfile } from '@oriole/client/account';
 import { useCurrentUser } from '@oriole/client/core';
 import { useErrorMessage } from '@oriole/client/formatting';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Screen, showToast, useDiscardGuard } from '@/components';
 import type { CommonScreenProps } from '@/routes/types';
-import { NameField, useNameForm } from '../NameField';
+import { NameField } from '../NameField';
 
 export function EditNameScreen({ navigation }: CommonScreenProps<'EditName'>): ReactElement {
   const { t } = useTranslation();

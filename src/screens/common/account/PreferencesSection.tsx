@@ -15,6 +15,9 @@ export function PreferencesSection({ isCityLocked }: { isCityLocked: boolean }):
   const market = useCurrentMarket().data;
   const saveProfile = useSaveProfile();
   const notifications = useNotificationPermission();
+  const notificationState = t(
+    notifications.status === 'granted' ? 'profile.notificationsOn' : 'profile.notificationsOff',
+  );
   const [openSheet, setOpenSheet] = useState<'language' | 'city' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -36,7 +39,7 @@ export function PreferencesSection({ isCityLocked }: { isCityLocked: boolean }):
         <ListRow
           icon="notifications-outline"
           title={t('profile.notifications')}
-          value={notifications.status === 'granted' ? t('profile.notificationsOn') : t('profile.notificationsOff')}
+          value={notifications.status === null ? undefined : notificationState}
           onPress={() => void notifications.changePermission()}
         />
       </ListGroup>

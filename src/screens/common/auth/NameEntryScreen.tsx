@@ -1,10 +1,10 @@
-import { useSelectRole } from '@oriole/client/account';
+import { useNameForm, useSelectRole } from '@oriole/client/account';
 import { useErrorMessage } from '@oriole/client/formatting';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Screen, Text } from '@/components';
 import type { AuthScreenProps } from '@/routes/types';
-import { NameField, useNameForm } from '../NameField';
+import { NameField } from '../NameField';
 
 export function NameEntryScreen({ navigation, route }: AuthScreenProps<'NameEntry'>): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { useCurrentUser } from '@oriole/client/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { Icon, ListGroup, Text, Touchable } from '@/components';
 
 const CUSTOMER_QUESTIONS = ['cancel', 'noDriver', 'cashOnDelivery', 'failedStop'] as const;
@@ -22,9 +23,11 @@ function QuestionRow({ question, answer }: { question: string; answer: string })
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
       </Touchable>
       {isExpanded && (
-        <Text variant="bodySmall" tone="secondary" className="pb-4">
-          {answer}
-        </Text>
+        <Animated.View entering={FadeIn}>
+          <Text variant="bodySmall" tone="secondary" className="pb-4">
+            {answer}
+          </Text>
+        </Animated.View>
       )}
     </View>
   );

@@ -1,10 +1,9 @@
-import { useFormatters } from '@oriole/client/formatting';
+import { joinDetails, useFormatters } from '@oriole/client/formatting';
 import type { Market, SupportRequest } from '@oriole/domain';
-import { clsx } from 'clsx';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { Notice, Text } from '@/components';
+import { ScrollView } from 'react-native';
+import { MessageBubble, Notice, Text } from '@/components';
 
 export function SupportMessages({ request, market }: { request: SupportRequest; market: Market }): ReactElement {
   const { t } = useTranslation();
@@ -21,25 +20,12 @@ export function SupportMessages({ request, market }: { request: SupportRequest; 
     >
       {request.kind === 'refused_action' && <Notice tone="neutral" message={t('support.thread.refusedAction')} />}
       {request.messages.map(({ id, author, text, sentAt }) => (
-        <View
+        <MessageBubble
           key={id}
-          accessible
-          className={clsx('max-w-[82%] gap-1', author === 'user' ? 'items-end self-end' : 'items-start self-start')}
-        >
-          <View
-            className={clsx(
-              'max-w-full rounded-bubble px-3.5 py-2.5',
-              author === 'user' ? 'rounded-br-plate bg-brand' : 'rounded-bl-plate bg-surface-muted',
-            )}
-          >
-            <Text selectable>{text}</Text>
-          </View>
-          <Text variant="caption" tone="muted" className="px-1">
-            {author === 'user'
-              ? formatDayAndTime(sentAt)
-              : `${t('support.thread.title')} · ${formatDayAndTime(sentAt)}`}
-          </Text>
-        </View>
+          text={text}
+          caption={joinDetails(author !== 'user' && t('support.thread.title'), formatDayAndTime(sentAt))}
+          isOwn={author === 'user'}
+        />
       ))}
       {request.status !== 'answered' && request.messages.length > 0 && (
         <Text variant="caption" tone="muted" className="text-center">

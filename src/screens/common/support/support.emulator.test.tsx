@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { listenToNotifications } from '@oriole/client/core';
 import { screen } from '@testing-library/react-native';
-import { listenToNotifications } from '@/services/firebase/listenToNotifications';
 import {
   createCustomer,
   createStaff,

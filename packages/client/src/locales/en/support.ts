@@ -37,7 +37,7 @@ export const support = {
         'The driver collects the amount from your recipient. It reaches your wallet when that drop-off is completed.',
     },
     failedStop: {
-      question: 'What if nobody is there to receive it?',
+      question: 'What if my recipient is out?',
       answer:
         'The driver records why, with a photo, and brings the goods back to the pickup address at no extra charge.',
     },
