@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useNotificationTaps } from '@/features/notifications/useNotificationTaps';
 import { ChatScreen } from '@/screens/chat/ChatScreen';
 import { CustomerAccountScreen } from '@/screens/customer/account/CustomerAccountScreen';
+import { RouteScreen } from '@/screens/customer/booking/route/RouteScreen';
 import { OrdersScreen } from '@/screens/customer/orders/OrdersScreen';
 import { OrderScreen } from '@/screens/customer/tracking/OrderScreen';
 import { TopUpScreen } from '@/screens/customer/wallet/TopUpScreen';
 import { WalletScreen } from '@/screens/customer/wallet/WalletScreen';
 import { WithdrawalScreen } from '@/screens/customer/wallet/WithdrawalScreen';
-import { BookTabScreen, renderBookingRoutes } from './bookingRoutes';
+import { renderBookingRoutes } from './bookingRoutes';
 import { renderCommonRoutes } from './commonRoutes';
 import type { CustomerScreenProps, CustomerStackParamList, CustomerTabParamList } from './customerRouteTypes';
 import { createTabOptions, renderTabBar, STACK_SCREEN_OPTIONS, TAB_SCREEN_OPTIONS } from './navigatorOptions';
@@ -31,7 +32,7 @@ function CustomerTabs({ navigation }: CustomerScreenProps<'CustomerTabs'>): Reac
 
   return (
     <Tab.Navigator screenOptions={TAB_SCREEN_OPTIONS} tabBar={renderTabBar}>
-      <Tab.Screen name="Book" component={BookTabScreen} options={createTabOptions(t('orders.tabs.book'), 'cube')} />
+      <Tab.Screen name="Book" component={RouteScreen} options={createTabOptions(t('orders.tabs.book'), 'cube')} />
       <Tab.Screen
         name="Orders"
         component={OrdersScreen}

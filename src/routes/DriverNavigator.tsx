@@ -51,7 +51,6 @@ function DriverStack(): ReactElement {
         <>
           <Stack.Screen name="DriverTabs" component={DriverTabs} />
           <Stack.Screen name="LocationPermission" component={LocationPermissionScreen} />
-
           <Stack.Screen name="JobEarnings" component={JobEarningsScreen} />
           <Stack.Screen name="DriverBalance" component={BalanceScreen} />
         </>

@@ -8,9 +8,6 @@ import { PinPickerScreen } from '@/screens/customer/booking/stop/PinPickerScreen
 import { StopDetailsScreen } from '@/screens/customer/booking/stop/StopDetailsScreen';
 import type { BookingStackParamList } from './bookingRouteTypes';
 
-export { RouteScreen as BookTabScreen } from '@/screens/customer/booking/route/RouteScreen';
-export type { BookingStackParamList };
-
 const Stack = createNativeStackNavigator<BookingStackParamList>();
 
 export function renderBookingRoutes(): ReactElement {

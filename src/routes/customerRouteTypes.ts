@@ -1,6 +1,6 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { BookingStackParamList } from './bookingRoutes';
+import type { BookingStackParamList } from './bookingRouteTypes';
 import type { CommonStackParamList } from './types';
 
 export type CustomerTabParamList = {
