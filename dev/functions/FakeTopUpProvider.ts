@@ -1,6 +1,6 @@
 import { TOP_UP_METHODS, type BankAccount, type TopUpMethod, type WalletTransactionStatus } from '@oriole/domain';
 import { getFirestore, type DocumentReference } from 'firebase-admin/firestore';
-import { deriveShortReference } from '../../functions/src/wallet/shortReference';
+import { deriveShortReference } from '../../functions/src/core/shortReference';
 import type { TopUpProvider, TopUpRequest, TopUpResult } from '../../functions/src/wallet/TopUpProvider';
 
 const SAMPLE_BANK_ACCOUNT: BankAccount = {

@@ -1,8 +1,7 @@
 import { documentIdSchema } from '@oriole/domain';
 import { FieldPath } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { declareTask, getCollection, listData, type Collection, type ServerContext } from '../core';
-import { sweepDocuments } from '../orders/sweep';
+import { declareTask, getCollection, listData, sweepDocuments, type Collection, type ServerContext } from '../core';
 import { eraseCustomerFromOrder, eraseDriverFromOrder } from './eraseOrderData';
 import { eraseDriverData, eraseUserData } from './eraseUserData';
 

@@ -1,11 +1,9 @@
 import { DomainError } from '@oriole/domain';
-import type { Transaction } from 'firebase-admin/firestore';
-import type { ServerContext } from '../core';
+import type { TransactionContext } from '../core';
 
 /** Reads the user inside `transaction`, so that a concurrent deletion cannot miss the money or text that it writes. */
 export async function assertAccountActive(
-  { collections }: ServerContext,
-  transaction: Transaction,
+  { transaction, collections }: TransactionContext,
   userId: string,
 ): Promise<void> {
   const user = (await transaction.get(collections.users.doc(userId))).data();

@@ -1,15 +1,20 @@
 import { DomainError, getWalletId, type Driver, type User } from '@oriole/domain';
-import type { Transaction } from 'firebase-admin/firestore';
-import { hashPhone, requireData, type ServerContext } from '../core';
-import { deriveShortReference } from '../wallet/shortReference';
+import {
+  deriveShortReference,
+  hashPhone,
+  requireData,
+  runInTransaction,
+  type ServerContext,
+  type TransactionContext,
+} from '../core';
 import { rejectWithdrawal } from '../wallet/withdrawals';
 import { getAccountErasures } from './accountErasure';
 import { readOpenAccountItems, type OpenAccountItems } from './openAccountItems';
-import { getRetainedAccountReference } from './retainedAccount';
+import { getRetainedAccounts } from './retainedAccount';
 
 /** The settlements take over from the pending transfers, so that staff cannot pay or credit one twice. */
-function openSettlements(context: ServerContext, transaction: Transaction, user: User, items: OpenAccountItems): void {
-  const { collections, clock } = context;
+function openSettlements(context: TransactionContext, user: User, items: OpenAccountItems): void {
+  const { transaction, collections, clock } = context;
   for (const openBalance of items.openBalances) {
     const id = getWalletId(user.id, openBalance.currency);
     transaction.create(collections.accountSettlements.doc(id), {
@@ -26,19 +31,19 @@ function openSettlements(context: ServerContext, transaction: Transaction, user:
     transaction.update(collections.walletTransactions.doc(id), { status: 'failed' });
   }
   for (const withdrawal of items.pendingWithdrawals) {
-    rejectWithdrawal(context, transaction, withdrawal);
+    rejectWithdrawal(context, withdrawal);
   }
 }
 
 function retainDebtAndSuspension(
-  transaction: Transaction,
+  context: TransactionContext,
   phoneHash: string,
   { userId, marketId, status }: Driver,
   { openBalances }: OpenAccountItems,
 ): void {
   const owed = openBalances.find(({ balance }) => balance < 0);
   if (owed || status === 'suspended') {
-    transaction.set(getRetainedAccountReference(phoneHash), {
+    context.transaction.set(getRetainedAccounts(context).doc(phoneHash), {
       phoneHash,
       formerUserId: userId,
       marketId,
@@ -50,7 +55,7 @@ function retainDebtAndSuspension(
 }
 
 /** A draft application is in no staff queue and gets no offers. The document remains for its ledger. */
-function resetDriver({ collections }: ServerContext, transaction: Transaction, driverId: string): void {
+function resetDriver({ transaction, collections }: TransactionContext, driverId: string): void {
   transaction.update(collections.drivers.doc(driverId), {
     status: 'pending',
     applicationState: 'draft',
@@ -71,20 +76,21 @@ function resetDriver({ collections }: ServerContext, transaction: Transaction, d
  */
 export function closeAccount(context: ServerContext, userId: string): Promise<void> {
   const userReference = context.collections.users.doc(userId);
-  return context.firestore.runTransaction(async (transaction) => {
+  return runInTransaction(context, async (context) => {
+    const { transaction } = context;
     const user = requireData(await transaction.get(userReference));
     if (user.status === 'deleted') {
       return;
     }
-    const items = await readOpenAccountItems(context, transaction, user);
+    const items = await readOpenAccountItems(context, user);
     if (items.hasActiveOrder) {
       throw new DomainError('account_has_active_order', `user ${userId} has an active order`);
     }
 
-    openSettlements(context, transaction, user, items);
+    openSettlements(context, user, items);
     if (items.driver) {
-      retainDebtAndSuspension(transaction, hashPhone(context, user.phone), items.driver, items);
-      resetDriver(context, transaction, userId);
+      retainDebtAndSuspension(context, hashPhone(context, user.phone), items.driver, items);
+      resetDriver(context, userId);
     }
     transaction.update(userReference, { status: 'deleted', name: '', phone: '' });
     transaction.create(getAccountErasures(context).doc(userId), {

@@ -1,13 +1,17 @@
 import { DomainError, type AccountSettlement } from '@oriole/domain';
-import type { Transaction } from 'firebase-admin/firestore';
-import { getCollection, requireData, runStaffAction, type CallableRequest, type ServerContext } from '../core';
+import {
+  requireData,
+  runStaffAction,
+  type CallableRequest,
+  type ServerContext,
+  type TransactionContext,
+} from '../core';
 import { addDriverLedgerEntry } from '../drivers/driverLedger';
 import { debitWallet, readWallet } from '../wallet/walletLedger';
-import { RETAINED_ACCOUNTS_PATH, type RetainedAccount } from './retainedAccount';
+import { getRetainedAccounts } from './retainedAccount';
 
 async function settleWallet(
-  { clock }: ServerContext,
-  transaction: Transaction,
+  { transaction, clock }: TransactionContext,
   { id, userId, currency }: AccountSettlement,
 ): Promise<void> {
   const wallet = await readWallet(transaction, userId, currency);
@@ -23,13 +27,11 @@ async function settleWallet(
 
 /** A settled debt no longer follows the phone number. A suspension still does. */
 async function settleDriverLedger(
-  { firestore, clock }: ServerContext,
-  transaction: Transaction,
+  context: TransactionContext,
   { id, userId, balance }: AccountSettlement,
 ): Promise<void> {
-  const retainedAccounts = await transaction.get(
-    getCollection<RetainedAccount>(firestore, RETAINED_ACCOUNTS_PATH).where('settlementId', '==', id),
-  );
+  const { transaction } = context;
+  const retainedAccounts = await transaction.get(getRetainedAccounts(context).where('settlementId', '==', id));
   for (const snapshot of retainedAccounts.docs) {
     if (snapshot.data().isSuspended) {
       transaction.update(snapshot.ref, { debt: 0, settlementId: null });
@@ -37,8 +39,8 @@ async function settleDriverLedger(
       transaction.delete(snapshot.ref);
     }
   }
-  const createdAt = clock.now();
-  addDriverLedgerEntry(transaction, userId, { id, type: 'settlement', amount: -balance, order: null, createdAt });
+  const createdAt = context.clock.now();
+  addDriverLedgerEntry(context, userId, { id, type: 'settlement', amount: -balance, order: null, createdAt });
 }
 
 /** Records that staff have paid or collected the whole amount, which brings the account's balance to 0. */
@@ -47,14 +49,14 @@ export async function closeAccountSettlement(
   request: CallableRequest<'closeAccountSettlement'>,
 ): Promise<null> {
   const reference = context.collections.accountSettlements.doc(request.input.settlementId);
-  await runStaffAction(context, request, async (transaction) => {
-    const settlement = requireData(await transaction.get(reference));
+  await runStaffAction(context, request, async (context) => {
+    const settlement = requireData(await context.transaction.get(reference));
     const { id, status, role, currency, balance, pendingTopUpAmount, pendingWithdrawalAmount } = settlement;
     if (status !== 'open') {
       throw new DomainError('transaction_already_resolved', `settlement ${id} has status ${status}`);
     }
-    await (role === 'driver' ? settleDriverLedger : settleWallet)(context, transaction, settlement);
-    transaction.update(reference, { status: 'settled' });
+    await (role === 'driver' ? settleDriverLedger : settleWallet)(context, settlement);
+    context.transaction.update(reference, { status: 'settled' });
     return { targetPath: reference.path, details: { currency, balance, pendingTopUpAmount, pendingWithdrawalAmount } };
   });
   return null;

@@ -9,7 +9,7 @@ export async function getDeletionSummary(
   { user }: CallableRequest<'getDeletionSummary'>,
 ): Promise<CallableOutput<'getDeletionSummary'>> {
   const { hasActiveOrder, openBalances } = await context.firestore.runTransaction(
-    (transaction) => readOpenAccountItems(context, transaction, user),
+    (transaction) => readOpenAccountItems({ ...context, transaction }, user),
     { readOnly: true },
   );
   return { hasActiveOrder, openBalances };

@@ -1,5 +1,5 @@
 import { FirebaseAuthError } from 'firebase-admin/auth';
-import { requireData, type ServerContext } from '../core';
+import { requireData, runInTransaction, type ServerContext } from '../core';
 import { withdrawDriverOffers } from '../matching/withdrawDriverOffers';
 import { saveSupportRequest } from '../support/saveSupportRequest';
 import { deleteMatchingDocuments, updateMatchingDocuments } from './bulkWrites';
@@ -18,10 +18,10 @@ async function deleteAuthUser({ auth }: ServerContext, userId: string): Promise<
 async function eraseSupportText(context: ServerContext, userId: string): Promise<void> {
   const { docs } = await context.collections.supportRequests.where('userId', '==', userId).get();
   for (const { ref } of docs) {
-    await context.firestore.runTransaction(async (transaction) => {
-      const request = requireData(await transaction.get(ref));
+    await runInTransaction(context, async (context) => {
+      const request = requireData(await context.transaction.get(ref));
       const status = request.kind === 'question' ? 'closed' : request.status;
-      await saveSupportRequest(context, transaction, { ...request, status, messages: [] });
+      await saveSupportRequest(context, { ...request, status, messages: [] });
     });
   }
 }

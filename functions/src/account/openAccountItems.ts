@@ -6,8 +6,7 @@ import {
   type User,
   type WalletTransaction,
 } from '@oriole/domain';
-import type { Transaction } from 'firebase-admin/firestore';
-import { listData, readMarket, requireData, type ServerContext } from '../core';
+import { listData, readMarket, requireData, type TransactionContext } from '../core';
 
 /** What is unfinished between a user and the platform. */
 export interface OpenAccountItems {
@@ -26,8 +25,7 @@ function sumInCurrency(walletTransactions: WalletTransaction[], currency: string
 }
 
 async function readCustomerItems(
-  { collections }: ServerContext,
-  transaction: Transaction,
+  { transaction, collections }: TransactionContext,
   userId: string,
 ): Promise<OpenAccountItems> {
   const walletTransactions = collections.walletTransactions.where('userId', '==', userId);
@@ -50,12 +48,8 @@ async function readCustomerItems(
   return { hasActiveOrder: !activeOrderSnapshot.empty, openBalances, pendingTopUps, pendingWithdrawals, driver: null };
 }
 
-async function readDriverItems(
-  context: ServerContext,
-  transaction: Transaction,
-  userId: string,
-): Promise<OpenAccountItems> {
-  const driver = requireData(await transaction.get(context.collections.drivers.doc(userId)));
+async function readDriverItems(context: TransactionContext, userId: string): Promise<OpenAccountItems> {
+  const driver = requireData(await context.transaction.get(context.collections.drivers.doc(userId)));
   const { currency } = await readMarket(context, driver.marketId);
   const { balance } = driver;
   return {
@@ -67,10 +61,6 @@ async function readDriverItems(
   };
 }
 
-export function readOpenAccountItems(
-  context: ServerContext,
-  transaction: Transaction,
-  { id, role }: User,
-): Promise<OpenAccountItems> {
-  return role === 'driver' ? readDriverItems(context, transaction, id) : readCustomerItems(context, transaction, id);
+export function readOpenAccountItems(context: TransactionContext, { id, role }: User): Promise<OpenAccountItems> {
+  return role === 'driver' ? readDriverItems(context, id) : readCustomerItems(context, id);
 }

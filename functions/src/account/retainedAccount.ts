@@ -1,4 +1,4 @@
-import { getFirestore, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
+import { getCollection, hashPhone, type Collection, type ServerContext, type TransactionContext } from '../core';
 
 /** `retainedAccounts/{phoneHash}`: what a deleted driver account passes on to the next one with that phone number. */
 export interface RetainedAccount {
@@ -13,16 +13,11 @@ export interface RetainedAccount {
   settlementId: string | null;
 }
 
-export const RETAINED_ACCOUNTS_PATH = 'retainedAccounts';
-
-export function getRetainedAccountReference(phoneHash: string): DocumentReference<RetainedAccount> {
-  return getFirestore().collection(RETAINED_ACCOUNTS_PATH).doc(phoneHash) as DocumentReference<RetainedAccount>;
+export function getRetainedAccounts({ firestore }: Pick<ServerContext, 'firestore'>): Collection<RetainedAccount> {
+  return getCollection(firestore, 'retainedAccounts');
 }
 
-export async function readRetainedAccount(
-  transaction: Transaction,
-  phoneHash: string,
-): Promise<RetainedAccount | null> {
-  const snapshot = await transaction.get(getRetainedAccountReference(phoneHash));
+export async function readRetainedAccount(context: TransactionContext, phone: string): Promise<RetainedAccount | null> {
+  const snapshot = await context.transaction.get(getRetainedAccounts(context).doc(hashPhone(context, phone)));
   return snapshot.data() ?? null;
 }

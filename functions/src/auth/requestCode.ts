@@ -9,7 +9,7 @@ import {
   type CallableOutput,
   type Language,
 } from '@oriole/domain';
-import { listData, logError, type CallableRequest, type ServerContext } from '../core';
+import { listData, logError, runInTransaction, type CallableRequest, type ServerContext } from '../core';
 import { parseSignInPhone, throwIfUnsupportedPhone } from './signInPhone';
 import {
   getRetryAfterS,
@@ -41,8 +41,8 @@ export async function requestCode(
   const code = generateCode();
   const stateReference = getSignInStateReference(context, phone);
 
-  await context.firestore.runTransaction(async (transaction) => {
-    const state = (await transaction.get(stateReference)).data();
+  await runInTransaction(context, async (context) => {
+    const state = (await context.transaction.get(stateReference)).data();
     const now = context.clock.now();
     throwIfLocked(state, now);
     if (state && now < state.resendAt) {
@@ -50,8 +50,8 @@ export async function requestCode(
         retryAfterS: getRetryAfterS(state.resendAt, now),
       });
     }
-    await consumeSmsQuotas(context, transaction, { phone, ipAddress });
-    transaction.set(stateReference, {
+    await consumeSmsQuotas(context, { phone, ipAddress });
+    context.transaction.set(stateReference, {
       codeHash: hashSignInCode(context, phone, code),
       expiresAt: now + SIGN_IN_CODE_LIFETIME_MS,
       resendAt: now + SIGN_IN_RESEND_DELAY_MS,

@@ -7,7 +7,7 @@ import {
   SAMPLE_MARKET,
   setUpEmulatorTests,
 } from '../../../test/harness';
-import { getRetainedAccountReference } from '../account/retainedAccount';
+import { getRetainedAccounts } from '../account/retainedAccount';
 import { hashPhone } from '../core';
 
 setUpEmulatorTests();
@@ -69,7 +69,7 @@ test('refuses the staff role', async () => {
 test('passes the suspension of a deleted account to a new driver with the same number', async () => {
   const { id, phone, api } = await createUser();
   const phoneHash = hashPhone(getAdminContext(), phone);
-  await getRetainedAccountReference(phoneHash).set({
+  await getRetainedAccounts(getAdminContext()).doc(phoneHash).set({
     phoneHash,
     formerUserId: 'former-driver',
     marketId: SAMPLE_MARKET.id,

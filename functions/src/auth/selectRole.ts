@@ -1,6 +1,6 @@
 import { DomainError, type CallableOutput } from '@oriole/domain';
 import { readRetainedAccount } from '../account/retainedAccount';
-import { hashPhone, requireData, type CallableRequest, type ServerContext } from '../core';
+import { requireData, runInTransaction, type CallableRequest, type ServerContext } from '../core';
 import { createDriver } from '../drivers/createDriver';
 import { createSignInToken } from './users';
 
@@ -9,8 +9,8 @@ export async function selectRole(
   { input: { role, name }, user: { id: userId } }: CallableRequest<'selectRole'>,
 ): Promise<CallableOutput<'selectRole'>> {
   const userReference = context.collections.users.doc(userId);
-  const updatedUser = await context.firestore.runTransaction(async (transaction) => {
-    const user = requireData(await transaction.get(userReference));
+  const updatedUser = await runInTransaction(context, async (context) => {
+    const user = requireData(await context.transaction.get(userReference));
     // A replay gets its token again, since the first response may have been lost.
     if (user.role === role) {
       return user;
@@ -20,11 +20,11 @@ export async function selectRole(
     }
     let { marketId } = user;
     if (role === 'driver') {
-      const retainedAccount = await readRetainedAccount(transaction, hashPhone(context, user.phone));
+      const retainedAccount = await readRetainedAccount(context, user.phone);
       marketId = retainedAccount?.marketId ?? marketId;
-      createDriver(transaction, { userId, marketId, createdAt: context.clock.now() }, retainedAccount);
+      createDriver(context, { userId, marketId, createdAt: context.clock.now() }, retainedAccount);
     }
-    transaction.update(userReference, { role, name, marketId });
+    context.transaction.update(userReference, { role, name, marketId });
     return { ...user, role, name, marketId };
   });
   return { token: await createSignInToken(context, updatedUser) };

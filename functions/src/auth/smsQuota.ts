@@ -1,6 +1,6 @@
 import { DAY_MS, DomainError, HOUR_MS } from '@oriole/domain';
-import { Timestamp, type Transaction } from 'firebase-admin/firestore';
-import { getCollection, hashWithSecret, type Expiring, type ServerContext } from '../core';
+import { Timestamp } from 'firebase-admin/firestore';
+import { getCollection, hashWithSecret, type Expiring, type TransactionContext } from '../core';
 import { getRetryAfterS } from './signInState';
 
 export const SMS_QUOTAS = {
@@ -14,8 +14,7 @@ type QuotaScope = keyof typeof SMS_QUOTAS;
 
 /** Counts one sign-in SMS against every quota, or refuses with `rate_limited`. It reads, then writes. */
 export async function consumeSmsQuotas(
-  context: ServerContext,
-  transaction: Transaction,
+  context: TransactionContext,
   { phone, ipAddress }: { phone: string; ipAddress: string },
 ): Promise<void> {
   const now = context.clock.now();
@@ -30,7 +29,7 @@ export async function consumeSmsQuotas(
       const { windowMs } = SMS_QUOTAS[scope];
       const windowEndsAt = (Math.floor(now / windowMs) + 1) * windowMs;
       const reference = counters.doc(hashWithSecret(context, `sms:${scope}:${subject}:${windowEndsAt}`));
-      const count = (await transaction.get(reference)).data()?.count ?? 0;
+      const count = (await context.transaction.get(reference)).data()?.count ?? 0;
       return { scope, reference, count, windowEndsAt };
     }),
   );
@@ -40,6 +39,6 @@ export async function consumeSmsQuotas(
         retryAfterS: getRetryAfterS(windowEndsAt, now),
       });
     }
-    transaction.set(reference, { count: count + 1, deleteAt: Timestamp.fromMillis(windowEndsAt) });
+    context.transaction.set(reference, { count: count + 1, deleteAt: Timestamp.fromMillis(windowEndsAt) });
   }
 }

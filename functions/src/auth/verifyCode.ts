@@ -8,8 +8,14 @@ import {
   type Language,
   type User,
 } from '@oriole/domain';
-import type { Transaction } from 'firebase-admin/firestore';
-import { hashWithSecret, listData, type CallableRequest, type ServerContext } from '../core';
+import {
+  hashWithSecret,
+  listData,
+  runInTransaction,
+  type CallableRequest,
+  type ServerContext,
+  type TransactionContext,
+} from '../core';
 import { parseSignInPhone, selectFirstMarketId } from './signInPhone';
 import {
   createLockoutError,
@@ -40,11 +46,10 @@ function countFailure(state: SignInState, now: EpochMs): { changes: Partial<Sign
 }
 
 async function findOrCreateUser(
-  context: ServerContext,
-  transaction: Transaction,
+  context: TransactionContext,
   { phone, language }: { phone: string; language: Language },
 ): Promise<User> {
-  const [existingUser] = listData(await transaction.get(queryActiveUserByPhone(context, phone)));
+  const [existingUser] = listData(await context.transaction.get(queryActiveUserByPhone(context, phone)));
   if (existingUser) {
     return existingUser;
   }
@@ -59,7 +64,7 @@ async function findOrCreateUser(
     status: 'active',
     createdAt: context.clock.now(),
   };
-  transaction.create(reference, user);
+  context.transaction.create(reference, user);
   return user;
 }
 
@@ -72,7 +77,8 @@ export async function verifyCode(
   const requestIdHash = input.requestId ? hashWithSecret(context, `request:${input.requestId}`) : null;
 
   // A failure is returned, not thrown, so that the transaction commits its count.
-  const result = await context.firestore.runTransaction(async (transaction) => {
+  const result = await runInTransaction(context, async (context) => {
+    const { transaction } = context;
     const state = (await transaction.get(stateReference)).data();
     const now = context.clock.now();
     throwIfLocked(state, now);
@@ -84,7 +90,7 @@ export async function verifyCode(
       transaction.update(stateReference, changes);
       return refusal;
     }
-    const user = await findOrCreateUser(context, transaction, { phone, language: input.language });
+    const user = await findOrCreateUser(context, { phone, language: input.language });
     if (requestIdHash === null) {
       transaction.delete(stateReference);
     } else {

@@ -4,5 +4,8 @@ export * from './keyedHash';
 export { logError } from './logging';
 export * from './marketCatalog';
 export * from './serverContext';
+export * from './shortReference';
 export * from './staffAction';
+export * from './sweep';
 export * from './tasks';
+export * from './transactions';

@@ -1,6 +1,6 @@
 import { DomainError, type AuditLogEntry, type CallableName, type User } from '@oriole/domain';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from './serverContext';
+import { runInTransaction, type TransactionContext } from './transactions';
 
 export type AuditRecord = Pick<AuditLogEntry, 'targetPath' | 'details'>;
 
@@ -15,12 +15,13 @@ interface StaffRequest {
  * so a replay skips `mutate` and returns null.
  */
 export function runStaffAction<Result extends AuditRecord>(
-  { firestore, collections, clock }: ServerContext,
+  context: ServerContext,
   { name, input: { actionId }, user }: StaffRequest,
-  mutate: (transaction: Transaction) => Promise<Result>,
+  mutate: (context: TransactionContext) => Promise<Result>,
 ): Promise<Result | null> {
-  const entryReference = collections.auditLog.doc(actionId);
-  return firestore.runTransaction(async (transaction) => {
+  const entryReference = context.collections.auditLog.doc(actionId);
+  return runInTransaction(context, async (context) => {
+    const { transaction, clock } = context;
     const earlierEntry = (await transaction.get(entryReference)).data();
     if (earlierEntry) {
       if (earlierEntry.staffId !== user.id || earlierEntry.callableName !== name) {
@@ -28,7 +29,7 @@ export function runStaffAction<Result extends AuditRecord>(
       }
       return null;
     }
-    const result = await mutate(transaction);
+    const result = await mutate(context);
     transaction.create(entryReference, {
       id: actionId,
       staffId: user.id,

@@ -1,24 +1,27 @@
-import { collectionPaths, type Driver } from '@oriole/domain';
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
-import { getRetainedAccountReference, type RetainedAccount } from '../account/retainedAccount';
+import type { Driver } from '@oriole/domain';
+import { getRetainedAccounts, type RetainedAccount } from '../account/retainedAccount';
+import type { TransactionContext } from '../core';
 import { addDriverLedgerEntry } from './driverLedger';
 
 type NewDriver = Pick<Driver, 'userId' | 'marketId' | 'createdAt'>;
 
 /** Moves the debt between the two ledgers, and closes its settlement so that staff do not collect it twice. */
-function transferDebt(transaction: Transaction, retained: RetainedAccount, { userId, createdAt }: NewDriver): void {
+function transferDebt(context: TransactionContext, retained: RetainedAccount, { userId, createdAt }: NewDriver): void {
   if (retained.settlementId === null) {
     return;
   }
   const posting = { id: retained.settlementId, type: 'settlement', order: null, createdAt } as const;
-  addDriverLedgerEntry(transaction, retained.formerUserId, { ...posting, amount: retained.debt });
-  addDriverLedgerEntry(transaction, userId, { ...posting, amount: -retained.debt });
-  const settlement = getFirestore().collection(collectionPaths.accountSettlements).doc(retained.settlementId);
-  transaction.update(settlement, { status: 'settled' });
+  addDriverLedgerEntry(context, retained.formerUserId, { ...posting, amount: retained.debt });
+  addDriverLedgerEntry(context, userId, { ...posting, amount: -retained.debt });
+  context.transaction.update(context.collections.accountSettlements.doc(retained.settlementId), { status: 'settled' });
 }
 
 /** Creates `drivers/{userId}`. A debt or suspension in `retained` passes to the new driver. */
-export function createDriver(transaction: Transaction, newDriver: NewDriver, retained: RetainedAccount | null): void {
+export function createDriver(
+  context: TransactionContext,
+  newDriver: NewDriver,
+  retained: RetainedAccount | null,
+): void {
   const driver: Driver = {
     ...newDriver,
     // A debt is in the currency of the former market.
@@ -38,9 +41,9 @@ export function createDriver(transaction: Transaction, newDriver: NewDriver, ret
     balance: 0,
     submittedAt: null,
   };
-  transaction.create(getFirestore().collection(collectionPaths.drivers).doc(driver.userId), driver);
+  context.transaction.create(context.collections.drivers.doc(driver.userId), driver);
   if (retained) {
-    transferDebt(transaction, retained, newDriver);
-    transaction.delete(getRetainedAccountReference(retained.phoneHash));
+    transferDebt(context, retained, newDriver);
+    context.transaction.delete(getRetainedAccounts(context).doc(retained.phoneHash));
   }
 }

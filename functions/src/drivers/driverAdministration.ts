@@ -1,6 +1,12 @@
 import { DomainError, findRoundingRefusal, throwIfRefused, updateAlerts, type Driver } from '@oriole/domain';
-import type { Transaction } from 'firebase-admin/firestore';
-import { readMarket, requireData, runStaffAction, type CallableRequest, type ServerContext } from '../core';
+import {
+  readMarket,
+  requireData,
+  runStaffAction,
+  type CallableRequest,
+  type ServerContext,
+  type TransactionContext,
+} from '../core';
 import { withdrawDriverOffers } from '../matching/withdrawDriverOffers';
 import { notifyUser } from '../notifications/notifyUser';
 import { syncDriverLocation } from './driverAvailability';
@@ -9,8 +15,7 @@ import { decideReviewOutcome } from './reviewDecision';
 
 /** A deleted driver's document remains for its ledger, which changes only through the account settlement. */
 async function readUndeletedDriver(
-  { collections }: ServerContext,
-  transaction: Transaction,
+  { transaction, collections }: TransactionContext,
   driverId: string,
 ): Promise<Driver> {
   const user = requireData(await transaction.get(collections.users.doc(driverId)));
@@ -24,8 +29,9 @@ export async function reviewDriver(context: ServerContext, request: CallableRequ
   const { collections, clock } = context;
   const { driverId, decision } = request.input;
   const reference = collections.drivers.doc(driverId);
-  await runStaffAction(context, request, async (transaction) => {
-    const driver = await readUndeletedDriver(context, transaction, driverId);
+  await runStaffAction(context, request, async (context) => {
+    const { transaction } = context;
+    const driver = await readUndeletedDriver(context, driverId);
     const { changes, notificationType } = decideReviewOutcome(driver, request.input);
     const { activeOrderId } = driver;
     const order = activeOrderId ? requireData(await transaction.get(collections.orders.doc(activeOrderId))) : null;
@@ -39,7 +45,7 @@ export async function reviewDriver(context: ServerContext, request: CallableRequ
       transaction.update(collections.orders.doc(order.id), { alerts });
     }
     if (notificationType) {
-      notifyUser(transaction, driverId, { type: notificationType, createdAt: clock.now() });
+      notifyUser(context, driverId, { type: notificationType, createdAt: clock.now() });
     }
     return { targetPath: reference.path, details: { decision } };
   });
@@ -54,12 +60,12 @@ export async function recordDriverSettlement(
   request: CallableRequest<'recordDriverSettlement'>,
 ): Promise<null> {
   const { actionId, driverId, amount } = request.input;
-  await runStaffAction(context, request, async (transaction) => {
-    const driver = await readUndeletedDriver(context, transaction, driverId);
+  await runStaffAction(context, request, async (context) => {
+    const driver = await readUndeletedDriver(context, driverId);
     const market = await readMarket(context, driver.marketId);
     throwIfRefused(findRoundingRefusal(amount, market));
     const createdAt = context.clock.now();
-    addDriverLedgerEntry(transaction, driverId, { id: actionId, type: 'settlement', amount, order: null, createdAt });
+    addDriverLedgerEntry(context, driverId, { id: actionId, type: 'settlement', amount, order: null, createdAt });
     return {
       targetPath: context.collections.drivers.doc(driverId).path,
       details: { amount, currency: market.currency, balance: driver.balance + amount },

@@ -10,7 +10,7 @@ import {
   type Refusal,
 } from '@oriole/domain';
 import { assertAccountActive } from '../account/assertAccountActive';
-import { readMarketCatalog, requireData, type CallableRequest, type ServerContext } from '../core';
+import { readMarketCatalog, requireData, runInTransaction, type CallableRequest, type ServerContext } from '../core';
 import { getImagePath, inspectImage, storeImage } from './images';
 
 type Application = ParsedCallableInput<'submitDriverApplication'>;
@@ -33,16 +33,16 @@ export async function uploadDriverDocument(
   context: ServerContext,
   { input: { kind, image: upload }, user }: CallableRequest<'uploadDriverDocument'>,
 ): Promise<CallableOutput<'uploadDriverDocument'>> {
-  const { firestore, collections, clock } = context;
   const { image, refusal } = await inspectImage(upload, kind);
   if (!image) {
     throw new DomainError(refusal.code, refusal.message);
   }
   // The content hash makes a replay idempotent, and gives a retake a path that no client has cached.
   const id = `${user.id}-${kind}-${createHash('sha256').update(image.bytes).digest('hex').slice(0, 16)}`;
-  const reference = collections.drivers.doc(user.id);
-  return firestore.runTransaction(async (transaction) => {
-    await assertAccountActive(context, transaction, user.id);
+  const reference = context.collections.drivers.doc(user.id);
+  return runInTransaction(context, async (context) => {
+    const { transaction, firestore, clock } = context;
+    await assertAccountActive(context, user.id);
     const driver = requireData(await transaction.get(reference));
     throwIfRefused(findEditRefusal(driver));
     const metadata = { id, ownerId: user.id, customerId: null, orderId: null, createdAt: clock.now() };
@@ -89,13 +89,13 @@ export async function submitDriverApplication(
     throw new DomainError('vehicle_unavailable', `vehicleTypeId ${input.vehicleTypeId} is not active`);
   }
   const reference = context.collections.drivers.doc(user.id);
-  await context.firestore.runTransaction(async (transaction) => {
-    const driver = requireData(await transaction.get(reference));
+  await runInTransaction(context, async (context) => {
+    const driver = requireData(await context.transaction.get(reference));
     if (isAlreadySubmitted(driver, input)) {
       return;
     }
     throwIfRefused(findEditRefusal(driver) ?? findSubmissionRefusal(driver, input));
-    transaction.update(reference, {
+    context.transaction.update(reference, {
       ...input,
       plateKey: getPlateKey(input.plate),
       applicationState: 'submitted',

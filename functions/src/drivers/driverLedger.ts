@@ -1,5 +1,6 @@
-import { collectionPaths, type DriverLedgerEntry, type Order } from '@oriole/domain';
-import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
+import type { DriverLedgerEntry, Order } from '@oriole/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import type { TransactionContext } from '../core';
 
 export interface DriverLedgerPosting extends Pick<DriverLedgerEntry, 'id' | 'type' | 'amount' | 'createdAt'> {
   order: Pick<Order, 'id' | 'reference'> | null;
@@ -7,7 +8,7 @@ export interface DriverLedgerPosting extends Pick<DriverLedgerEntry, 'id' | 'typ
 
 /** Stores the entry and adds its signed amount to `Driver.balance`. A repeated `id` fails the commit. */
 export function addDriverLedgerEntry(
-  transaction: Transaction,
+  { transaction, collections }: TransactionContext,
   driverId: string,
   { order, ...posting }: DriverLedgerPosting,
 ): void {
@@ -15,9 +16,6 @@ export function addDriverLedgerEntry(
     return;
   }
   const entry: DriverLedgerEntry = { ...posting, orderId: order?.id ?? null, orderReference: order?.reference ?? null };
-  const firestore = getFirestore();
-  transaction.create(firestore.collection(collectionPaths.driverLedgerEntries(driverId)).doc(entry.id), entry);
-  transaction.update(firestore.collection(collectionPaths.drivers).doc(driverId), {
-    balance: FieldValue.increment(entry.amount),
-  });
+  transaction.create(collections.driverLedgerEntries(driverId).doc(entry.id), entry);
+  transaction.update(collections.drivers.doc(driverId), { balance: FieldValue.increment(entry.amount) });
 }

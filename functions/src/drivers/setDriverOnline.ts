@@ -1,5 +1,5 @@
 import { DomainError } from '@oriole/domain';
-import { requireData, type CallableRequest, type ServerContext } from '../core';
+import { requireData, runInTransaction, type CallableRequest, type ServerContext } from '../core';
 import { withdrawDriverOffers } from '../matching/withdrawDriverOffers';
 import { syncDriverLocation } from './driverAvailability';
 
@@ -8,7 +8,8 @@ export async function setDriverOnline(
   { input: { online }, user }: CallableRequest<'setDriverOnline'>,
 ): Promise<null> {
   const reference = context.collections.drivers.doc(user.id);
-  await context.firestore.runTransaction(async (transaction) => {
+  await runInTransaction(context, async (context) => {
+    const { transaction } = context;
     const driver = requireData(await transaction.get(reference));
     if (driver.activeOrderId !== null) {
       if (online) {

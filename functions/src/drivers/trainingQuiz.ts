@@ -1,5 +1,5 @@
 import { TRAINING_PASS_COUNT, TRAINING_TOPICS, type CallableOutput, type TrainingAnswers } from '@oriole/domain';
-import { requireData, type CallableRequest, type ServerContext } from '../core';
+import { requireData, runInTransaction, type CallableRequest, type ServerContext } from '../core';
 
 const CORRECT_ANSWERS: TrainingAnswers = {
   loading: 'b',
@@ -10,19 +10,21 @@ const CORRECT_ANSWERS: TrainingAnswers = {
 };
 
 export async function submitTrainingQuiz(
-  { firestore, collections, clock }: ServerContext,
+  context: ServerContext,
   { input, user }: CallableRequest<'submitTrainingQuiz'>,
 ): Promise<CallableOutput<'submitTrainingQuiz'>> {
   const incorrectTopics = TRAINING_TOPICS.filter((topic) => input.answers[topic] !== CORRECT_ANSWERS[topic]);
   const questionCount = TRAINING_TOPICS.length;
   const correctCount = questionCount - incorrectTopics.length;
   const hasPassed = correctCount >= TRAINING_PASS_COUNT;
-  const reference = collections.drivers.doc(user.id);
-  await firestore.runTransaction(async (transaction) => {
+  const reference = context.collections.drivers.doc(user.id);
+  await runInTransaction(context, async ({ transaction }) => {
     const { training } = requireData(await transaction.get(reference));
     // A pass is final: a submitted application relies on it.
     if (!training?.hasPassed) {
-      transaction.update(reference, { training: { correctCount, questionCount, hasPassed, submittedAt: clock.now() } });
+      transaction.update(reference, {
+        training: { correctCount, questionCount, hasPassed, submittedAt: context.clock.now() },
+      });
     }
   });
   return { hasPassed, incorrectTopics };

@@ -16,9 +16,10 @@ import {
   type OrderEventType,
   type Stop,
 } from '@oriole/domain';
+import type { TransactionContext } from '../core';
 import { notifyUser } from '../notifications/notifyUser';
 import { postMovements } from '../orders/orderMoney';
-import { recordEvent, saveStop, updateOrder, type TransactionContext } from '../orders/orderStore';
+import { recordEvent, saveStop, updateOrder } from '../orders/orderStore';
 import { completeOrder, readPayee } from './completeOrder';
 import { storeActionImage, type JobSubmission } from './jobSubmission';
 
@@ -116,6 +117,6 @@ export async function acceptAction(
   recordEvent(context, order.id, { ...event, occurredAt, receivedAt });
   const type = getNotificationType(action, isLastAction);
   if (type) {
-    notifyUser(context.transaction, order.customerId, { type, order, stopSeq: stop.seq, createdAt: receivedAt });
+    notifyUser(context, order.customerId, { type, order, stopSeq: stop.seq, createdAt: receivedAt });
   }
 }

@@ -1,9 +1,9 @@
 import { getCompletionMovements, PROMISED_DELIVERY_MS, type Driver, type Market, type Order } from '@oriole/domain';
-import { readMarket } from '../core';
+import { readMarket, type TransactionContext } from '../core';
 import { deleteMatchingState } from '../matching/matchingStore';
 import { getEndedOrderFields } from '../orders/endOrder';
 import { postMovements } from '../orders/orderMoney';
-import { ENDED_EVENT_ID, recordEvent, type TransactionContext } from '../orders/orderStore';
+import { ENDED_EVENT_ID, recordEvent } from '../orders/orderStore';
 import { addDailyEarnings } from './dailyEarnings';
 import { readDriver, releaseDriver } from './driverAssignment';
 import type { JobSubmission } from './jobSubmission';

@@ -1,6 +1,6 @@
 import { getDayKey, type DailyEarnings, type EpochMs, type Market } from '@oriole/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import type { TransactionContext } from '../orders/orderStore';
+import type { TransactionContext } from '../core';
 
 export function addDailyEarnings(
   { transaction, collections }: TransactionContext,

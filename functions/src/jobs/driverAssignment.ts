@@ -1,7 +1,6 @@
 import type { Driver, Order } from '@oriole/domain';
-import { requireData } from '../core';
+import { requireData, type TransactionContext } from '../core';
 import { syncDriverLocation } from '../drivers/driverAvailability';
-import type { TransactionContext } from '../orders/orderStore';
 
 export async function readDriver({ transaction, collections }: TransactionContext, driverId: string): Promise<Driver> {
   return requireData(await transaction.get(collections.drivers.doc(driverId)));

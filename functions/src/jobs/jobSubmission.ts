@@ -6,9 +6,8 @@ import {
   type Order,
   type Refusal,
 } from '@oriole/domain';
-import type { CallableRequest } from '../core';
+import type { CallableRequest, TransactionContext } from '../core';
 import { inspectImage, storeImage, type CheckedImage, type ImageInspection } from '../drivers/images';
-import type { TransactionContext } from '../orders/orderStore';
 
 /** A `submitJobAction` request with its images decoded. */
 export interface JobSubmission {

@@ -16,11 +16,11 @@ export async function postRefusedCash(
 ): Promise<CallableOutput<'postRefusedCash'>> {
   const { collections, clock } = context;
   const reference = collections.refusedActions.doc(request.input.refusedActionId);
-  await runStaffAction(context, request, async (transaction) => {
-    const transactionContext = { ...context, transaction };
+  await runStaffAction(context, request, async (context) => {
+    const { transaction } = context;
     const refusedAction = requireData(await transaction.get(reference));
     const { id, orderId, driverId, cashAmount } = refusedAction;
-    const order = await readOrder(transactionContext, orderId);
+    const order = await readOrder(context, orderId);
     const [orderActions, users] = await Promise.all([
       transaction.get(collections.refusedActions.where('orderId', '==', orderId)),
       transaction.getAll(collections.users.doc(order.customerId), collections.users.doc(driverId)),
@@ -33,7 +33,7 @@ export async function postRefusedCash(
 
     // After a rematch the order names another driver than the one who holds the cash.
     const cause = { eventId: id, createdAt: clock.now() };
-    postMovements(transactionContext, { ...order, driverId }, getCodMovements(cashAmount), cause);
+    postMovements(context, { ...order, driverId }, getCodMovements(cashAmount), cause);
     transaction.update(reference, { isCashPosted: true });
     return { targetPath: collections.orders.doc(orderId).path, details: { driverId, amount: cashAmount } };
   });

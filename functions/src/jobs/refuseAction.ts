@@ -8,7 +8,8 @@ import {
   type Refusal,
 } from '@oriole/domain';
 import { anonymiseAction } from '../account/eraseOrderData';
-import { updateOrder, type TransactionContext } from '../orders/orderStore';
+import type { TransactionContext } from '../core';
+import { updateOrder } from '../orders/orderStore';
 import { openRefusedActionRequest, readRefusedActionRequest } from '../support/refusedActionRequest';
 import { storeActionImage, type JobSubmission } from './jobSubmission';
 
@@ -41,7 +42,7 @@ export async function storeRefusedAction(
   if (order.driverId !== driverId && !(await hasHeldOrder(context, submission))) {
     throw new DomainError('job_not_assigned', `order ${orderId} was never assigned to driver ${driverId}`);
   }
-  const supportRequest = await readRefusedActionRequest(transaction, orderId, driverId);
+  const supportRequest = await readRefusedActionRequest(context, orderId, driverId);
 
   // A late queue must not bring back the recipient's name and signature after the customer's account was erased.
   const isErased = order.pickupPosition === null;
@@ -59,6 +60,6 @@ export async function storeRefusedAction(
     occurredAt,
     receivedAt,
   });
-  openRefusedActionRequest(transaction, supportRequest, { order, driverId, now: receivedAt });
+  openRefusedActionRequest(context, supportRequest, { order, driverId, now: receivedAt });
   updateOrder(context, order, { alerts: updateAlerts(order.alerts, { refused_action: true }) });
 }

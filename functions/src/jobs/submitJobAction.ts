@@ -9,8 +9,15 @@ import {
   type Refusal,
   type User,
 } from '@oriole/domain';
-import { readMarket, type CallableRequest, type ServerContext } from '../core';
-import { awaitReads, isActionRecorded, readJob, runInTransaction, type TransactionContext } from '../orders/orderStore';
+import {
+  awaitReads,
+  readMarket,
+  runInTransaction,
+  type CallableRequest,
+  type ServerContext,
+  type TransactionContext,
+} from '../core';
+import { isActionRecorded, readJob } from '../orders/orderStore';
 import { acceptAction } from './acceptAction';
 import { inspectSubmission, type JobSubmission } from './jobSubmission';
 import { storeRefusedAction } from './refuseAction';

@@ -12,18 +12,17 @@ import {
   type Stop,
   type User,
 } from '@oriole/domain';
-import { readMarket, type CallableRequest, type ServerContext } from '../core';
-import { assignDriver, readDriver } from '../jobs/driverAssignment';
-import { notifyUser } from '../notifications/notifyUser';
 import {
   awaitReads,
-  readJob,
-  recordEvent,
+  readMarket,
   runInTransaction,
-  saveStop,
-  updateOrder,
+  type CallableRequest,
+  type ServerContext,
   type TransactionContext,
-} from '../orders/orderStore';
+} from '../core';
+import { assignDriver, readDriver } from '../jobs/driverAssignment';
+import { notifyUser } from '../notifications/notifyUser';
+import { readJob, recordEvent, saveStop, updateOrder } from '../orders/orderStore';
 import { closeOffers, readDriverOffer, requireMatchingState, saveMatchingState } from './matchingStore';
 
 function findOfferRefusal({ id, result, expiresAt }: Offer, now: EpochMs): Refusal | null {
@@ -71,7 +70,7 @@ async function assignOrder(context: TransactionContext, offer: Offer, user: User
   planAcceptedStops(assignedOrder, stops, offer, now).forEach((stop) => saveStop(context, stop));
   assignDriver(context, driver, order);
   recordEvent(context, order.id, { id: offer.id, type: 'assigned', actorId: user.id, receivedAt: now });
-  notifyUser(context.transaction, order.customerId, { type: 'driver_assigned', order, createdAt: now });
+  notifyUser(context, order.customerId, { type: 'driver_assigned', order, createdAt: now });
 }
 
 export function acceptOffer(

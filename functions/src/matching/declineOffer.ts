@@ -1,6 +1,5 @@
 import { excludeDriver, type CallableOutput } from '@oriole/domain';
-import type { CallableRequest, ServerContext } from '../core';
-import { runInTransaction } from '../orders/orderStore';
+import { runInTransaction, type CallableRequest, type ServerContext } from '../core';
 import { resumeMatching } from './advanceMatching';
 import { closeOffers, readDriverOffer, requireMatchingState, saveMatchingState } from './matchingStore';
 

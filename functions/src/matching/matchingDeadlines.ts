@@ -6,11 +6,11 @@ import {
   type MatchingState,
   type Order,
 } from '@oriole/domain';
-import type { ServerContext } from '../core';
+import { runInTransaction, type ServerContext } from '../core';
 import { notifyUser } from '../notifications/notifyUser';
 import { endOrderEarly } from '../orders/endOrder';
 import { sendOrderSms } from '../orders/orderSms';
-import { readOrder, recordEvent, runInTransaction, updateOrder } from '../orders/orderStore';
+import { readOrder, recordEvent, updateOrder } from '../orders/orderStore';
 import { closeOffers, readMatchingState, saveMatchingState } from './matchingStore';
 
 export function isOrderTimedOut({ state, matchingStartedAt }: Order, now: EpochMs): boolean {
@@ -50,7 +50,7 @@ export async function timeOutMatching(context: ServerContext, orderId: string, n
     }
     const ending = { cancelledBy: null, cancelReason: null, actorId: null, movements: getFullRefundMovements(order) };
     await endOrderEarly(context, order, { ...ending, state: 'unmatched', now });
-    notifyUser(context.transaction, order.customerId, { type: 'order_unmatched', order, createdAt: now });
+    notifyUser(context, order.customerId, { type: 'order_unmatched', order, createdAt: now });
     return order;
   });
   // The customer of a scheduled order is unlikely to have the app open.

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   countFreeOfferSlots,
   getNextRoundAt,
@@ -7,9 +8,7 @@ import {
   type Market,
   type MatchingState,
 } from '@oriole/domain';
-import { isDeepStrictEqual } from 'node:util';
-import type { ServerContext } from '../core';
-import { runInTransaction } from '../orders/orderStore';
+import { runInTransaction, type ServerContext } from '../core';
 import { findCandidates } from './findCandidates';
 import { readMatchingState, saveMatchingState } from './matchingStore';
 import { filterOfferableDrivers } from './offerableDrivers';

@@ -6,8 +6,7 @@ import {
   type OfferResult,
   type PendingOffer,
 } from '@oriole/domain';
-import { getCollection, requireData, type Collection, type ServerContext } from '../core';
-import type { TransactionContext } from '../orders/orderStore';
+import { getCollection, requireData, type Collection, type ServerContext, type TransactionContext } from '../core';
 
 /** `offerLocks/{driverId}`. It exists exactly while the driver has a pending offer, which limits a driver to one. */
 export interface OfferLock {

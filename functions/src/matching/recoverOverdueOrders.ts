@@ -1,6 +1,5 @@
 import { SECOND_MS } from '@oriole/domain';
-import type { ServerContext } from '../core';
-import { sweepDocuments } from '../orders/sweep';
+import { sweepDocuments, type ServerContext } from '../core';
 import { advanceMatching } from './advanceMatching';
 import { getMatchingStates } from './matchingStore';
 

@@ -9,19 +9,17 @@ import {
   type Job,
   type OrderEvent,
 } from '@oriole/domain';
-import { runStaffAction, type CallableRequest, type ServerContext } from '../core';
-import { readDriver, releaseDriver } from '../jobs/driverAssignment';
-import { notifyUser } from '../notifications/notifyUser';
 import {
   awaitReads,
-  isActionRecorded,
-  readJob,
-  recordEvent,
   runInTransaction,
-  saveStop,
-  updateOrder,
+  runStaffAction,
+  type CallableRequest,
+  type ServerContext,
   type TransactionContext,
-} from '../orders/orderStore';
+} from '../core';
+import { readDriver, releaseDriver } from '../jobs/driverAssignment';
+import { notifyUser } from '../notifications/notifyUser';
+import { isActionRecorded, readJob, recordEvent, saveStop, updateOrder } from '../orders/orderStore';
 import { resumeMatching } from './advanceMatching';
 import { requireMatchingState, saveMatchingState } from './matchingStore';
 
@@ -60,7 +58,7 @@ async function returnToMatching(
   saveMatchingState(context, excludeDriver(state, driverId, now));
   releaseDriver(context, driver);
   recordEvent(context, order.id, { ...event, receivedAt: now });
-  notifyUser(context.transaction, order.customerId, { type: 'order_rematching', order, createdAt: now });
+  notifyUser(context, order.customerId, { type: 'order_rematching', order, createdAt: now });
   return driverId;
 }
 
@@ -88,12 +86,11 @@ export async function rematchOrder(
   request: CallableRequest<'rematchOrder'>,
 ): Promise<CallableOutput<'rematchOrder'>> {
   const { input, user } = request;
-  await runStaffAction(context, request, async (transaction) => {
-    const transactionContext = { ...context, transaction };
-    const job = await readJob(transactionContext, input.orderId);
+  await runStaffAction(context, request, async (context) => {
+    const job = await readJob(context, input.orderId);
     const event = { id: input.actionId, type: 'rematched', actorId: user.id } as const;
-    const driverId = await returnToMatching(transactionContext, job, event);
-    notifyUser(transaction, driverId, { type: 'job_removed', order: job.order, createdAt: context.clock.now() });
+    const driverId = await returnToMatching(context, job, event);
+    notifyUser(context, driverId, { type: 'job_removed', order: job.order, createdAt: context.clock.now() });
     return { targetPath: context.collections.orders.doc(input.orderId).path, details: { driverId } };
   });
   await resumeMatching(context, input.orderId);

@@ -8,8 +8,8 @@ import {
   type Offer,
 } from '@oriole/domain';
 import { Timestamp } from 'firebase-admin/firestore';
+import type { TransactionContext } from '../core';
 import { notifyUser } from '../notifications/notifyUser';
-import type { TransactionContext } from '../orders/orderStore';
 import type { MatchingRound } from './matchingRound';
 import { getOfferLocks } from './matchingStore';
 
@@ -62,7 +62,7 @@ export function sendOffers(
     const deleteAt = Timestamp.fromMillis(now + OFFER_RETENTION_MS);
     transaction.create(collections.offers.doc(offer.id), { ...offer, deleteAt });
     transaction.set(getOfferLocks(context).doc(offer.driverId), { offerId: offer.id });
-    notifyUser(transaction, offer.driverId, { type: 'new_offer', order, createdAt: now });
+    notifyUser(context, offer.driverId, { type: 'new_offer', order, createdAt: now });
   }
   const sentOffers = offers.map(({ id, driverId, expiresAt }) => ({ offerId: id, driverId, expiresAt }));
   return {

@@ -1,9 +1,7 @@
 import { HOUR_MS, MAX_POSITION_AGE_MS, MINUTE_MS, type EpochMs } from '@oriole/domain';
-import { requireData, type ServerContext, type StoredDriverLocation } from '../core';
+import { requireData, runInTransaction, sweepDocuments, type ServerContext, type StoredDriverLocation } from '../core';
 import { syncDriverLocation } from '../drivers/driverAvailability';
 import { readDriver } from '../jobs/driverAssignment';
-import { runInTransaction } from '../orders/orderStore';
-import { sweepDocuments } from '../orders/sweep';
 
 const STALE_AVAILABILITY_MS = 5 * MINUTE_MS;
 const ABANDONED_SHIFT_MS = 12 * HOUR_MS;
@@ -23,7 +21,7 @@ export async function clearStaleAvailability(context: ServerContext): Promise<vo
   await sweepDocuments(
     docs.filter((snapshot) => isStale(snapshot.data())),
     ({ ref }) =>
-      context.firestore.runTransaction(async (transaction) => {
+      runInTransaction(context, async ({ transaction }) => {
         if (isStale(requireData(await transaction.get(ref)))) {
           transaction.update(ref, { isAvailable: false });
         }

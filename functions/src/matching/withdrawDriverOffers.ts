@@ -1,6 +1,5 @@
 import { freeOfferSlot } from '@oriole/domain';
-import type { ServerContext } from '../core';
-import { runInTransaction } from '../orders/orderStore';
+import { runInTransaction, type ServerContext } from '../core';
 import { resumeMatching } from './advanceMatching';
 import { closeOffers, getOfferLocks, readDriverOffer, requireMatchingState, saveMatchingState } from './matchingStore';
 

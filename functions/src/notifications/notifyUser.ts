@@ -1,5 +1,6 @@
-import { collectionPaths, DAY_MS, type Order, type UserNotification } from '@oriole/domain';
-import { getFirestore, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { DAY_MS, type Order, type UserNotification } from '@oriole/domain';
+import { Timestamp } from 'firebase-admin/firestore';
+import type { TransactionContext } from '../core';
 
 const NOTIFICATION_RETENTION_MS = 7 * DAY_MS;
 
@@ -11,8 +12,12 @@ export interface NotificationRequest extends Pick<UserNotification, 'type' | 'cr
   supportRequestId?: string;
 }
 
-export function notifyUser(transaction: Transaction, userId: string, request: NotificationRequest): void {
-  const notifications = getFirestore().collection(collectionPaths.notifications(userId));
+export function notifyUser(
+  { transaction, collections }: TransactionContext,
+  userId: string,
+  request: NotificationRequest,
+): void {
+  const notifications = collections.notifications(userId);
   const reference = request.id ? notifications.doc(request.id) : notifications.doc();
   const notification: UserNotification = {
     id: reference.id,

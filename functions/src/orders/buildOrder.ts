@@ -18,7 +18,7 @@ import {
   type Stop,
   type User,
 } from '@oriole/domain';
-import { deriveShortReference } from '../wallet/shortReference';
+import { deriveShortReference } from '../core';
 
 const REFERENCE_PREFIX = 'OR-';
 const REFERENCE_LENGTH = REFERENCE_PREFIX.length + 8;

@@ -9,12 +9,20 @@ import {
   type CallableOutput,
   type Order,
 } from '@oriole/domain';
-import { readMarket, runStaffAction, type AuditRecord, type CallableRequest, type ServerContext } from '../core';
+import {
+  readMarket,
+  runInTransaction,
+  runStaffAction,
+  type AuditRecord,
+  type CallableRequest,
+  type ServerContext,
+  type TransactionContext,
+} from '../core';
 import { addDailyEarnings } from '../jobs/dailyEarnings';
 import { notifyUser } from '../notifications/notifyUser';
 import { endOrderEarly } from './endOrder';
 import { sendOrderSms } from './orderSms';
-import { readOrder, requireCustomer, runInTransaction, type TransactionContext } from './orderStore';
+import { readOrder, requireCustomer } from './orderStore';
 
 export async function cancelOrder(
   context: ServerContext,
@@ -40,7 +48,7 @@ export async function cancelOrder(
       now,
     });
     if (order.driverId !== null) {
-      notifyUser(context.transaction, order.driverId, { type: 'job_removed', order, createdAt: now });
+      notifyUser(context, order.driverId, { type: 'job_removed', order, createdAt: now });
     }
   });
   return null;
@@ -69,9 +77,9 @@ async function applyStaffCancellation(
     movements,
     now,
   });
-  notifyUser(context.transaction, order.customerId, { type: 'order_cancelled', order, createdAt: now });
+  notifyUser(context, order.customerId, { type: 'order_cancelled', order, createdAt: now });
   if (order.driverId !== null) {
-    notifyUser(context.transaction, order.driverId, { type: 'job_removed', order, createdAt: now });
+    notifyUser(context, order.driverId, { type: 'job_removed', order, createdAt: now });
   }
   if (order.driverId !== null && driverPay > 0) {
     addDailyEarnings(context, order.driverId, market, { endedAt: now, earning: driverPay, jobCount: 0, distanceM: 0 });
@@ -84,9 +92,7 @@ export async function cancelOrderAsStaff(
   context: ServerContext,
   request: CallableRequest<'cancelOrderAsStaff'>,
 ): Promise<CallableOutput<'cancelOrderAsStaff'>> {
-  const result = await runStaffAction(context, request, (transaction) =>
-    applyStaffCancellation({ ...context, transaction }, request),
-  );
+  const result = await runStaffAction(context, request, (context) => applyStaffCancellation(context, request));
   if (result) {
     const { customerId, driverId } = result.order;
     const userIds = driverId === null ? [customerId] : [customerId, driverId];

@@ -7,13 +7,19 @@ import {
   type CallableOutput,
   type Order,
 } from '@oriole/domain';
-import { readMarketCatalog, type CallableRequest, type ServerContext } from '../core';
+import {
+  readMarketCatalog,
+  runInTransaction,
+  type CallableRequest,
+  type ServerContext,
+  type TransactionContext,
+} from '../core';
 import { resumeMatching } from '../matching/advanceMatching';
 import type { MatchingRound } from '../matching/matchingRound';
 import { saveMatchingState } from '../matching/matchingStore';
 import { debitWallet, readWallet } from '../wallet/walletLedger';
 import { buildOrder, getFirstRoundAt, type Placement } from './buildOrder';
-import { recordEvent, requireCustomer, runInTransaction, saveStop, type TransactionContext } from './orderStore';
+import { recordEvent, requireCustomer, saveStop } from './orderStore';
 import { readUsablePromo, reservePromoUse } from './promoUses';
 
 interface PlacedOrder {

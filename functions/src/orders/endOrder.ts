@@ -1,9 +1,9 @@
 import { updateAlerts, type EpochMs, type MoneyMovements, type Order } from '@oriole/domain';
-import { requireData } from '../core';
+import { requireData, type TransactionContext } from '../core';
 import { readAssignedDriver, releaseDriver } from '../jobs/driverAssignment';
 import { closeOffers, deleteMatchingState, readMatchingState } from '../matching/matchingStore';
 import { postMovements } from './orderMoney';
-import { ENDED_EVENT_ID, recordEvent, updateOrder, type TransactionContext } from './orderStore';
+import { ENDED_EVENT_ID, recordEvent, updateOrder } from './orderStore';
 import { restorePromoUse, type PromoUser } from './promoUses';
 
 interface EarlyEnding extends Pick<Order, 'cancelledBy' | 'cancelReason'> {

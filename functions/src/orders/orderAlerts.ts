@@ -10,9 +10,15 @@ import {
   type Order,
 } from '@oriole/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { requireData, runStaffAction, type CallableRequest, type ServerContext } from '../core';
-import { readOrder, runInTransaction, updateOrder } from './orderStore';
-import { sweepDocuments } from './sweep';
+import {
+  requireData,
+  runInTransaction,
+  runStaffAction,
+  sweepDocuments,
+  type CallableRequest,
+  type ServerContext,
+} from '../core';
+import { readOrder, updateOrder } from './orderStore';
 
 function getCurrentStopSeq({ stopSummaries }: Order): number {
   return stopSummaries.findIndex(({ status }) => status === 'pending' || status === 'arrived');
@@ -71,11 +77,10 @@ export async function dismissOrderAlerts(
   context: ServerContext,
   request: CallableRequest<'dismissOrderAlerts'>,
 ): Promise<CallableOutput<'dismissOrderAlerts'>> {
-  await runStaffAction(context, request, async (transaction) => {
-    const transactionContext = { ...context, transaction };
-    const order = await readOrder(transactionContext, request.input.orderId);
+  await runStaffAction(context, request, async (context) => {
+    const order = await readOrder(context, request.input.orderId);
     const dismissedAlerts = order.alerts.filter((alert) => DISMISSIBLE_ORDER_ALERTS.includes(alert));
-    updateOrder(transactionContext, order, {
+    updateOrder(context, order, {
       alerts: order.alerts.filter((alert) => !dismissedAlerts.includes(alert)),
     });
     return { targetPath: context.collections.orders.doc(order.id).path, details: { alerts: dismissedAlerts.join() } };

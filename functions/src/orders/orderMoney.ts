@@ -1,7 +1,7 @@
 import { sumAmounts, type EpochMs, type MoneyMovements, type Order } from '@oriole/domain';
+import type { TransactionContext } from '../core';
 import { addDriverLedgerEntry } from '../drivers/driverLedger';
 import { creditWallet } from '../wallet/walletLedger';
-import type { TransactionContext } from './orderStore';
 
 /** The order event that moves the money. The ids of the postings derive from it, so it cannot post twice. */
 interface PostingCause {
@@ -11,7 +11,7 @@ interface PostingCause {
 
 /** Posts the movements of any event after placement, and returns the order's new `refundedAmount`. */
 export function postMovements(
-  { transaction }: TransactionContext,
+  context: TransactionContext,
   order: Order,
   { wallet, ledger }: MoneyMovements,
   { eventId, createdAt }: PostingCause,
@@ -19,14 +19,14 @@ export function postMovements(
   const getPostingId = (type: string): string => `${order.id}-${eventId}-${type}`;
   for (const movement of wallet) {
     const posting = { ...movement, id: getPostingId(movement.type), order, createdAt };
-    creditWallet(transaction, { userId: order.customerId, currency: order.currency }, posting);
+    creditWallet(context.transaction, { userId: order.customerId, currency: order.currency }, posting);
   }
   for (const movement of ledger) {
     if (order.driverId === null) {
       throw new Error(`order ${order.id} has no driverId for a ledger entry of type ${movement.type}`);
     }
     const posting = { ...movement, id: getPostingId(movement.type), order, createdAt };
-    addDriverLedgerEntry(transaction, order.driverId, posting);
+    addDriverLedgerEntry(context, order.driverId, posting);
   }
   const refunds = wallet.filter(({ type }) => type === 'refund').map(({ amount }) => amount);
   return { refundedAmount: order.refundedAmount + sumAmounts(refunds) };

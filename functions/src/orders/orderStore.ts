@@ -8,31 +8,11 @@ import {
   type Stop,
   type User,
 } from '@oriole/domain';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
-import { requireData, type ServerContext } from '../core';
-
-/** The context inside one Firestore transaction, in which every read must precede the first write. */
-export interface TransactionContext extends ServerContext {
-  transaction: Transaction;
-}
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { requireData, type ServerContext, type TransactionContext } from '../core';
 
 /** An order ends once, so the event that ends it has a fixed id. */
 export const ENDED_EVENT_ID = 'ended';
-
-export function runInTransaction<Result>(
-  context: ServerContext,
-  mutate: (context: TransactionContext) => Promise<Result>,
-): Promise<Result> {
-  return context.firestore.runTransaction((transaction) => mutate({ ...context, transaction }));
-}
-
-/** `Promise.all` for reads that can refuse. It lets all of them settle, so that none takes a lock after the rollback. */
-export async function awaitReads<Reads extends unknown[] | []>(
-  reads: Reads,
-): Promise<{ [Index in keyof Reads]: Awaited<Reads[Index]> }> {
-  await Promise.allSettled(reads);
-  return Promise.all(reads);
-}
 
 export async function readOrder({ transaction, collections }: TransactionContext, orderId: string): Promise<Order> {
   return requireData(await transaction.get(collections.orders.doc(orderId)));

@@ -8,8 +8,7 @@ import {
   type Promo,
 } from '@oriole/domain';
 import { FieldValue, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
-import { getCollection, hashPhone, type CallableRequest, type ServerContext } from '../core';
-import type { TransactionContext } from './orderStore';
+import { getCollection, hashPhone, type CallableRequest, type ServerContext, type TransactionContext } from '../core';
 
 /** `promoUses/{promoId}_{phoneHash}`. The hash makes the count survive account deletion and a new registration. */
 interface PromoUses {

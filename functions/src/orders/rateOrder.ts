@@ -1,6 +1,6 @@
 import { DomainError, type CallableOutput } from '@oriole/domain';
-import type { CallableRequest, ServerContext } from '../core';
-import { readOrder, requireCustomer, runInTransaction, updateOrder } from './orderStore';
+import { runInTransaction, type CallableRequest, type ServerContext } from '../core';
+import { readOrder, requireCustomer, updateOrder } from './orderStore';
 
 export async function rateOrder(
   context: ServerContext,

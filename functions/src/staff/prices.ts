@@ -22,8 +22,8 @@ export async function saveVehicleType(
   const prices = { baseFare, perKm, perStop, hourlyRate };
   assertRoundedPrices('vehicleType', prices, await readMarket(context, marketId));
   const reference = context.collections.vehicleTypes(marketId).doc(vehicleType.id);
-  await runStaffAction(context, request, async (transaction) => {
-    transaction.set(reference, vehicleType);
+  await runStaffAction(context, request, async (context) => {
+    context.transaction.set(reference, vehicleType);
     return { targetPath: reference.path, details: { ...prices, maxKg, active, addOnIds: addOnIds.join(',') } };
   });
   return null;
@@ -34,8 +34,8 @@ export async function saveAddOn(context: ServerContext, request: CallableRequest
   const prices = { fee: addOn.fee };
   assertRoundedPrices('addOn', prices, await readMarket(context, marketId));
   const reference = context.collections.addOns(marketId).doc(addOn.id);
-  await runStaffAction(context, request, async (transaction) => {
-    transaction.set(reference, addOn);
+  await runStaffAction(context, request, async (context) => {
+    context.transaction.set(reference, addOn);
     return { targetPath: reference.path, details: prices };
   });
   return null;
@@ -46,8 +46,8 @@ export async function savePromo(context: ServerContext, request: CallableRequest
   const { marketId, code, amountOff, maxDiscount } = settings;
   assertRoundedPrices('promo', { amountOff, maxDiscount }, await readMarket(context, marketId));
   const reference = context.collections.promos.doc(getPromoId(marketId, code));
-  await runStaffAction(context, request, async (transaction) => {
-    const storedPromo = (await transaction.get(reference)).data();
+  await runStaffAction(context, request, async (context) => {
+    const storedPromo = (await context.transaction.get(reference)).data();
     if (storedPromo && expectedUseCount === null) {
       throw new DomainError('promo_code_taken', `market ${marketId} already has the code ${code}`);
     }
@@ -57,7 +57,7 @@ export async function savePromo(context: ServerContext, request: CallableRequest
     const useCount = storedPromo?.useCount ?? 0;
     const newUseCount = Math.max(0, useCount - (expectedUseCount ?? 0));
     const promo: Promo = { ...settings, useCount, usesLeft: Math.max(0, settings.usesLeft - newUseCount) };
-    transaction.set(reference, promo);
+    context.transaction.set(reference, promo);
     return { targetPath: reference.path, details: { ...promo } };
   });
   return null;

@@ -10,16 +10,16 @@ export async function answerSupportRequest(
   const { collections, clock } = context;
   const { actionId, requestId, text, shouldClose } = request.input;
   const reference = collections.supportRequests.doc(requestId);
-  await runStaffAction(context, request, async (transaction) => {
-    const supportRequest = requireData(await transaction.get(reference));
+  await runStaffAction(context, request, async (context) => {
+    const supportRequest = requireData(await context.transaction.get(reference));
     const { userId, orderId, orderReference, messages } = supportRequest;
-    const user = requireData(await transaction.get(collections.users.doc(userId)));
+    const user = requireData(await context.transaction.get(collections.users.doc(userId)));
     // A deleted account's support text was erased, and nobody could read a reply.
     const hasReply = text !== '' && user.status === 'active';
     const now = clock.now();
     const reply: SupportMessage = { id: actionId, author: 'staff', text, sentAt: now };
 
-    await saveSupportRequest(context, transaction, {
+    await saveSupportRequest(context, {
       ...supportRequest,
       status: shouldClose ? 'closed' : 'answered',
       messages: hasReply ? [...messages, reply] : messages,
@@ -27,7 +27,7 @@ export async function answerSupportRequest(
     });
     if (hasReply) {
       const order = orderId && orderReference ? { id: orderId, reference: orderReference } : undefined;
-      notifyUser(transaction, userId, { type: 'support_reply', supportRequestId: requestId, order, createdAt: now });
+      notifyUser(context, userId, { type: 'support_reply', supportRequestId: requestId, order, createdAt: now });
     }
     return { targetPath: reference.path, details: { hasReply, shouldClose } };
   });

@@ -1,5 +1,5 @@
-import { collectionPaths, type EpochMs, type Order, type SupportRequest } from '@oriole/domain';
-import { getFirestore, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
+import type { EpochMs, Order, SupportRequest } from '@oriole/domain';
+import type { TransactionContext } from '../core';
 
 export const REFUSED_ACTION_REQUEST_PREFIX = 'refused_';
 
@@ -10,28 +10,26 @@ interface RefusedActionContext {
 }
 
 // A queue that meets a cancelled order has all its actions refused, and staff need one request for them.
-function getRequestReference(orderId: string, driverId: string): DocumentReference {
-  return getFirestore()
-    .collection(collectionPaths.supportRequests)
-    .doc(`${REFUSED_ACTION_REQUEST_PREFIX}${orderId}_${driverId}`);
+function getRequestId(orderId: string, driverId: string): string {
+  return `${REFUSED_ACTION_REQUEST_PREFIX}${orderId}_${driverId}`;
 }
 
 export async function readRefusedActionRequest(
-  transaction: Transaction,
+  { transaction, collections }: TransactionContext,
   orderId: string,
   driverId: string,
 ): Promise<SupportRequest | null> {
-  const snapshot = await transaction.get(getRequestReference(orderId, driverId));
-  return (snapshot.data() as SupportRequest | undefined) ?? null;
+  const snapshot = await transaction.get(collections.supportRequests.doc(getRequestId(orderId, driverId)));
+  return snapshot.data() ?? null;
 }
 
 /** Opens the driver's request for this order, or reopens `existingRequest` with its messages. */
 export function openRefusedActionRequest(
-  transaction: Transaction,
+  { transaction, collections }: TransactionContext,
   existingRequest: SupportRequest | null,
   { order, driverId, now }: RefusedActionContext,
 ): void {
-  const reference = getRequestReference(order.id, driverId);
+  const reference = collections.supportRequests.doc(getRequestId(order.id, driverId));
   const request: SupportRequest = {
     id: reference.id,
     userId: driverId,

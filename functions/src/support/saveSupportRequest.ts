@@ -1,6 +1,5 @@
 import { updateAlerts, type SupportRequest } from '@oriole/domain';
-import type { Transaction } from 'firebase-admin/firestore';
-import { listData, requireData, type ServerContext } from '../core';
+import { listData, requireData, type TransactionContext } from '../core';
 
 function isOpenQuestion({ kind, status }: SupportRequest): boolean {
   return kind === 'question' && status === 'open';
@@ -11,8 +10,7 @@ function isOpenQuestion({ kind, status }: SupportRequest): boolean {
  * It reads, so call it before the transaction's other writes.
  */
 export async function saveSupportRequest(
-  { collections }: ServerContext,
-  transaction: Transaction,
+  { transaction, collections }: TransactionContext,
   request: SupportRequest,
 ): Promise<void> {
   if (request.orderId !== null) {

@@ -1,13 +1,11 @@
 import { DomainError, MAX_SUPPORT_MESSAGE_COUNT, type Order, type SupportRequest } from '@oriole/domain';
-import type { Transaction } from 'firebase-admin/firestore';
 import { assertAccountActive } from '../account/assertAccountActive';
-import type { CallableRequest, ServerContext } from '../core';
+import { runInTransaction, type CallableRequest, type ServerContext, type TransactionContext } from '../core';
 import { REFUSED_ACTION_REQUEST_PREFIX } from './refusedActionRequest';
 import { saveSupportRequest } from './saveSupportRequest';
 
 async function readOwnOrder(
-  { collections }: ServerContext,
-  transaction: Transaction,
+  { transaction, collections }: TransactionContext,
   orderId: string,
   userId: string,
 ): Promise<Order> {
@@ -19,14 +17,13 @@ async function readOwnOrder(
 }
 
 async function buildQuestion(
-  context: ServerContext,
-  transaction: Transaction,
+  context: TransactionContext,
   { input: { requestId, orderId }, user }: CallableRequest<'sendSupportMessage'>,
 ): Promise<SupportRequest> {
   if (requestId.startsWith(REFUSED_ACTION_REQUEST_PREFIX)) {
     throw new DomainError('not_found', `requestId ${requestId} has a prefix that only the server may use`);
   }
-  const order = orderId === null ? null : await readOwnOrder(context, transaction, orderId, user.id);
+  const order = orderId === null ? null : await readOwnOrder(context, orderId, user.id);
   const now = context.clock.now();
   return {
     id: requestId,
@@ -48,10 +45,10 @@ export async function sendSupportMessage(
   request: CallableRequest<'sendSupportMessage'>,
 ): Promise<null> {
   const { requestId, messageId, text } = request.input;
-  await context.firestore.runTransaction(async (transaction) => {
-    await assertAccountActive(context, transaction, request.user.id);
-    const storedRequest = (await transaction.get(context.collections.supportRequests.doc(requestId))).data();
-    const supportRequest = storedRequest ?? (await buildQuestion(context, transaction, request));
+  await runInTransaction(context, async (context) => {
+    await assertAccountActive(context, request.user.id);
+    const storedRequest = (await context.transaction.get(context.collections.supportRequests.doc(requestId))).data();
+    const supportRequest = storedRequest ?? (await buildQuestion(context, request));
     if (supportRequest.userId !== request.user.id) {
       throw new DomainError('permission_denied', `requestId ${requestId} belongs to another user`);
     }
@@ -62,7 +59,7 @@ export async function sendSupportMessage(
       throw new DomainError('support_request_full', `request ${requestId} has ${MAX_SUPPORT_MESSAGE_COUNT} messages`);
     }
     const sentAt = context.clock.now();
-    await saveSupportRequest(context, transaction, {
+    await saveSupportRequest(context, {
       ...supportRequest,
       status: 'open',
       messages: [...supportRequest.messages, { id: messageId, author: 'user', text, sentAt }],

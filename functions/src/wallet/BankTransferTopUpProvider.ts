@@ -1,6 +1,6 @@
 import { bankAccountSchema, type BankAccount, type TopUpMethod } from '@oriole/domain';
 import { z } from 'zod';
-import { deriveShortReference } from './shortReference';
+import { deriveShortReference } from '../core';
 import type { TopUpProvider, TopUpRequest, TopUpResult } from './TopUpProvider';
 
 /** The platform's receiving account for each ISO 4217 currency code. */

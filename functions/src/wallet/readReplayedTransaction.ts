@@ -1,11 +1,9 @@
 import { DomainError, type WalletTransaction } from '@oriole/domain';
-import type { Transaction } from 'firebase-admin/firestore';
-import type { ServerContext } from '../core';
+import type { TransactionContext } from '../core';
 
 /** Returns what an earlier request with this client-generated `id` stored, or null for a first request. */
 export async function readReplayedTransaction(
-  { collections }: ServerContext,
-  transaction: Transaction,
+  { transaction, collections }: TransactionContext,
   { id, userId, type }: Pick<WalletTransaction, 'id' | 'userId' | 'type'>,
 ): Promise<WalletTransaction | null> {
   const stored = (await transaction.get(collections.walletTransactions.doc(id))).data();

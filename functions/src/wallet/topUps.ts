@@ -5,9 +5,16 @@ import {
   type CallableOutput,
   type WalletTransaction,
 } from '@oriole/domain';
-import type { Transaction } from 'firebase-admin/firestore';
 import { assertAccountActive } from '../account/assertAccountActive';
-import { readMarket, requireData, runStaffAction, type CallableRequest, type ServerContext } from '../core';
+import {
+  readMarket,
+  requireData,
+  runInTransaction,
+  runStaffAction,
+  type CallableRequest,
+  type ServerContext,
+  type TransactionContext,
+} from '../core';
 import { notifyUser } from '../notifications/notifyUser';
 import { readReplayedTransaction } from './readReplayedTransaction';
 import type { TopUpResult } from './TopUpProvider';
@@ -23,8 +30,7 @@ export async function listTopUpMethods(
 
 /** The only write that credits a top-up. `topUp` was read as pending in `transaction`. */
 function applyTopUpResult(
-  { collections }: ServerContext,
-  transaction: Transaction,
+  { transaction, collections }: TransactionContext,
   topUp: WalletTransaction,
   result: TopUpResult | Pick<TopUpResult, 'status'>,
 ): WalletTransaction {
@@ -41,12 +47,12 @@ function recordPendingTopUp(
   context: ServerContext,
   { input: { transactionId: id, marketId, amount, method }, user }: CallableRequest<'createTopUp'>,
 ): Promise<WalletTransaction> {
-  return context.firestore.runTransaction(async (transaction) => {
-    const replayedTopUp = await readReplayedTransaction(context, transaction, { id, userId: user.id, type: 'topup' });
+  return runInTransaction(context, async (context) => {
+    const replayedTopUp = await readReplayedTransaction(context, { id, userId: user.id, type: 'topup' });
     if (replayedTopUp) {
       return replayedTopUp;
     }
-    await assertAccountActive(context, transaction, user.id);
+    await assertAccountActive(context, user.id);
     const market = await readMarket(context, marketId);
     throwIfRefused(findTopUpAmountRefusal(amount, market));
     if (!context.topUpProvider.listMethods(market.currency).includes(method)) {
@@ -59,7 +65,7 @@ function recordPendingTopUp(
       ),
       status: 'pending',
     };
-    transaction.create(context.collections.walletTransactions.doc(id), topUp);
+    context.transaction.create(context.collections.walletTransactions.doc(id), topUp);
     return topUp;
   });
 }
@@ -79,25 +85,27 @@ export async function createTopUp(
   const { id: transactionId, userId, amount, currency } = topUp;
   const method = topUp.topUpMethod ?? request.input.method;
   const result = await context.topUpProvider.startTopUp({ transactionId, userId, method, amount, currency });
-  return context.firestore.runTransaction(async (transaction) => {
-    const current = requireData(await transaction.get(context.collections.walletTransactions.doc(transactionId)));
-    return isAwaitingProvider(current) ? applyTopUpResult(context, transaction, current, result) : current;
+  return runInTransaction(context, async (context) => {
+    const current = requireData(
+      await context.transaction.get(context.collections.walletTransactions.doc(transactionId)),
+    );
+    return isAwaitingProvider(current) ? applyTopUpResult(context, current, result) : current;
   });
 }
 
 export async function resolveTopUp(context: ServerContext, request: CallableRequest<'resolveTopUp'>): Promise<null> {
   const { transactionId, outcome } = request.input;
   const reference = context.collections.walletTransactions.doc(transactionId);
-  await runStaffAction(context, request, async (transaction) => {
-    const topUp = requireData(await transaction.get(reference));
+  await runStaffAction(context, request, async (context) => {
+    const topUp = requireData(await context.transaction.get(reference));
     if (topUp.type !== 'topup') {
       throw new DomainError('not_found', `transaction ${transactionId} has type ${topUp.type}, expected topup`);
     }
     if (topUp.status !== 'pending') {
       throw new DomainError('transaction_already_resolved', `top-up ${transactionId} has status ${topUp.status}`);
     }
-    applyTopUpResult(context, transaction, topUp, { status: outcome });
-    notifyUser(transaction, topUp.userId, { type: `top_up_${outcome}`, createdAt: context.clock.now() });
+    applyTopUpResult(context, topUp, { status: outcome });
+    notifyUser(context, topUp.userId, { type: `top_up_${outcome}`, createdAt: context.clock.now() });
     return { targetPath: reference.path, details: { outcome, amount: topUp.amount, currency: topUp.currency } };
   });
   return null;

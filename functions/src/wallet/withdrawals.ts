@@ -5,9 +5,16 @@ import {
   type CallableOutput,
   type WalletTransaction,
 } from '@oriole/domain';
-import type { Transaction } from 'firebase-admin/firestore';
 import { assertAccountActive } from '../account/assertAccountActive';
-import { readMarket, requireData, runStaffAction, type CallableRequest, type ServerContext } from '../core';
+import {
+  readMarket,
+  requireData,
+  runInTransaction,
+  runStaffAction,
+  type CallableRequest,
+  type ServerContext,
+  type TransactionContext,
+} from '../core';
 import { notifyUser } from '../notifications/notifyUser';
 import { readReplayedTransaction } from './readReplayedTransaction';
 import { creditWallet, debitWallet, readWallet } from './walletLedger';
@@ -18,14 +25,14 @@ export async function requestWithdrawal(
 ): Promise<CallableOutput<'requestWithdrawal'>> {
   const market = await readMarket(context, marketId);
   throwIfRefused(findRoundingRefusal(amount, market));
-  return context.firestore.runTransaction(async (transaction) => {
-    const replayed = await readReplayedTransaction(context, transaction, { id, userId: user.id, type: 'withdrawal' });
+  return runInTransaction(context, async (context) => {
+    const replayed = await readReplayedTransaction(context, { id, userId: user.id, type: 'withdrawal' });
     if (replayed) {
       return replayed;
     }
-    await assertAccountActive(context, transaction, user.id);
-    const wallet = await readWallet(transaction, user.id, market.currency);
-    return debitWallet(transaction, wallet, {
+    await assertAccountActive(context, user.id);
+    const wallet = await readWallet(context.transaction, user.id, market.currency);
+    return debitWallet(context.transaction, wallet, {
       id,
       type: 'withdrawal',
       amount,
@@ -39,8 +46,7 @@ export async function requestWithdrawal(
 
 /** The debit stays in the history, and a refund returns the money. */
 export function rejectWithdrawal(
-  { collections, clock }: ServerContext,
-  transaction: Transaction,
+  { transaction, collections, clock }: TransactionContext,
   withdrawal: WalletTransaction,
 ): void {
   transaction.update(collections.walletTransactions.doc(withdrawal.id), { payoutStatus: 'rejected' });
@@ -59,8 +65,8 @@ export async function resolveWithdrawal(
 ): Promise<null> {
   const { transactionId, outcome } = request.input;
   const reference = context.collections.walletTransactions.doc(transactionId);
-  await runStaffAction(context, request, async (transaction) => {
-    const withdrawal = requireData(await transaction.get(reference));
+  await runStaffAction(context, request, async (context) => {
+    const withdrawal = requireData(await context.transaction.get(reference));
     const { type, payoutStatus, userId, amount, currency } = withdrawal;
     if (type !== 'withdrawal') {
       throw new DomainError('not_found', `transaction ${transactionId} has type ${type}, expected withdrawal`);
@@ -69,11 +75,11 @@ export async function resolveWithdrawal(
       throw new DomainError('transaction_already_resolved', `withdrawal ${transactionId} is ${payoutStatus}`);
     }
     if (outcome === 'paid') {
-      transaction.update(reference, { payoutStatus: 'paid' });
+      context.transaction.update(reference, { payoutStatus: 'paid' });
     } else {
-      rejectWithdrawal(context, transaction, withdrawal);
+      rejectWithdrawal(context, withdrawal);
     }
-    notifyUser(transaction, userId, { type: `withdrawal_${outcome}`, createdAt: context.clock.now() });
+    notifyUser(context, userId, { type: `withdrawal_${outcome}`, createdAt: context.clock.now() });
     return { targetPath: reference.path, details: { outcome, amount: -amount, currency } };
   });
   return null;

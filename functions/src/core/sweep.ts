@@ -1,5 +1,5 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { logError } from '../core';
+import { logError } from './logging';
 
 const SWEEP_CONCURRENCY = 20;
 
