@@ -123,6 +123,19 @@ test('accepts the first code when the response to its request was lost', async (
   expect(await screen.findByText('How will you use Oriole?')).toBeOnTheScreen();
 });
 
+test('signs in on Retry when the response to the right code was lost', async () => {
+  const phone = await launchApp();
+  const code = await requestCode();
+  await phone.setNetwork('losing_responses');
+  enterCode(code);
+  await screen.findByRole('button', { name: 'Retry' });
+  await phone.setNetwork('connected');
+
+  await press('Retry');
+
+  expect(await screen.findByText('How will you use Oriole?')).toBeOnTheScreen();
+});
+
 test('offers Retry with the same code when verification times out', async () => {
   const phone = await launchApp();
   const code = await requestCode();

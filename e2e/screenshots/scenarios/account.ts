@@ -24,6 +24,9 @@ export const scenarios: Scenario[] = [
       const { page, t, userOptions, capture, press, setOffline } = context;
       await openProfile(context, await createCustomer(userOptions));
       await capture('account-profile');
+      await press(t('profile.language'));
+      await capture('account-language');
+      await press(t('common.close'));
       await press(t('profile.city'));
       await capture('account-city');
       await press(t('common.close'));
@@ -42,10 +45,17 @@ export const scenarios: Scenario[] = [
       await press(t('common.discard.cancel'));
       await press(t('common.save'));
       await page.getByText(t('profile.nameSaved')).waitFor();
+      await page
+        .getByRole('button', { name: t('profile.editName') })
+        .evaluate((button) => button.scrollIntoView({ block: 'end' }));
       await capture('account-profile-long-name');
       await press(t('profile.nameSaved'));
       await setOffline(true);
       await capture('account-profile-offline');
+      await press(t('profile.editName'));
+      await press(t('common.save'));
+      await page.getByText(t('errors.network_unavailable')).waitFor();
+      await capture('account-name-offline');
     },
   },
   {
@@ -100,7 +110,7 @@ export const scenarios: Scenario[] = [
     name: 'support',
     target: 'phone',
     async run(context) {
-      const { page, t, userOptions, capture, press } = context;
+      const { page, t, userOptions, capture, press, failCallable } = context;
       const customer = await createCustomer(userOptions);
       await openProfile(context, customer);
       await press(t('support.title'));
@@ -111,6 +121,11 @@ export const scenarios: Scenario[] = [
       await page.getByText(t('support.thread.emptyTitle')).waitFor();
       await capture('support-thread-empty');
       await page.getByLabel(t('support.thread.label')).fill('Can a van take a three-seater sofa?');
+      const restoreCallable = await failCallable('sendSupportMessage');
+      await press(t('support.thread.send'));
+      await page.getByText(t('errors.internal')).waitFor();
+      await capture('support-thread-error');
+      await restoreCallable();
       await press(t('support.thread.send'));
       await page.getByText(t('support.thread.open')).waitFor();
       await capture('support-thread-sent');
@@ -127,6 +142,20 @@ export const scenarios: Scenario[] = [
       await press(t('notifications.types.support_reply.title'));
       await page.getByText(question).waitFor();
       await capture('support-thread');
+    },
+  },
+  {
+    name: 'support-unavailable',
+    target: 'phone',
+    async run(context) {
+      const { page, t, userOptions, capture, press, stallRequests, setOffline } = context;
+      await openProfile(context, await createCustomer(userOptions));
+      await stallRequests('firestore');
+      await press(t('support.title'));
+      await capture('support-help-loading');
+      await setOffline(true);
+      await page.getByText(t('common.offline.stateTitle')).waitFor();
+      await capture('support-help-offline');
     },
   },
 ];

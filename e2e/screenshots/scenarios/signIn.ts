@@ -28,6 +28,9 @@ export const scenarios: Scenario[] = [
       await press(t('common.countryCode'));
       await capture('sign-in-country');
       await press(t('common.close'));
+      await press(t('profile.language'));
+      await capture('sign-in-language');
+      await press(t('common.close'));
 
       const code = await requestCode(context, generatePhone());
       await page.keyboard.type(getWrongCode(code).slice(0, 4), { delay: 50 });
@@ -50,6 +53,12 @@ export const scenarios: Scenario[] = [
     async run(context) {
       const { page, t, openApp, capture, press, setOffline, stallRequests } = context;
       await openApp();
+      await page.getByLabel(t('auth.phone.label')).fill(generatePhone());
+      await setOffline(true);
+      await press(t('auth.phone.submit'));
+      await page.getByText(t('errors.network_unavailable')).waitFor();
+      await capture('sign-in-phone-offline');
+      await setOffline(false);
       const wrongCode = getWrongCode(await requestCode(context, generatePhone()));
 
       await setOffline(true);

@@ -1,13 +1,13 @@
 import { useCodeEntry } from '@oriole/client/account';
-import { formatCountdown } from '@oriole/client/formatting';
 import { formatInternationalPhone, SIGN_IN_CODE_LENGTH } from '@oriole/domain';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, FieldError, Notice, Screen, showToast, Text, TextButton } from '@/components';
+import { Button, FieldError, Screen, showToast, Text, TextButton } from '@/components';
 import type { AuthScreenProps } from '@/routes/types';
 import { useServices } from '@/services';
 import { CodeInput, type CodeInputHandle } from './CodeInput';
+import { LockoutScreen } from './LockoutScreen';
 import { ResendCountdown } from './ResendCountdown';
 
 export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntry'>): ReactElement {
@@ -16,7 +16,6 @@ export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntr
   const codeInput = useRef<CodeInputHandle>(null);
   const [code, setCode] = useState('');
   const entry = useCodeEntry(route.params);
-  const isLocked = entry.lockRemainingMs > 0;
 
   function verifyCode(typedCode: string): void {
     entry.verifyCode(typedCode, () => {
@@ -40,10 +39,14 @@ export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntr
     });
   }
 
+  if (entry.lockRemainingMs > 0) {
+    return <LockoutScreen remainingMs={entry.lockRemainingMs} onBack={navigation.goBack} />;
+  }
+
   const submitButton = (
     <Button
       label={entry.canRetry ? t('common.retry') : t('auth.code.submit')}
-      isDisabled={isLocked || code.length < SIGN_IN_CODE_LENGTH}
+      isDisabled={code.length < SIGN_IN_CODE_LENGTH}
       isLoading={entry.isVerifying}
       onPress={() => verifyCode(code)}
     />
@@ -70,31 +73,16 @@ export function CodeEntryScreen({ navigation, route }: AuthScreenProps<'CodeEntr
           className="ml-1"
         />
       </View>
-      {isLocked ? (
-        <Notice
-          tone="error"
-          icon="lock-closed"
-          title={t('auth.code.lockedTitle')}
-          message={t('auth.code.lockedMessage', { time: formatCountdown(entry.lockRemainingMs) })}
-        />
-      ) : (
-        <>
-          <CodeInput
-            ref={codeInput}
-            code={code}
-            onChange={changeCode}
-            hasError={entry.errorMessage !== null && code === ''}
-          />
-          <FieldError message={entry.errorMessage} className="mt-3" />
-          <View className="mt-7">
-            <ResendCountdown
-              remainingMs={entry.resendRemainingMs}
-              isResending={entry.isResending}
-              onResend={resendCode}
-            />
-          </View>
-        </>
-      )}
+      <CodeInput
+        ref={codeInput}
+        code={code}
+        onChange={changeCode}
+        hasError={entry.errorMessage !== null && code === ''}
+      />
+      <FieldError message={entry.errorMessage} className="mt-3" />
+      <View className="mt-7">
+        <ResendCountdown remainingMs={entry.resendRemainingMs} isResending={entry.isResending} onResend={resendCode} />
+      </View>
     </Screen>
   );
 }

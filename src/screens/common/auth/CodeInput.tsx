@@ -88,6 +88,7 @@ export function CodeInput({ code, onChange, hasError, ref }: CodeInputProps): Re
         maxLength={SIGN_IN_CODE_LENGTH + 1}
         keyboardType="number-pad"
         keyboardAppearance="dark"
+        selectionColor={colors.brand}
         textContentType="oneTimeCode"
         autoComplete="sms-otp"
         maxFontSizeMultiplier={1.4}

@@ -1,5 +1,5 @@
 import { resolvePhoneCountry, useRequestCode } from '@oriole/client/account';
-import { colors } from '@oriole/client/design';
+import { colors, tokens } from '@oriole/client/design';
 import { useErrorMessage } from '@oriole/client/formatting';
 import { isTransientError } from '@oriole/domain';
 import { getLocales } from 'expo-localization';
@@ -10,7 +10,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, FocusedStatusBar, PhoneField, SurfaceProvider, Text } from '@/components';
 import type { AuthScreenProps } from '@/routes/types';
-import { SignInFooter } from './SignInFooter';
+import { ConsentText } from './ConsentText';
 import { SignInHero } from './SignInHero';
 
 /** Keeps the field's error and the button above the keyboard. */
@@ -41,7 +41,7 @@ export function PhoneEntryScreen({ navigation }: AuthScreenProps<'PhoneEntry'>):
         <SignInHero />
         <View
           className="rounded-t-auth-sheet bg-dark-background px-gutter pt-7"
-          style={{ paddingBottom: insets.bottom }}
+          style={{ paddingBottom: insets.bottom + tokens.spacing.lg }}
         >
           <Text role="heading" variant="title">
             {t('auth.phone.title')}
@@ -72,9 +72,9 @@ export function PhoneEntryScreen({ navigation }: AuthScreenProps<'PhoneEntry'>):
             label={error && isTransientError(error) ? t('common.retry') : t('auth.phone.submit')}
             isLoading={isPending}
             onPress={sendCode}
-            className="mb-5 mt-4"
+            className="my-4"
           />
-          <SignInFooter />
+          <ConsentText />
         </View>
       </KeyboardAwareScrollView>
       <View className="absolute inset-x-0 top-0 bg-brand" style={{ height: insets.top }} />
