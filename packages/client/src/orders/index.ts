@@ -6,4 +6,5 @@ export * from './useChat';
 export * from './useMatchingProgress';
 export * from './useOrder';
 export * from './useOrderList';
+export * from './useRatingForm';
 export * from './useTracking';
