@@ -12,8 +12,10 @@ interface StopRowProps {
   trailing?: ReactNode;
   isFirst?: boolean;
   isLast?: boolean;
-  /** A one-line row for cards. */
+  /** A smaller row for cards. */
   isCompact?: boolean;
+  /** 1 by default in a compact row, otherwise 2. */
+  titleLineCount?: number;
   /** Greys the title, for a prompt that stands in for an address. */
   isPlaceholder?: boolean;
   onPress?: () => void;
@@ -28,6 +30,7 @@ export function StopRow({
   isFirst = false,
   isLast = false,
   isCompact = false,
+  titleLineCount = isCompact ? 1 : 2,
   isPlaceholder = false,
   onPress,
   accessibilityLabel,
@@ -40,7 +43,7 @@ export function StopRow({
         variant={isCompact ? 'bodySmall' : 'body'}
         weight={isCompact ? 'medium' : 'semibold'}
         tone={isPlaceholder ? 'muted' : 'default'}
-        numberOfLines={isCompact ? 1 : 2}
+        numberOfLines={titleLineCount}
       >
         {title}
       </Text>

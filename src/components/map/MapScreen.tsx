@@ -28,6 +28,8 @@ interface MapScreenProps {
   collapsedHeight?: number;
   /** The share of the window's height that the resting sheet leaves to the map. */
   minMapShare?: number;
+  /** On a short window, the resting sheet takes from the map's share to reach this height. */
+  minRestingHeight?: number;
   /** The sheet's content. */
   children: ReactNode;
 }
@@ -40,6 +42,7 @@ export function MapScreen({
   footer,
   collapsedHeight = DEFAULT_COLLAPSED_HEIGHT,
   minMapShare = DEFAULT_MIN_MAP_SHARE,
+  minRestingHeight = 0,
   children,
 }: MapScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -56,6 +59,7 @@ export function MapScreen({
     fullHeight,
     collapsedHeight: collapsedHeight + (footer ? 0 : bottomInset),
     minMapHeight: windowHeight * minMapShare,
+    minRestingHeight,
     topBarHeight: topBarHeight + tokens.spacing.sm,
   });
   const [collapsed, resting] = heights;
@@ -91,6 +95,7 @@ export function MapScreen({
         <MapSheet
           heights={heights}
           bottomInset={footer ? 0 : bottomInset + tokens.spacing.md}
+          position={sheetPosition}
           onPositionChange={setSheetPosition}
           onContentLayout={measureContent}
         >

@@ -4,9 +4,11 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { colors, tokens } from '@oriole/client/design';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { MapSheetContext, useMapSheet, type MapSheetControls } from './mapSheetContext';
 import { SHEET_POSITIONS } from './sheetHeights';
 
 export const SHEET_HANDLE_HEIGHT = 20;
@@ -26,6 +28,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 function SheetHandle(): ReactElement {
   const { t } = useTranslation();
   const { animatedIndex, snapToIndex } = useBottomSheet();
+  const { isExpanded } = useMapSheet();
 
   function toggleSheet(): void {
     const isResting = Math.round(animatedIndex.get()) === SHEET_POSITIONS.resting;
@@ -36,6 +39,7 @@ function SheetHandle(): ReactElement {
     <Pressable
       role="button"
       aria-label={t('common.resizeSheet')}
+      aria-expanded={isExpanded}
       hitSlop={{ top: 28 }}
       onPress={toggleSheet}
       className="items-center pt-2"
@@ -49,6 +53,8 @@ function SheetHandle(): ReactElement {
 interface MapSheetProps {
   heights: [collapsed: number, resting: number, expanded: number];
   bottomInset: number;
+  /** One of `SHEET_POSITIONS`, as last reported to `onPositionChange`. */
+  position: number;
   onPositionChange: (position: number) => void;
   onContentLayout: (event: LayoutChangeEvent) => void;
   children: ReactNode;
@@ -57,34 +63,46 @@ interface MapSheetProps {
 export function MapSheet({
   heights: [collapsed, resting, expanded],
   bottomInset,
+  position,
   onPositionChange,
   onContentLayout,
   children,
 }: MapSheetProps): ReactElement {
   const snapPoints = useMemo(() => [collapsed, resting, expanded], [collapsed, resting, expanded]);
   const { height } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+  const scrollableRef = useAnimatedRef<Animated.ScrollView>();
+  const isExpanded = position === SHEET_POSITIONS.expanded;
+  const controls = useMemo(
+    (): MapSheetControls => ({ scrollableRef, isExpanded, expand: () => sheetRef.current?.expand() }),
+    [scrollableRef, isExpanded],
+  );
+
   return (
     // The sheet settles at a wrong height when its container and its snap points change together, so this height is fixed.
     <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0" style={{ height }}>
-      <BottomSheet
-        // The default makes the whole sheet one accessible element, which hides its content from screen readers.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        index={SHEET_POSITIONS.resting}
-        snapPoints={snapPoints}
-        enableDynamicSizing={false}
-        animateOnMount={false}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onChange={onPositionChange}
-      >
-        <BottomSheetScrollView>
-          <View onLayout={onContentLayout} className="px-gutter" style={{ paddingBottom: bottomInset }}>
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <MapSheetContext value={controls}>
+        <BottomSheet
+          ref={sheetRef}
+          // The default makes the whole sheet one accessible element, which hides its content from screen readers.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          index={SHEET_POSITIONS.resting}
+          snapPoints={snapPoints}
+          enableDynamicSizing={false}
+          animateOnMount={false}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onChange={onPositionChange}
+        >
+          <BottomSheetScrollView ref={scrollableRef}>
+            <View onLayout={onContentLayout} className="px-gutter" style={{ paddingBottom: bottomInset }}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </MapSheetContext>
     </View>
   );
 }

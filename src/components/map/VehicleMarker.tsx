@@ -32,7 +32,12 @@ export function VehicleMarker({
   const Artwork = MARKER_ARTWORK[vehicleClass];
   return (
     <MapMarker id="vehicle" coordinate={pose} zIndex={zIndex}>
-      <View aria-label={accessibilityLabel} style={{ width: MARKER_SIZE, height: MARKER_SIZE }}>
+      <View
+        accessible={Boolean(accessibilityLabel)}
+        role="img"
+        aria-label={accessibilityLabel}
+        style={{ width: MARKER_SIZE, height: MARKER_SIZE }}
+      >
         <View style={{ transform: [{ rotate: `${pose.headingDeg}deg` }] }}>
           <Artwork width={MARKER_SIZE} height={MARKER_SIZE} />
         </View>

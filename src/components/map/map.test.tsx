@@ -55,10 +55,28 @@ describe('MarketMap', () => {
 });
 
 describe('getSheetHeights', () => {
-  const measurements = { areaHeight: 700, collapsedHeight: 96, minMapHeight: 300, topBarHeight: 110 };
+  const measurements = {
+    areaHeight: 700,
+    collapsedHeight: 96,
+    minMapHeight: 300,
+    minRestingHeight: 0,
+    topBarHeight: 110,
+  };
 
   test('leaves the map its share when the content is long', () => {
     expect(getSheetHeights({ ...measurements, fullHeight: 2000 })).toEqual([96, 400, 590]);
+  });
+
+  test('takes from the map’s share to reach minRestingHeight', () => {
+    const [, resting] = getSheetHeights({ ...measurements, fullHeight: 2000, minRestingHeight: 450 });
+
+    expect(resting).toBe(450);
+  });
+
+  test('keeps a strip of the map visible whatever minRestingHeight is', () => {
+    const [, resting, expanded] = getSheetHeights({ ...measurements, fullHeight: 2000, minRestingHeight: 2000 });
+
+    expect(expanded - resting).toBe(104);
   });
 
   test('ascends strictly when the content is short', () => {

@@ -1,5 +1,8 @@
 export const SHEET_POSITIONS = { collapsed: 0, resting: 1, expanded: 2 } as const;
 
+/** Enough to show a route between the top bar and the sheet. */
+const MIN_VISIBLE_MAP_HEIGHT = 104;
+
 interface SheetMeasurements {
   /** The height of the area that the map and the sheet share. */
   areaHeight: number;
@@ -8,6 +11,8 @@ interface SheetMeasurements {
   collapsedHeight: number;
   /** The part of the area that the resting sheet leaves to the map. */
   minMapHeight: number;
+  /** Overrides `minMapHeight` in a short area, as long as `MIN_VISIBLE_MAP_HEIGHT` of the map remains. */
+  minRestingHeight: number;
   /** The part of the area that the expanded sheet leaves to the top bar. */
   topBarHeight: number;
 }
@@ -21,10 +26,16 @@ export function getSheetHeights({
   fullHeight,
   collapsedHeight,
   minMapHeight,
+  minRestingHeight,
   topBarHeight,
 }: SheetMeasurements): [collapsed: number, resting: number, expanded: number] {
+  const maxHeight = areaHeight - topBarHeight;
+  const restingLimit = Math.max(
+    areaHeight - minMapHeight,
+    Math.min(minRestingHeight, maxHeight - MIN_VISIBLE_MAP_HEIGHT),
+  );
   const collapsed = Math.round(Math.min(collapsedHeight, fullHeight - 1));
-  const resting = Math.max(collapsed + 1, Math.round(Math.min(fullHeight, areaHeight - minMapHeight)));
-  const expanded = Math.max(resting + 1, Math.round(Math.min(fullHeight, areaHeight - topBarHeight)));
+  const resting = Math.max(collapsed + 1, Math.round(Math.min(fullHeight, restingLimit)));
+  const expanded = Math.max(resting + 1, Math.round(Math.min(fullHeight, maxHeight)));
   return [collapsed, resting, expanded];
 }

@@ -1,5 +1,4 @@
 import { useRecoveredOrder } from '@oriole/client/booking';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components';
@@ -10,9 +9,8 @@ import { openPlacedOrder, returnToRoute } from './bookingNavigation';
 export function RecoveredOrderDialog({ marketId }: { marketId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useCustomerNavigation();
-  const isFocused = useIsFocused();
   const order = useRecoveredOrder(marketId);
-  if (!order || !isFocused) {
+  if (!order) {
     return null;
   }
   return (

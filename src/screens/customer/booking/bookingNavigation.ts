@@ -1,3 +1,4 @@
+import { toPlace, type LabelledStop } from '@oriole/client/booking';
 import type { Place, StopAddress } from '@oriole/domain';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { StopTarget } from '@/routes/bookingRouteTypes';
@@ -7,6 +8,10 @@ type BookingNavigation = NativeStackNavigationProp<CustomerStackParamList>;
 
 export function returnToRoute(navigation: BookingNavigation): void {
   navigation.popTo('CustomerTabs', { screen: 'Book' });
+}
+
+export function editStop(navigation: BookingNavigation, stop: LabelledStop): void {
+  navigation.navigate('StopDetails', { target: { kind: stop.kind, id: stop.id }, place: toPlace(stop) });
 }
 
 /** Returns to the open form with its typed text, or opens a form in place of the current screen. */

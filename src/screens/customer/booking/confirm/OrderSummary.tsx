@@ -62,11 +62,13 @@ export function OrderSummary({ plan }: { plan: BookingPlan }): ReactElement {
               stop.codAmount !== null && (
                 <Tag
                   tone="warning"
+                  className="max-w-[45%]"
                   label={t('booking.confirm.collect', { amount: formatters.formatAmount(stop.codAmount) })}
                 />
               )
             }
             isCompact
+            titleLineCount={3}
             isFirst={index === 0}
             isLast={index === stops.length - 1}
           />

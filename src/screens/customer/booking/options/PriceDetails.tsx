@@ -3,8 +3,7 @@ import type { Market } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Divider, Text } from '@/components';
-import { FareBreakdown } from '@/components/FareBreakdown';
+import { Divider, FareBreakdown, Text } from '@/components';
 
 export function PriceDetails({ fare, market }: { fare: DescribedFare; market: Market }): ReactElement {
   const { t } = useTranslation();

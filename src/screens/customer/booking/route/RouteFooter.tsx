@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { Button, IconBadge, Notice, Text, TextButton, Touchable } from '@/components';
 import { useCustomerNavigation } from '@/routes/customerRouteTypes';
 import { RouteErrorNotice } from '../RouteErrorNotice';
+import { editStop } from '../bookingNavigation';
+import { RouteSummary } from './RouteSummary';
 
 /** It stays in view however long the stop list is. */
 export function RouteFooter({ plan }: { plan: BookingPlan }): ReactElement {
@@ -12,10 +14,11 @@ export function RouteFooter({ plan }: { plan: BookingPlan }): ReactElement {
   const navigation = useCustomerNavigation();
   const optimiser = useStopOptimiser(plan.market);
   const isOptimised = optimiser.message !== null && !optimiser.isError;
+  const refusedStop = plan.stops.find(({ error }) => error !== null);
 
   return (
     <>
-      <RouteErrorNotice bookingRoute={plan} />
+      <RouteErrorNotice bookingRoute={plan} onEdit={refusedStop && (() => editStop(navigation, refusedStop))} />
       {optimiser.message !== null && (
         <Notice
           tone={optimiser.isError ? 'error' : 'success'}
@@ -55,12 +58,15 @@ export function RouteFooter({ plan }: { plan: BookingPlan }): ReactElement {
           )}
         </View>
       )}
-      <Button
-        label={t('booking.route.next')}
-        isLoading={plan.isLoading}
-        isDisabled={!plan.route}
-        onPress={() => navigation.navigate('BookingOptions')}
-      />
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+        <RouteSummary plan={plan} />
+        <Button
+          label={t('booking.route.next')}
+          isDisabled={!plan.route}
+          onPress={() => navigation.navigate('BookingOptions')}
+          className="grow"
+        />
+      </View>
     </>
   );
 }

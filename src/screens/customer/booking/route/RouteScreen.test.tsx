@@ -1,5 +1,7 @@
 import { DomainError, HOUR_MS } from '@oriole/domain';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, screen } from '@testing-library/react-native';
+import { SHEET_POSITIONS } from '@/components/map/sheetHeights';
 import { createDraftFixture, createRouteFixture, press, renderBooking } from '../../../../../test/phone/renderBooking';
 
 const threeDropoffs = createDraftFixture({}, [{}, {}, {}]);
@@ -36,6 +38,15 @@ test('blocks the next step and names the stop that the route refuses', async () 
   expect(screen.getByRole('button', { name: 'Choose vehicle' })).toBeDisabled();
 });
 
+test('opens the refused stop from the error notice', async () => {
+  const planRoute = () => Promise.reject(new DomainError('outside_service_area', 'refused', { stopIndex: 2 }));
+  await renderBooking({ draft: threeDropoffs, callables: { planRoute } });
+
+  await press('Edit');
+
+  expect(await screen.findByRole('heading', { name: 'Drop-off 2' })).toBeOnTheScreen();
+});
+
 test('retries a route request that failed', async () => {
   const planRoute = jest
     .fn()
@@ -62,6 +73,25 @@ test('stores the order in which a drag leaves the stops', async () => {
   await act(async () => onDragEnd({ data: [data[0], data[2], data[3], data[1]] }));
 
   expect(listDropoffIds(getDraft())).toEqual(['stop-2', 'stop-3', 'stop-1']);
+});
+
+test('scrolls the list during a drag once the sheet is expanded', async () => {
+  await renderBooking({ draft: threeDropoffs });
+
+  await act(async () => screen.UNSAFE_getByType(BottomSheet).props.onChange(SHEET_POSITIONS.expanded));
+
+  const { autoScrollEnabled, scrollableRef } = screen.UNSAFE_getByProps({ customHandle: true }).props;
+  expect(autoScrollEnabled).toBe(true);
+  expect(scrollableRef.current).not.toBeNull();
+});
+
+test('expands the sheet for editing', async () => {
+  const expand = jest.spyOn(BottomSheet.prototype, 'expand');
+  await renderBooking({ draft: threeDropoffs });
+
+  await press('Edit stops');
+
+  expect(expand).toHaveBeenCalled();
 });
 
 test('reorders the stops without dragging', async () => {

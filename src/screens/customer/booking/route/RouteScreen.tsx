@@ -1,28 +1,17 @@
-import {
-  BOOKING_STEP_COUNT,
-  describeRoute,
-  useBookingCatalog,
-  useBookingPlan,
-  type BookingPlan,
-} from '@oriole/client/booking';
-import { useFormatters } from '@oriole/client/formatting';
-import { HOUR_MS, SECOND_MS, type MarketCatalog } from '@oriole/domain';
+import { useBookingCatalog, useBookingPlan } from '@oriole/client/booking';
+import type { MarketCatalog } from '@oriole/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import {
   MapButton,
   MapScreen,
   MarketMap,
   OfflineBanner,
-  ProgressBar,
   QueryState,
   Screen,
   Skeleton,
   SkeletonGroup,
-  StepHeading,
-  Text,
-  useAnnouncement,
 } from '@/components';
 import { RecoveredOrderDialog } from '../RecoveredOrderDialog';
 import { RouteFooter } from './RouteFooter';
@@ -31,6 +20,8 @@ import { RouteTopBar } from './RouteTopBar';
 import { StopList } from './StopList';
 
 const MIN_MAP_SHARE = 0.38;
+/** The heading and three stops. */
+const MIN_RESTING_HEIGHT = 248;
 
 function RouteSkeleton(): ReactElement {
   return (
@@ -44,37 +35,17 @@ function RouteSkeleton(): ReactElement {
   );
 }
 
-function RouteSummary({ plan: { market, route, isLoading } }: { plan: BookingPlan }): ReactElement | null {
-  const formatters = useFormatters(market);
-  useAnnouncement(route && describeRoute(route, formatters));
-  if (!route) {
-    return isLoading ? (
-      <SkeletonGroup>
-        <Skeleton className="h-4 w-24" />
-      </SkeletonGroup>
-    ) : null;
-  }
-  // With hours in it, the summary does not fit on one line beside the heading.
-  const isStacked = route.durationS * SECOND_MS >= HOUR_MS;
-  return (
-    <Text variant={isStacked ? 'caption' : 'bodySmall'} weight="semibold" isTabular className="max-w-[40%] text-right">
-      {isStacked
-        ? `${formatters.formatDistance(route.distanceM)}\n${formatters.formatDuration(route.durationS)}`
-        : describeRoute(route, formatters)}
-    </Text>
-  );
-}
-
 function RoutePlanner({ catalog }: { catalog: MarketCatalog }): ReactElement {
   const { t } = useTranslation();
   const plan = useBookingPlan(catalog);
   const { market, stops, lines } = plan;
-
+  const windowHeight = useWindowDimensions().height;
   const [cameraRevision, setCameraRevision] = useState(0);
 
   return (
     <MapScreen
       minMapShare={MIN_MAP_SHARE}
+      minRestingHeight={MIN_RESTING_HEIGHT}
       topBar={<RouteTopBar market={market} />}
       banner={!plan.canRetry && <OfflineBanner />}
       map={(padding) => (
@@ -83,7 +54,7 @@ function RoutePlanner({ catalog }: { catalog: MarketCatalog }): ReactElement {
           padding={padding}
           camera={{ kind: 'fit', coordinates: stops, revision: cameraRevision }}
           lines={lines}
-          markers={listRouteMarkers(stops)}
+          markers={listRouteMarkers(stops, windowHeight)}
           accessibilityLabel={t('booking.route.map')}
         />
       )}
@@ -98,13 +69,6 @@ function RoutePlanner({ catalog }: { catalog: MarketCatalog }): ReactElement {
       }
       footer={plan.draft.dropoffs.length > 0 && <RouteFooter plan={plan} />}
     >
-      <View className="gap-3">
-        <StepHeading step={1} title={t('booking.steps.route')} accessory={<RouteSummary plan={plan} />} />
-        <ProgressBar
-          progress={1 / BOOKING_STEP_COUNT}
-          label={t('common.stepOf', { step: 1, stepCount: BOOKING_STEP_COUNT })}
-        />
-      </View>
       <StopList plan={plan} />
       <RecoveredOrderDialog marketId={market.id} />
     </MapScreen>

@@ -1,4 +1,4 @@
-import { describeStop, toPlace, useDraftActions, type BookingPlan, type LabelledStop } from '@oriole/client/booking';
+import { describeStop, useDraftActions, type BookingPlan, type LabelledStop } from '@oriole/client/booking';
 import { getStopLabel, joinDetails, useFormatters } from '@oriole/client/formatting';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { Icon, IconButton, StopRow } from '@/components';
 import { useCustomerNavigation } from '@/routes/customerRouteTypes';
+import { editStop } from '../bookingNavigation';
 
 interface SortableStopRowProps {
   stop: LabelledStop;
@@ -67,10 +68,11 @@ export function SortableStopRow({ stop, plan, isEditing }: SortableStopRowProps)
         title={title}
         subtitle={isEditing ? stop.contactName : subtitle}
         isCompact={isEditing}
+        titleLineCount={2}
         accessibilityLabel={joinDetails(getStopLabel(stop, t), title, subtitle, error)}
         isFirst={kind === 'pickup'}
         isLast={id === plan.draft.dropoffs.at(-1)?.id}
-        onPress={() => navigation.navigate('StopDetails', { target: { kind, id }, place: toPlace(stop) })}
+        onPress={() => editStop(navigation, stop)}
         trailing={isEditing ? <StopEditButtons stop={stop} plan={plan} /> : plan.stops.length > 1 && <DragHandle />}
       />
     </View>

@@ -1,12 +1,13 @@
-import { useDraftActions, type BookingPlan } from '@oriole/client/booking';
+import { BOOKING_STEP_COUNT, useDraftActions, type BookingPlan } from '@oriole/client/booking';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { Dialog, Icon, Notice, StopRow, Text, TextButton } from '@/components';
+import { Icon, Notice, ProgressBar, StepHeading, StopRow, TextButton } from '@/components';
+import { useMapSheet } from '@/components/map/mapSheetContext';
 import { useCustomerNavigation } from '@/routes/customerRouteTypes';
 import { useServices } from '@/services';
-import { PromiseTag } from '../PromiseTag';
+import { ClearDraftButton } from './ClearDraftButton';
 import { SortableStopRow } from './SortableStopRow';
 
 interface StopPromptProps {
@@ -31,13 +32,14 @@ function StopPrompt({ kind }: StopPromptProps): ReactElement {
   );
 }
 
+/** The content of the Route step's sheet. */
 export function StopList({ plan }: { plan: BookingPlan }): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { draft, market, stops } = plan;
-  const { reorderStops, clearDraft } = useDraftActions(market.id);
+  const { reorderStops } = useDraftActions(market.id);
+  const sheet = useMapSheet();
   const [isEditRequested, setIsEditRequested] = useState(false);
-  const [isClearRequested, setIsClearRequested] = useState(false);
   const hasDropoffs = draft.dropoffs.length > 0;
   const isEditing = isEditRequested && hasDropoffs;
 
@@ -45,30 +47,26 @@ export function StopList({ plan }: { plan: BookingPlan }): ReactElement {
     setIsEditRequested(false);
   }
 
-  function renderStatus(): ReactElement {
-    if (isEditing) {
-      return <TextButton label={t('booking.route.clear')} tone="error" onPress={() => setIsClearRequested(true)} />;
-    }
-    return plan.fitsPromise ? (
-      <PromiseTag />
-    ) : (
-      <Text variant="bodySmall" tone="muted">
-        {t('catalog.dropoffCount', { count: draft.dropoffs.length })}
-      </Text>
-    );
+  function startEditing(): void {
+    setIsEditRequested(true);
+    sheet.expand();
   }
 
+  const editButton = isEditing ? (
+    <TextButton label={t('common.done')} onPress={() => setIsEditRequested(false)} />
+  ) : (
+    <TextButton label={t('booking.route.editStops')} onPress={startEditing} />
+  );
+
   return (
-    <View className="pt-3">
-      {hasDropoffs && (
-        <View className="min-h-tag flex-row items-center justify-between gap-3">
-          {renderStatus()}
-          <TextButton
-            label={t(isEditing ? 'common.done' : 'booking.route.editStops')}
-            onPress={() => setIsEditRequested(!isEditing)}
-          />
-        </View>
-      )}
+    <View>
+      <View className="gap-3 pb-2">
+        <StepHeading step={1} title={t('booking.steps.route')} accessory={hasDropoffs && editButton} />
+        <ProgressBar
+          progress={1 / BOOKING_STEP_COUNT}
+          label={t('common.stepOf', { step: 1, stepCount: BOOKING_STEP_COUNT })}
+        />
+      </View>
       {!draft.pickup && <StopPrompt kind="pickup" />}
       {stops.length > 0 && (
         <Sortable.Grid
@@ -79,6 +77,8 @@ export function StopList({ plan }: { plan: BookingPlan }): ReactElement {
           dragActivationDelay={0}
           activeItemScale={1.02}
           overDrag="vertical"
+          scrollableRef={sheet.scrollableRef}
+          autoScrollEnabled={sheet.isExpanded}
           onDragStart={() => haptics.play('impact')}
           onOrderChange={() => haptics.play('selection')}
           onDragEnd={({ data }) => reorderStops(data.map(({ id }) => id))}
@@ -95,18 +95,7 @@ export function StopList({ plan }: { plan: BookingPlan }): ReactElement {
           />
         </>
       )}
-      <Dialog
-        isVisible={isClearRequested}
-        title={t('booking.route.clearTitle')}
-        message={t('booking.route.clearMessage')}
-        confirmLabel={t('booking.route.clearConfirm')}
-        isDestructive
-        onConfirm={() => {
-          setIsClearRequested(false);
-          clearDraft();
-        }}
-        onCancel={() => setIsClearRequested(false)}
-      />
+      {isEditing && <ClearDraftButton marketId={market.id} />}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { Market, Place } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, MapButton, MarketMap, StopPin, Text, type StopBadgeProps } from '@/components';
+import { Button, MapButton, MarketMap, StopPin, Text, useIsTextLarge, type StopBadgeProps } from '@/components';
 import type { StopTarget } from '@/routes/bookingRouteTypes';
 import { useCustomerNavigation } from '@/routes/customerRouteTypes';
 
@@ -17,6 +17,7 @@ interface PlaceHeaderProps {
 export function PlaceHeader({ market, target, place, badge }: PlaceHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useCustomerNavigation();
+  const isTextLarge = useIsTextLarge();
   const coordinate = { lat: place.lat, lng: place.lng };
 
   return (
@@ -32,7 +33,7 @@ export function PlaceHeader({ market, target, place, badge }: PlaceHeaderProps):
         <MapButton
           icon="move"
           label={t('booking.stop.movePin')}
-          isLabelVisible
+          isLabelVisible={!isTextLarge}
           onPress={() => navigation.push('PinPicker', { target, start: coordinate, place })}
           className="absolute right-2 top-2"
         />
