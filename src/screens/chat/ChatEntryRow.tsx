@@ -4,7 +4,7 @@ import type { Market } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Tag, Text } from '@/components';
+import { MessageBubble, Tag } from '@/components';
 
 export function ChatEntryRow({ entry, market }: { entry: ChatEntry; market: Market }): ReactElement {
   const { t } = useTranslation();
@@ -23,15 +23,12 @@ export function ChatEntryRow({ entry, market }: { entry: ChatEntry; market: Mark
   }
 
   const { isOwn, isPending, text } = entry.message;
-  const bubbleClassName = isOwn ? 'rounded-br-plate bg-brand' : 'rounded-bl-plate bg-surface-muted';
   return (
-    <View accessible className={`gap-1 px-gutter pb-3 ${isOwn ? 'items-end' : 'items-start'}`}>
-      <View className={`max-w-[80%] rounded-bubble px-4 py-2.5 ${bubbleClassName}`}>
-        <Text selectable>{text}</Text>
-      </View>
-      <Text variant="caption" tone="muted" className="px-1">
-        {isPending ? t('tracking.chat.sending') : time}
-      </Text>
-    </View>
+    <MessageBubble
+      text={text}
+      caption={isPending ? t('tracking.chat.sending') : time}
+      isOwn={isOwn}
+      className="px-gutter pb-3"
+    />
   );
 }

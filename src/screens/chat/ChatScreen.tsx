@@ -1,13 +1,14 @@
 import { joinLoadables, useUserId } from '@oriole/client/core';
 import { joinDetails, useFormatters } from '@oriole/client/formatting';
 import { useMarket } from '@oriole/client/markets';
-import { listChatEntries, useChat, useJob, useTracking } from '@oriole/client/orders';
-import { isJobState, MINUTE_MS, type Job, type Market } from '@oriole/domain';
+import { ESTIMATE_REFRESH_MS, listChatEntries, useChat, useJob, useTracking } from '@oriole/client/orders';
+import { isJobState, type Job, type Market } from '@oriole/domain';
 import { useNavigation, type RouteProp } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   EmptyState,
   ErrorState,
@@ -30,7 +31,7 @@ interface ConversationProps {
 }
 
 function ArrivalNotice({ job, market }: ConversationProps): ReactElement {
-  const { headline } = useTracking(job, market, MINUTE_MS / 4);
+  const { headline } = useTracking(job, market, ESTIMATE_REFRESH_MS);
   return (
     <View className="px-gutter pb-2">
       <Notice tone="warning" icon="navigate" message={headline.title} />
@@ -51,6 +52,8 @@ function Conversation({ job, market }: ConversationProps): ReactElement {
   useMutedNotifications(({ type, orderId }) => type === 'new_message' && orderId === order.id);
   const latestMessage = chat.data?.at(-1);
   useAnnouncement(latestMessage?.isOwn ? null : latestMessage?.text);
+  // The keyboard and the notice together would leave a short phone no room for messages.
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
 
   return (
     <Screen
@@ -65,7 +68,7 @@ function Conversation({ job, market }: ConversationProps): ReactElement {
       isScrollable={false}
       isPadded={false}
     >
-      {isCustomer && <ArrivalNotice job={job} market={market} />}
+      {isCustomer && !isKeyboardVisible && <ArrivalNotice job={job} market={market} />}
       <View className="flex-1">
         <QueryState
           query={chat}

@@ -1,4 +1,4 @@
-import { estimateStopArrivals, type EpochMs, type Job, type Market } from '@oriole/domain';
+import { estimateStopArrivals, SECOND_MS, type EpochMs, type Job, type Market } from '@oriole/domain';
 import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../core';
 import { useFormatters } from '../formatting';
@@ -11,6 +11,9 @@ import {
   type Headline,
 } from './trackingDescriptions';
 import { useDriverPosition, type DriverPosition } from './useOrder';
+
+/** An `intervalMs` for views that show times to the minute. */
+export const ESTIMATE_REFRESH_MS = 15 * SECOND_MS;
 
 export interface Tracking {
   driverPosition: DriverPosition | null;

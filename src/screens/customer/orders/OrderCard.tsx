@@ -1,9 +1,9 @@
-import { useFormatters } from '@oriole/client/formatting';
+import { joinDetails, useFormatters } from '@oriole/client/formatting';
 import { isJobState, type Market, type Order, type OrderState, type StopSummary } from '@oriole/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Divider, getStopBadge, StopRow, Tag, Text, VehicleArtwork } from '@/components';
+import { Card, Divider, getStopBadge, StopRow, Tag, Text, useIsTextLarge, VehicleArtwork } from '@/components';
 import { OrderProgressStrip } from './OrderProgressStrip';
 
 const MAX_LISTED_STOP_COUNT = 3;
@@ -50,6 +50,7 @@ function StopSummaries({ stops, total }: { stops: StopSummary[]; total: string }
           isFirst={seq === 0}
           isLast={seq === lastSeq}
           isCompact
+          titleLineCount={2}
         />
       ))}
     </View>
@@ -59,19 +60,22 @@ function StopSummaries({ stops, total }: { stops: StopSummary[]; total: string }
 export function OrderCard({ order, market, onPress }: OrderCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatDayAndTime, localize } = useFormatters(market);
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Card variant="raised" isPadded={false} onPress={onPress}>
       <View className="gap-2 p-3">
         <View className="flex-row items-center gap-2">
-          <VehicleArtwork vehicleClass={order.vehicleClass} width={72} />
-          <View className="flex-1">
-            <Text weight="bold">{localize(order.vehicleName)}</Text>
+          {!isTextLarge && <VehicleArtwork vehicleClass={order.vehicleClass} width={60} />}
+          <View className="flex-1 gap-0.5">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text weight="bold">{localize(order.vehicleName)}</Text>
+              <Tag label={t(`catalog.orderStates.${order.state}`)} {...STATE_TAGS[order.state]} />
+            </View>
             <Text variant="caption" tone="muted">
-              {formatDayAndTime(order.scheduledAt ?? order.createdAt)}
+              {joinDetails(formatDayAndTime(order.scheduledAt ?? order.createdAt), order.reference)}
             </Text>
           </View>
-          <Tag label={t(`catalog.orderStates.${order.state}`)} {...STATE_TAGS[order.state]} />
         </View>
         <Divider />
         <StopSummaries stops={order.stopSummaries} total={formatAmount(order.total)} />

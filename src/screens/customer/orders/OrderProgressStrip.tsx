@@ -1,5 +1,5 @@
-import { useJob, useTracking } from '@oriole/client/orders';
-import { MINUTE_MS, sumAmounts, type Market } from '@oriole/domain';
+import { ESTIMATE_REFRESH_MS, useJob, useTracking } from '@oriole/client/orders';
+import { sumAmounts, type Market } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import type { JobViewProps } from '../tracking/types';
 
 function JobProgress({ job, market }: JobViewProps): ReactElement {
   const { t } = useTranslation();
-  const { headline, stopProgress } = useTracking(job, market, MINUTE_MS / 4);
+  const { headline, stopProgress } = useTracking(job, market, ESTIMATE_REFRESH_MS);
   return (
     <View className="flex-row items-center gap-4 rounded-inset bg-surface-selected p-3">
       <View className="flex-1 gap-2">

@@ -6,8 +6,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { EmptyState, QueryState, Screen, SegmentedControl, SkeletonList } from '@/components';
-import { PagedListFooter } from '@/components/PagedListFooter';
+import { EmptyState, PagedListFooter, QueryState, Screen, SegmentedControl, SkeletonList } from '@/components';
 import { useCustomerNavigation } from '@/routes/customerRouteTypes';
 import { OrderCard } from './OrderCard';
 

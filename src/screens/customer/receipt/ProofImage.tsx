@@ -1,5 +1,6 @@
 import { useImageUri } from '@oriole/client/core';
 import type { ImagePath } from '@oriole/domain';
+import { clsx } from 'clsx';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,14 +19,17 @@ export function ProofImage({ imagePath, label, kind }: ProofImageProps): ReactEl
   const { data: uri, error, refetch } = useImageUri(imagePath);
   const [isOpen, setIsOpen] = useState(false);
   const isSignature = kind === 'signature';
-  const frameClassName = `h-12 ${isSignature ? 'w-24' : 'w-12'} overflow-hidden rounded-callout border border-hairline`;
+  const frameClassName = clsx(
+    'h-12 overflow-hidden rounded-callout border border-hairline',
+    isSignature ? 'w-24' : 'w-12',
+  );
 
   if (uri === undefined) {
     return error ? (
       <Touchable
         accessibilityLabel={t('common.retry')}
         onPress={() => refetch()}
-        className={`${frameClassName} items-center justify-center`}
+        className={clsx(frameClassName, 'items-center justify-center')}
       >
         <Icon name="refresh" tone="muted" />
       </Touchable>

@@ -3,8 +3,7 @@ import { describePayment, listOtherAmounts } from '@oriole/client/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Divider, Tag, Text } from '@/components';
-import { AmountRow, FareBreakdown } from '@/components/FareBreakdown';
+import { AmountRow, Divider, FareBreakdown, Tag, Text } from '@/components';
 import type { JobViewProps } from '../tracking/types';
 
 export function ReceiptPayment({ job, market }: JobViewProps): ReactElement {
@@ -16,9 +15,9 @@ export function ReceiptPayment({ job, market }: JobViewProps): ReactElement {
     <View className="gap-3 px-1">
       <FareBreakdown fare={order} market={market} />
       <Divider />
-      <View className="flex-row items-center gap-2">
-        <Text variant="heading">{t('catalog.fare.total')}</Text>
-        <View className="flex-1 flex-row">
+      <View accessible className="flex-row items-center gap-2">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="heading">{t('catalog.fare.total')}</Text>
           <Tag tone="success" label={describePayment(order, t)} />
         </View>
         <Text variant="titleSmall" isTabular>

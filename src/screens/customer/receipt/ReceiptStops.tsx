@@ -1,6 +1,7 @@
 import { useFormatters } from '@oriole/client/formatting';
 import { describeStop, describeStopTimes, useProofs } from '@oriole/client/orders';
 import type { Order, Proof, Stop } from '@oriole/domain';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -45,8 +46,8 @@ export function ReceiptStops({ job: { order, stops }, market }: JobViewProps): R
               <StopBadge {...getStopBadge(stop, stop.failure ? 'failed' : 'pending')} />
               {!isLast && <View className="my-1 w-0.5 flex-1 rounded-pill bg-connector" />}
             </View>
-            <View className={`flex-1 flex-row gap-2 ${isLast ? '' : 'pb-3'}`}>
-              <View className="flex-1">
+            <View className={clsx('flex-1 flex-row gap-2', !isLast && 'pb-3')}>
+              <View accessible className="flex-1">
                 <Text variant="bodySmall" weight="semibold">
                   {stop.title}
                 </Text>

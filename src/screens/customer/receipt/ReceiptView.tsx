@@ -3,7 +3,7 @@ import { describeOutcome } from '@oriole/client/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton, Notice, Screen, StateArtwork, Text, useAnnouncement } from '@/components';
+import { Button, IconButton, Notice, Screen, StateArtwork, Text, useAnnouncement, useIsTextLarge } from '@/components';
 import { useCustomerNavigation } from '@/routes/customerRouteTypes';
 import { useServices } from '@/services';
 import type { JobViewProps } from '../tracking/types';
@@ -22,6 +22,7 @@ export function ReceiptView({ job, market }: JobViewProps): ReactElement {
   const { order } = job;
   const openSupport = useOpenSupport(order);
   const { startRebooking, dialog } = useRebooking(job);
+  const isTextLarge = useIsTextLarge();
   const isCompleted = order.state === 'completed';
   const subtitle = joinDetails(formatters.formatDate(order.endedAt ?? order.createdAt), order.reference);
   const outcome = describeOutcome(order, { t, formatters });
@@ -50,7 +51,7 @@ export function ReceiptView({ job, market }: JobViewProps): ReactElement {
     >
       <View className="gap-3">
         <View className="flex-row items-center gap-2">
-          <StateArtwork name={isCompleted ? 'delivered' : 'parcels'} width={104} />
+          {!isTextLarge && <StateArtwork name={isCompleted ? 'delivered' : 'parcels'} width={104} />}
           <View className="flex-1">
             <Text variant="titleSmall" role="heading">
               {outcome}

@@ -47,7 +47,7 @@ export function DriverCard({ order, driver, market }: DriverCardProps): ReactEle
 
   return (
     <View className="gap-3">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-center gap-3">
         <Avatar name={driver.name} size={48} tone="soft" />
         <View className="flex-1">
           <Text weight="semibold" numberOfLines={2}>
@@ -58,15 +58,17 @@ export function DriverCard({ order, driver, market }: DriverCardProps): ReactEle
             <Text variant="bodySmall" tone="muted">{`· ${localize(order.vehicleName)}`}</Text>
           </View>
         </View>
-        <VehicleArtwork vehicleClass={order.vehicleClass} width={64} />
-        <View
-          accessible
-          accessibilityLabel={t('tracking.driver.plateLabel', { plate: driver.plate })}
-          className="rounded-plate bg-foreground px-2 py-1"
-        >
-          <Text variant="bodySmall" tone="inverse" weight="bold">
-            {driver.plate}
-          </Text>
+        <View className="items-center">
+          <VehicleArtwork vehicleClass={order.vehicleClass} width={56} />
+          <View
+            accessible
+            aria-label={t('tracking.driver.plateLabel', { plate: driver.plate })}
+            className="rounded-plate bg-foreground px-2 py-0.5"
+          >
+            <Text variant="bodySmall" tone="inverse" weight="bold" maxFontSizeMultiplier={1.4}>
+              {driver.plate}
+            </Text>
+          </View>
         </View>
       </View>
       <View className="flex-row gap-2">

@@ -1,7 +1,7 @@
 import { useFormatters } from '@oriole/client/formatting';
-import { listJobRouteLines, useTracking } from '@oriole/client/orders';
-import { decodePolyline, findCurrentStop, getStopStatus, MINUTE_MS, type Coordinate, type Stop } from '@oriole/domain';
-import type { ReactElement } from 'react';
+import { ESTIMATE_REFRESH_MS, listJobRouteLines, useTracking } from '@oriole/client/orders';
+import { decodePolyline, findCurrentStop, getStopStatus, type Coordinate, type Stop } from '@oriole/domain';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStopMarker, getStopBadge, MarketMap } from '@/components';
 import type { MapPadding } from '@/services';
@@ -12,16 +12,27 @@ interface LiveMapProps extends JobViewProps {
   cameraRevision: number;
 }
 
-/** The camera frames the current leg, so it moves once per stop and not with every position. */
 function listLegCoordinates(stop: Stop): Coordinate[] {
   return [stop, ...decodePolyline(stop.leg?.polyline ?? '').map(([lng, lat]) => ({ lat, lng }))];
 }
 
+/** The first known `position` since `key` changed. */
+function usePositionSnapshot(position: Coordinate | null, key: string): Coordinate | null {
+  const [snapshot, setSnapshot] = useState({ key, position });
+  if (key !== snapshot.key || (position && !snapshot.position)) {
+    setSnapshot({ key, position });
+  }
+  return snapshot.position;
+}
+
+/** The camera frames the current leg and the driver. It moves once per stop or `cameraRevision`, not with every position. */
 export function LiveMap({ job, market, padding, cameraRevision }: LiveMapProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters(market);
-  const { driverPosition, arrivals, now } = useTracking(job, market, MINUTE_MS / 4);
+  const { driverPosition, arrivals, now } = useTracking(job, market, ESTIMATE_REFRESH_MS);
   const currentStop = findCurrentStop(job.stops);
+  const framedPosition = usePositionSnapshot(driverPosition, `${currentStop?.id}:${cameraRevision}`);
+  const legCoordinates = currentStop ? listLegCoordinates(currentStop) : job.stops;
 
   const markers = job.stops.map((stop) =>
     createStopMarker({
@@ -45,13 +56,13 @@ export function LiveMap({ job, market, padding, cameraRevision }: LiveMapProps):
       accessibilityLabel={t('tracking.mapLabel')}
       camera={{
         kind: 'fit',
-        coordinates: currentStop ? listLegCoordinates(currentStop) : job.stops,
+        coordinates: framedPosition ? [...legCoordinates, framedPosition] : legCoordinates,
         shouldFitLines: false,
         revision: cameraRevision,
       }}
       lines={listJobRouteLines(job.stops, driverPosition)}
       markers={markers}
-      vehicle={vehicle ?? undefined}
+      vehicle={vehicle}
     />
   );
 }

@@ -37,7 +37,7 @@ export function LiveTrackingView({ job, market }: JobViewProps): ReactElement {
         {order.driver && <DriverCard order={order} driver={order.driver} market={market} />}
         <Divider />
         <StopTimeline job={job} market={market} />
-        <OrderSummaryCard job={job} market={market} />
+        <OrderSummaryCard job={job} market={market} title={order.reference} />
         <View className="gap-2">
           <ShareLinkButton job={job} />
           {canCustomerCancel(order.state) ? (

@@ -3,12 +3,13 @@ import { MATCHING_TIMEOUT_MS, type Order } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DrainingBar, StateArtwork, Text, useAnnouncement } from '@/components';
+import { DrainingBar, StateArtwork, Text, useAnnouncement, useIsTextLarge } from '@/components';
 import { PromiseTag } from '../booking/PromiseTag';
 
 export function MatchingStatus({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { remainingMs, timeLeft, subtitle, paymentNote } = useMatchingProgress(order);
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(t('tracking.matching.title'));
 
   return (
@@ -23,7 +24,7 @@ export function MatchingStatus({ order }: { order: Order }): ReactElement {
           </Text>
           {order.fitsDeliveryPromise && <PromiseTag />}
         </View>
-        <StateArtwork name="searchingDriver" width={104} />
+        {!isTextLarge && <StateArtwork name="searchingDriver" width={104} />}
       </View>
       <DrainingBar remainingMs={remainingMs} totalMs={MATCHING_TIMEOUT_MS} label={timeLeft} />
       <View className="flex-row justify-between gap-3">

@@ -4,8 +4,7 @@ import { isJobState } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, ErrorState, Screen, SkeletonList } from '@/components';
-import { FareBreakdown } from '@/components/FareBreakdown';
+import { Card, ErrorState, FareBreakdown, Screen, SkeletonList } from '@/components';
 import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
 import type { CustomerScreenProps } from '@/routes/customerRouteTypes';
 import { OrderCard } from '../orders/OrderCard';
@@ -14,6 +13,7 @@ import { LiveTrackingView } from './LiveTrackingView';
 import { UnfulfilledView } from './UnfulfilledView';
 import { WaitingView } from './WaitingView';
 import type { JobViewProps } from './types';
+import { useOrderStateHaptics } from './useOrderStateHaptics';
 
 function JobView({ job, market }: JobViewProps): ReactElement {
   const { state, pickedUpAt } = job.order;
@@ -36,6 +36,7 @@ export function OrderScreen({ navigation, route }: CustomerScreenProps<'Tracking
   const order = useOrder(route.params.orderId).data;
   const job = useJob(route.params.orderId);
   const market = useMarket(order?.marketId);
+  useOrderStateHaptics(order?.state);
   useMutedNotifications(
     ({ orderId, type }) => orderId === order?.id && type !== 'new_message' && type !== 'support_reply',
   );

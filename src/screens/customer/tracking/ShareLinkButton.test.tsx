@@ -14,3 +14,15 @@ test('closes its modal when it opens the system share sheet', async () => {
   await waitFor(() => expect(links.sharedMessages).toHaveLength(1));
   expect(screen.queryByText('Mei')).toBeNull();
 });
+
+test('requests one link for a double tap', async () => {
+  const { client } = renderComponent(<ShareLinkButton job={createJobFixture({}, [{ contactName: 'Mei' }])} />);
+  jest.mocked(client.callFunction).mockReturnValue(new Promise(() => undefined));
+  await press('Share tracking link');
+  await press(/Mei/);
+  await screen.findByLabelText(/^Loading/);
+
+  await press(/Mei/);
+
+  expect(client.callFunction).toHaveBeenCalledTimes(1);
+});

@@ -1,8 +1,10 @@
 import { useCallableMutation, useIsOnline } from '@oriole/client/core';
+import { colors } from '@oriole/client/design';
 import { useErrorMessage } from '@oriole/client/formatting';
 import type { Job } from '@oriole/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { Button, Icon, ListRow, ModalSheet, Notice, StopBadge, Text } from '@/components';
 import { useServices } from '@/services';
 
@@ -17,6 +19,7 @@ export function ShareLinkButton({ job }: { job: Job }): ReactElement | null {
   const createLink = useCallableMutation('createTrackingLink');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const openDropoffs = job.stops.filter(({ kind, doneAt }) => kind === 'dropoff' && doneAt === null);
+  const pendingSeq = createLink.isPending ? createLink.variables.stopSeq : null;
 
   /**
    * The sheet closes first, because the order can end while the user shares. If a modal unmounts beneath the
@@ -29,7 +32,9 @@ export function ShareLinkButton({ job }: { job: Job }): ReactElement | null {
   }
 
   function shareLink(stopSeq: number): void {
-    createLink.mutate({ orderId: job.order.id, stopSeq }, { onSuccess: openShareSheet });
+    if (pendingSeq === null) {
+      createLink.mutate({ orderId: job.order.id, stopSeq }, { onSuccess: openShareSheet });
+    }
   }
 
   if (openDropoffs.length === 0) {
@@ -56,7 +61,13 @@ export function ShareLinkButton({ job }: { job: Job }): ReactElement | null {
             leading={<StopBadge kind="dropoff" number={stop.seq} />}
             title={stop.contactName}
             subtitle={stop.title}
-            trailing={<Icon name="share-outline" />}
+            trailing={
+              stop.seq === pendingSeq ? (
+                <ActivityIndicator aria-label={t('common.loading')} color={colors.light.text} />
+              ) : (
+                <Icon name="share-outline" />
+              )
+            }
             onPress={() => shareLink(stop.seq)}
           />
         ))}

@@ -1,6 +1,6 @@
 import { useFormatters } from '@oriole/client/formatting';
-import { describeStop, useProofs, useTracking } from '@oriole/client/orders';
-import { findCurrentStop, getStopStatus, MINUTE_MS, type Stop } from '@oriole/domain';
+import { describeStop, ESTIMATE_REFRESH_MS, useProofs, useTracking } from '@oriole/client/orders';
+import { findCurrentStop, getStopStatus, type Stop } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import type { JobViewProps } from './types';
 /** Its own component, so that a new position re-renders the time and not the row. */
 function StopTime({ job, market, stop }: JobViewProps & { stop: Stop }): ReactElement {
   const { formatTime } = useFormatters(market);
-  const { arrivals, now } = useTracking(job, market, MINUTE_MS / 4);
+  const { arrivals, now } = useTracking(job, market, ESTIMATE_REFRESH_MS);
   const isCurrent = stop === findCurrentStop(job.stops);
   return (
     <Text variant="bodySmall" tone={isCurrent ? 'default' : 'muted'} weight={isCurrent ? 'bold' : 'regular'} isTabular>

@@ -25,10 +25,9 @@ export function UnfulfilledView({ job, market }: JobViewProps): ReactElement {
 
   const footer = (
     <View className="gap-2">
-      <OrderSummaryCard job={job} market={market} />
       {isUnmatched ? (
         <>
-          <Button className="mt-1" label={t('tracking.unmatched.tryAgain')} onPress={() => startRebooking('confirm')} />
+          <Button label={t('tracking.unmatched.tryAgain')} onPress={() => startRebooking('confirm')} />
           <Button
             variant="secondary"
             label={t('tracking.unmatched.changeVehicle')}
@@ -36,7 +35,7 @@ export function UnfulfilledView({ job, market }: JobViewProps): ReactElement {
           />
         </>
       ) : (
-        <Button className="mt-1" label={t('orders.receipt.bookAgain')} onPress={() => startRebooking('route')} />
+        <Button label={t('orders.receipt.bookAgain')} onPress={() => startRebooking('route')} />
       )}
     </View>
   );
@@ -61,6 +60,7 @@ export function UnfulfilledView({ job, market }: JobViewProps): ReactElement {
           />
         )}
       </EmptyState>
+      <OrderSummaryCard job={job} market={market} />
       {dialog}
     </Screen>
   );

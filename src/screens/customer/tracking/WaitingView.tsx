@@ -16,15 +16,15 @@ const MATCHING_ZOOM = 13.5;
 
 function WaitingMap({ job: { order, stops }, market, padding }: JobViewProps & { padding: MapPadding }): ReactElement {
   const { t } = useTranslation();
-  const markers = stops.map((stop) =>
+  const pickup = order.state === 'matching' ? order.pickupPosition : null;
+  const markers = (pickup ? stops.slice(0, 1) : stops).map((stop) =>
     createStopMarker({
       id: stop.id,
       coordinate: stop,
       stop: getStopBadge(stop),
-      callout: stop.kind === 'pickup' ? t('catalog.stopKinds.pickup') : undefined,
+      callout: pickup ? t('catalog.stopKinds.pickup') : undefined,
     }),
   );
-  const pickup = order.state === 'matching' ? order.pickupPosition : null;
 
   return (
     <MarketMap
@@ -33,7 +33,7 @@ function WaitingMap({ job: { order, stops }, market, padding }: JobViewProps & {
       accessibilityLabel={t('tracking.mapLabel')}
       camera={pickup ? { kind: 'center', center: pickup, zoom: MATCHING_ZOOM } : { kind: 'fit', coordinates: stops }}
       lines={pickup ? [] : listJobRouteLines(stops, null)}
-      markers={pickup ? [createPulseMarker(pickup), ...markers.slice(0, 1)] : markers}
+      markers={pickup ? [createPulseMarker(pickup), ...markers] : markers}
     />
   );
 }
@@ -70,7 +70,7 @@ export function WaitingView({ job, market }: JobViewProps): ReactElement {
     >
       <View className="gap-4">
         {isScheduled ? <ScheduledStatus job={job} market={market} /> : <MatchingStatus order={job.order} />}
-        <OrderSummaryCard job={job} market={market} />
+        <OrderSummaryCard job={job} market={market} title={isScheduled ? job.order.reference : undefined} />
         {isScheduled && <StopTimeline job={job} market={market} />}
       </View>
     </MapScreen>

@@ -2,6 +2,7 @@ import { useIsOnline } from '@oriole/client/core';
 import { useErrorMessage, useFormatters } from '@oriole/client/formatting';
 import { useTopUpForm, type AmountChoice } from '@oriole/client/wallet';
 import type { Market, TopUpMethod, WalletTransaction } from '@oriole/domain';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,24 +24,23 @@ interface TopUpPanelProps {
   market: Market;
   shortfall?: number;
   onCreated: (transaction: WalletTransaction) => void;
+  onAmountFocus?: () => void;
 }
 
-function AmountOption({
-  label,
-  isSelected,
-  onPress,
-}: {
+interface AmountOptionProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-}): ReactElement {
+}
+
+function AmountOption({ label, isSelected, onPress }: AmountOptionProps): ReactElement {
   const selectionClassName = isSelected ? 'border-2 border-brand bg-surface-selected' : 'border border-hairline';
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      className={`min-h-button-compact flex-1 items-center justify-center rounded-pill px-1 ${selectionClassName}`}
+      className={clsx('min-h-button-compact flex-1 items-center justify-center rounded-pill px-1', selectionClassName)}
     >
       <Text variant="bodySmall" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
         {label}
@@ -49,7 +49,7 @@ function AmountOption({
   );
 }
 
-export function TopUpPanel({ market, shortfall, onCreated }: TopUpPanelProps): ReactElement {
+export function TopUpPanel({ market, shortfall, onCreated, onAmountFocus }: TopUpPanelProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters(market);
   const getErrorMessage = useErrorMessage(market);
@@ -77,6 +77,8 @@ export function TopUpPanel({ market, shortfall, onCreated }: TopUpPanelProps): R
           value={form.customAmountText}
           onChangeText={form.setCustomAmountText}
           error={form.amountError}
+          autoFocus={form.customAmountText === ''}
+          onFocus={onAmountFocus}
         />
       )}
       {form.methods.data && (

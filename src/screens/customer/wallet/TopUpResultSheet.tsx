@@ -1,10 +1,11 @@
 import { useFormatters } from '@oriole/client/formatting';
 import { useWalletTransaction } from '@oriole/client/wallet';
 import type { Market, WalletTransaction } from '@oriole/domain';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ModalSheet, StateArtwork, SuccessTick, Text, useAnnouncement } from '@/components';
+import { useServices } from '@/services';
 import { TransferInstructions } from './TransferInstructions';
 
 interface TopUpResultSheetProps {
@@ -16,7 +17,14 @@ interface TopUpResultSheetProps {
 function TopUpStatus({ status, amount }: { status: WalletTransaction['status']; amount: string }): ReactElement {
   const { t } = useTranslation();
   const title = status === 'succeeded' ? t('wallet.result.succeeded', { amount }) : t(`wallet.result.${status}Title`);
+  const { haptics } = useServices();
   useAnnouncement(title);
+
+  useEffect(() => {
+    if (status !== 'pending') {
+      haptics.play(status === 'succeeded' ? 'success' : 'error');
+    }
+  }, [haptics, status]);
 
   if (status === 'succeeded') {
     return (

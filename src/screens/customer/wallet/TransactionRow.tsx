@@ -14,6 +14,8 @@ const TYPE_ICONS: Record<WalletTransactionType, IconName> = {
   withdrawal: 'business-outline',
 };
 
+const ROW_CLASS = 'mx-gutter min-h-list-row flex-row items-center gap-3 border-b border-hairline py-3';
+
 interface TransactionRowProps {
   transaction: WalletTransaction;
   market: Market;
@@ -27,13 +29,8 @@ export function TransactionRow({ transaction, market, onPress }: TransactionRowP
   const statusLabel = getTransactionStatusLabel(transaction, t);
   const settledTone = amount > 0 ? 'success' : 'default';
 
-  return (
-    <Touchable
-      role={onPress ? 'button' : undefined}
-      disabled={!onPress}
-      onPress={onPress}
-      className="mx-gutter min-h-list-row flex-row items-center gap-3 border-b border-hairline py-3"
-    >
+  const content = (
+    <>
       <IconBadge name={TYPE_ICONS[transaction.type]} tone="neutral" />
       <View className="flex-1">
         <Text variant="bodySmall" weight="semibold">
@@ -53,6 +50,15 @@ export function TransactionRow({ transaction, market, onPress }: TransactionRowP
           </Text>
         )}
       </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} className={ROW_CLASS}>
+      {content}
     </Touchable>
+  ) : (
+    <View accessible className={ROW_CLASS}>
+      {content}
+    </View>
   );
 }

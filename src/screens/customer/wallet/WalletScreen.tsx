@@ -1,11 +1,20 @@
 import { useWalletTransactions } from '@oriole/client/wallet';
 import type { WalletTransaction } from '@oriole/domain';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { QueryState, Screen, SectionHeader, SkeletonList, StateArtwork, Text, TextButton } from '@/components';
-import { PagedListFooter } from '@/components/PagedListFooter';
+import {
+  PagedListFooter,
+  QueryState,
+  Screen,
+  SectionHeader,
+  SkeletonList,
+  StateArtwork,
+  Text,
+  TextButton,
+} from '@/components';
+import { useMeasuredHeight } from '@/components/layout/useMeasuredHeight';
 import { useCustomerNavigation } from '@/routes/customerRouteTypes';
 import { BalanceCard } from './BalanceCard';
 import { TopUpPanel } from './TopUpPanel';
@@ -17,12 +26,14 @@ import { WalletSkeleton } from './WalletSkeleton';
 function EmptyTransactions(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="items-center gap-1">
-      <StateArtwork name="emptyWallet" width={150} />
-      <Text weight="semibold">{t('wallet.empty.title')}</Text>
-      <Text variant="bodySmall" tone="muted" className="text-center">
-        {t('wallet.empty.message')}
-      </Text>
+    <View accessible className="flex-row items-center gap-2 py-2">
+      <StateArtwork name="emptyWallet" width={112} />
+      <View className="flex-1 gap-1">
+        <Text weight="semibold">{t('wallet.empty.title')}</Text>
+        <Text variant="bodySmall" tone="muted">
+          {t('wallet.empty.message')}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -32,6 +43,13 @@ function WalletContent({ market, balance }: WalletAccount): ReactElement {
   const navigation = useCustomerNavigation();
   const transactions = useWalletTransactions(market.currency);
   const [openTopUp, setOpenTopUp] = useState<WalletTransaction | null>(null);
+  const listRef = useRef<FlashListRef<WalletTransaction>>(null);
+  const [balanceCardHeight, measureBalanceCard] = useMeasuredHeight(0);
+
+  /** The list does not follow the keyboard, which covers the amount field on a short phone. */
+  function scrollToTopUp(): void {
+    listRef.current?.scrollToOffset({ offset: balanceCardHeight, animated: true });
+  }
 
   function getPressHandler(transaction: WalletTransaction): (() => void) | undefined {
     const { orderId, type, status } = transaction;
@@ -46,9 +64,11 @@ function WalletContent({ market, balance }: WalletAccount): ReactElement {
   );
   const header = (
     <View className="gap-2 px-gutter">
-      <BalanceCard balance={balance} market={market} />
+      <View onLayout={measureBalanceCard}>
+        <BalanceCard balance={balance} market={market} />
+      </View>
       <SectionHeader className="mt-3" title={t('wallet.topUp')} accessory={balance > 0 && withdrawButton} />
-      <TopUpPanel market={market} onCreated={setOpenTopUp} />
+      <TopUpPanel market={market} onCreated={setOpenTopUp} onAmountFocus={scrollToTopUp} />
       <SectionHeader className="mt-3" title={t('wallet.transactions')} />
     </View>
   );
@@ -56,11 +76,13 @@ function WalletContent({ market, balance }: WalletAccount): ReactElement {
   return (
     <>
       <FlashList
+        ref={listRef}
         data={transactions.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TransactionRow transaction={item} market={market} onPress={getPressHandler(item)} />}
         onEndReached={transactions.loadMore}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListEmptyComponent={

@@ -47,12 +47,15 @@ function WithdrawalFormScreen({ market, balance }: WalletAccount): ReactElement 
       title={t('wallet.withdrawal.title')}
       onBack={navigation.goBack}
       footer={
-        <Button
-          label={t('wallet.withdrawal.submit')}
-          isDisabled={!isOnline}
-          isLoading={isSubmitting}
-          onPress={submit}
-        />
+        <>
+          {submitError && <Notice tone="error" message={getErrorMessage(submitError)} />}
+          <Button
+            label={t('wallet.withdrawal.submit')}
+            isDisabled={!isOnline}
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
+        </>
       }
     >
       <View className="gap-4">
@@ -61,6 +64,7 @@ function WithdrawalFormScreen({ market, balance }: WalletAccount): ReactElement 
           name="amount"
           render={({ field, fieldState }) => (
             <AmountField
+              ref={field.ref}
               label={t('wallet.amount')}
               hint={t('wallet.withdrawal.available', { amount: formatMoney(balance, market) })}
               currencySymbol={market.currencySymbol}
@@ -90,7 +94,6 @@ function WithdrawalFormScreen({ market, balance }: WalletAccount): ReactElement 
           label={t('wallet.bank.accountNumber')}
           keyboardType="number-pad"
         />
-        {submitError && <Notice tone="error" message={getErrorMessage(submitError)} />}
       </View>
       {discardDialog}
     </Screen>
