@@ -1,9 +1,11 @@
+import { useDeletionResult } from '@oriole/client/account';
 import { useCurrentUser, useSession, type Client } from '@oriole/client/core';
 import { ClientProvider } from '@oriole/client/provider';
 import type { User } from '@oriole/domain';
 import { lazy, Suspense, type ReactElement } from 'react';
 import { Navigate, Route, Routes } from 'react-router';
-import { DeletedAccountPage, DriverAccountPage } from '../auth/UnavailableAccountPages';
+import { DeletedAccountPage } from '../auth/DeletedAccountPage';
+import { DriverAccountPage } from '../auth/DriverAccountPage';
 import { NamePage } from '../auth/NamePage';
 import { SignInPage } from '../auth/SignInPage';
 import { ErrorState, Toaster } from '../components';
@@ -34,12 +36,20 @@ function RoleRoutes({ role }: Pick<User, 'role'>): ReactElement {
 function SessionRoutes(): ReactElement {
   const { status } = useSession();
   const { data: user, error, refetch } = useCurrentUser();
+  const deletion = useDeletionResult();
 
   if (status === 'signed_out') {
     return <SignInPage />;
   }
+  if (deletion) {
+    return <DeletedAccountPage settlementReference={deletion.settlementReference} />;
+  }
   if (user !== undefined) {
-    return user?.status === 'active' ? <RoleRoutes role={user.role} /> : <DeletedAccountPage />;
+    return user?.status === 'active' ? (
+      <RoleRoutes role={user.role} />
+    ) : (
+      <DeletedAccountPage settlementReference={null} />
+    );
   }
   if (error) {
     return (

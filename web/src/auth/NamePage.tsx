@@ -1,16 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useSelectRole } from '@oriole/client/account';
+import { useNameForm, useSelectRole } from '@oriole/client/account';
 import { useErrorMessage } from '@oriole/client/formatting';
-import { personNameSchema, TEXT_LIMITS } from '@oriole/domain';
+import { TEXT_LIMITS } from '@oriole/domain';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { Button, TextField } from '../components';
 import { AuthLayout } from './AuthLayout';
 import { useSignOut } from './useSignOut';
-
-const nameFormSchema = z.object({ name: personNameSchema });
 
 /** A first sign-in on the web creates a customer. Drivers register in the phone app. */
 export function NamePage(): ReactElement {
@@ -18,10 +13,7 @@ export function NamePage(): ReactElement {
   const getErrorMessage = useErrorMessage();
   const signOut = useSignOut();
   const selectRole = useSelectRole();
-  const { register, handleSubmit, formState } = useForm({
-    resolver: zodResolver(nameFormSchema),
-    defaultValues: { name: '' },
-  });
+  const { register, handleSubmit, formState } = useNameForm('');
   const requestError = selectRole.error && getErrorMessage(selectRole.error);
 
   return (

@@ -4,6 +4,7 @@ import { Navigate, Route, Routes } from 'react-router';
 import { EmptyState, LinkButton, MAIN_CONTENT_ID, OfflineBanner, PageTitle } from '../components';
 import { BookingPage } from './booking/BookingPage';
 import { HelpPage } from './help/HelpPage';
+import { useNotificationToasts } from './notifications/useNotificationToasts';
 import { OrdersPage } from './orders/OrdersPage';
 import { paths } from './paths';
 import { ReceiptPage } from './receipt/ReceiptPage';
@@ -24,6 +25,7 @@ function NotFoundPage(): ReactElement {
 }
 
 export function CustomerApp(): ReactElement {
+  useNotificationToasts();
   return (
     <div className="flex h-dvh flex-col print:block print:h-auto">
       <TopBar />

@@ -1,8 +1,7 @@
-import { useCurrentUser } from '@oriole/client/core';
 import { useLanguage } from '@oriole/client/formatting';
 import { useCurrentMarket, useMarkets } from '@oriole/client/markets';
 import { useWalletBalance } from '@oriole/client/wallet';
-import { formatInternationalPhone, formatMoney } from '@oriole/domain';
+import { formatMoney } from '@oriole/domain';
 import { clsx } from 'clsx';
 import {
   cube,
@@ -10,7 +9,6 @@ import {
   helpBuoy,
   helpBuoyOutline,
   locationOutline,
-  logOutOutline,
   receipt,
   receiptOutline,
   wallet,
@@ -20,8 +18,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, NavLink } from 'react-router';
 import { useSaveProfile } from '../auth/useSaveProfile';
-import { useSignOut } from '../auth/useSignOut';
-import { Avatar, Icon, LanguageActions, Logo, Menu, MenuAction, SkipLink } from '../components';
+import { Icon, Logo, Menu, MenuAction, SkipLink } from '../components';
+import { AccountMenu } from './account/AccountMenu';
 import { paths } from './paths';
 
 const NAVIGATION_ITEMS = [
@@ -76,28 +74,6 @@ function BalanceLink(): ReactElement | null {
       <Icon icon={walletOutline} />
       {formattedBalance}
     </Link>
-  );
-}
-
-function AccountMenu(): ReactElement {
-  const { t } = useTranslation();
-  const saveProfile = useSaveProfile();
-  const signOut = useSignOut();
-  const { name = '', phone = '' } = useCurrentUser().data ?? {};
-
-  return (
-    <Menu label={t('profile.title')} trigger={<Avatar name={name} />} triggerClassName="hover:brightness-95">
-      <div className="max-w-72 px-3 py-2">
-        <p className="truncate text-body font-bold">{name}</p>
-        <p className="text-muted">{formatInternationalPhone(phone)}</p>
-      </div>
-      <div className="my-1.5 border-y py-1.5">
-        <LanguageActions onSelect={(language) => saveProfile({ language })} />
-      </div>
-      <MenuAction icon={logOutOutline} onSelect={signOut}>
-        {t('profile.signOut.action')}
-      </MenuAction>
-    </Menu>
   );
 }
 

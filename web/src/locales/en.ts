@@ -4,10 +4,12 @@ export const en = {
     skipToContent: 'Skip to content',
   },
   states: {
+    view: 'View',
     notifications: 'Notifications',
     reloadImage: '{{label}} didn’t load. Try again',
   },
   map: {
+    unavailable: 'The map didn’t load. You can carry on without it, or reload the page.',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     recentre: 'Reset the view',
@@ -20,6 +22,11 @@ export const en = {
   notFound: {
     title: 'Page not found',
     message: 'Check the address, or start a new delivery.',
+  },
+  orderNotFound: {
+    title: 'Order not found',
+    message: 'Check the link, and that you’re signed in with the number that booked it.',
+    action: 'See your orders',
   },
   account: {
     driverTitle: 'Drive with the phone app',

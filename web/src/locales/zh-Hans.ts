@@ -6,10 +6,12 @@ export const zhHans: typeof en = {
     skipToContent: '跳至主要内容',
   },
   states: {
+    view: '查看',
     notifications: '通知',
     reloadImage: '无法加载{{label}}，请重试',
   },
   map: {
+    unavailable: '地图未能加载。你可以继续操作，或重新加载页面。',
     zoomIn: '放大',
     zoomOut: '缩小',
     recentre: '重置视野',
@@ -22,6 +24,11 @@ export const zhHans: typeof en = {
   notFound: {
     title: '找不到页面',
     message: '请检查网址，或创建新的订单。',
+  },
+  orderNotFound: {
+    title: '找不到订单',
+    message: '请检查链接，并确认你使用下单时的号码登录。',
+    action: '查看你的订单',
   },
   account: {
     driverTitle: '请使用手机 App 接单',

@@ -6,10 +6,12 @@ export const zhHant: typeof en = {
     skipToContent: '跳至主要內容',
   },
   states: {
+    view: '查看',
     notifications: '通知',
     reloadImage: '無法載入{{label}}，請再試一次',
   },
   map: {
+    unavailable: '地圖未能載入。你可以繼續操作，或重新載入頁面。',
     zoomIn: '放大',
     zoomOut: '縮小',
     recentre: '重設視野',
@@ -22,6 +24,11 @@ export const zhHant: typeof en = {
   notFound: {
     title: '找不到頁面',
     message: '請檢查網址，或建立新的訂單。',
+  },
+  orderNotFound: {
+    title: '找不到訂單',
+    message: '請檢查連結，並確認你以下單時的號碼登入。',
+    action: '查看你的訂單',
   },
   account: {
     driverTitle: '請使用手機 App 接單',

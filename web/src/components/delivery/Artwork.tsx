@@ -1,6 +1,8 @@
 import type { VehicleClass } from '@oriole/domain';
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import errorArtworkUrl from '../../../../packages/client/assets/artwork/state-error.svg?inline';
+import offlineArtworkUrl from '../../../../packages/client/assets/artwork/state-offline.svg?inline';
 
 type StateName =
   | 'delivered'
@@ -25,13 +27,33 @@ export type ArtworkName =
   | `vehicle-${VehicleClass}`
   | `marker-${VehicleClass}`;
 
+/** These are shown when requests fail, so they are part of the script. */
+const INLINE_URLS: Partial<Record<ArtworkName, string>> = {
+  'state-error': errorArtworkUrl,
+  'state-offline': offlineArtworkUrl,
+};
+
 export function getArtworkUrl(name: ArtworkName): string {
-  return new URL(`../../../../packages/client/assets/artwork/${name}.svg`, import.meta.url).href;
+  return INLINE_URLS[name] ?? new URL(`../../../../packages/client/assets/artwork/${name}.svg`, import.meta.url).href;
 }
 
-/** A decorative illustration. `className` gives its width. */
+/**
+ * A decorative illustration. `className` gives its width.
+ * When its file fails to load, a state shows the offline illustration and any other artwork leaves its space empty.
+ */
 export function Artwork({ name, className }: { name: ArtworkName; className: string }): ReactElement {
-  return <img src={getArtworkUrl(name)} alt="" draggable={false} className={clsx('shrink-0', className)} />;
+  const [failedName, setFailedName] = useState<ArtworkName | null>(null);
+  const hasFailed = name === failedName;
+  const isState = name.startsWith('state-');
+  return (
+    <img
+      src={hasFailed && isState ? offlineArtworkUrl : getArtworkUrl(name)}
+      alt=""
+      draggable={false}
+      className={clsx('shrink-0', hasFailed && !isState && 'invisible', className)}
+      onError={() => setFailedName(name)}
+    />
+  );
 }
 
 export function Logo(): ReactElement {

@@ -12,10 +12,11 @@ import {
 import { resolveLanguage, type Coordinate, type Market } from '@oriole/domain';
 import { Layer, Map, Source, type MapRef } from '@vis.gl/react-maplibre';
 import { clsx } from 'clsx';
-import { add, locateOutline, remove } from 'ionicons/icons';
+import { add, locateOutline, mapOutline, remove } from 'ionicons/icons';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../app/services';
+import { Icon } from '../controls/Icon';
 import { IconButton } from '../controls/IconButton';
 import { useMapCamera, type MapCamera, type MapPadding } from './useMapCamera';
 
@@ -39,6 +40,22 @@ interface MarketMapProps {
   className: string;
 }
 
+function MapUnavailable({ className }: { className: string }): ReactElement {
+  const { t } = useTranslation('web');
+  return (
+    <div
+      role="status"
+      className={clsx(
+        'flex flex-col items-center justify-center gap-2 bg-surface-muted p-6 text-center text-secondary',
+        className,
+      )}
+    >
+      <Icon icon={mapOutline} size="xl" />
+      <p className="max-w-64 text-balance">{t('map.unavailable')}</p>
+    </div>
+  );
+}
+
 function MapView({
   market,
   label,
@@ -55,6 +72,7 @@ function MapView({
   const { getTilesUrl } = useServices();
   const [map, setMap] = useState<MapRef | null>(null);
   const [isIdle, setIsIdle] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
   // MapLibre is the largest dependency, so the page renders before it loads.
   const [mapLibrary] = useState(async () => (await import('./mapLibrary')).maplibre);
   const restoreCamera = useMapCamera(map, market, camera, padding);
@@ -66,6 +84,9 @@ function MapView({
   );
   const routeFeatures = useMemo(() => createRouteFeatures(lines), [lines]);
 
+  if (hasFailed) {
+    return <MapUnavailable className={className} />;
+  }
   return (
     <div
       data-testid="map"
@@ -94,6 +115,13 @@ function MapView({
         onLoad={({ target }) => {
           target.touchZoomRotate.disableRotation();
           target.keyboard.disableRotation();
+        }}
+        // Without a target, the library did not download or WebGL did not start. A missing tile has one.
+        onError={({ target, error }) => {
+          console.error(error);
+          if (!target) {
+            setHasFailed(true);
+          }
         }}
         onMoveStart={() => setIsIdle(false)}
         onIdle={() => setIsIdle(true)}

@@ -59,7 +59,8 @@ export function PointLayer({ id, points, onSelect }: PointLayerProps): ReactElem
 
   useEffect(() => {
     if (map) {
-      void Promise.all(VEHICLE_CLASSES.map((vehicleClass) => addVehicleImage(map, vehicleClass))).then(() =>
+      // Offline an image can fail to load, which leaves only that vehicle class undrawn.
+      void Promise.allSettled(VEHICLE_CLASSES.map((vehicleClass) => addVehicleImage(map, vehicleClass))).then(() =>
         setHasImages(true),
       );
     }

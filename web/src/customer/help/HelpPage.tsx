@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocation, useSearchParams } from 'react-router';
 import { useServices } from '../../app/services';
 import { Icon, LinkButton, QueryState, Section } from '../../components';
-import { Page } from '../Page';
+import { Page, TWO_COLUMN_CLASSES } from '../Page';
 import { paths } from '../paths';
 import { RequestList } from './RequestList';
 import { SupportConversation } from './SupportConversation';
@@ -73,7 +73,7 @@ export function HelpPage(): ReactElement {
     <Page title={t('support.title')}>
       <QueryState query={useCurrentMarket()}>
         {(market) => (
-          <div className="grid items-start gap-x-12 gap-y-8 lg:grid-cols-[26rem_minmax(0,1fr)]">
+          <div className={TWO_COLUMN_CLASSES}>
             <div className="min-w-0 space-y-6">
               <Section title={t('support.requests')} accessory={newRequestButton}>
                 <RequestList selectedRequestId={requestId} />

@@ -4,7 +4,7 @@ import { useOrderList, type OrderFilter } from '@oriole/client/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'react-router';
-import { EmptyState, LinkButton, LoadMoreButton, QueryState, Tabs } from '../../components';
+import { EmptyState, LinkButton, LoadMoreButton, QueryState, SkeletonList, Tabs } from '../../components';
 import { Page } from '../Page';
 import { paths } from '../paths';
 import { OrderCard } from './OrderCard';
@@ -30,7 +30,10 @@ function OrderList({ filter }: { filter: OrderFilter }): ReactElement {
   const query = joinLoadables(list, useMarkets(), (orders, markets) => ({ orders, markets }));
 
   return (
-    <QueryState query={query}>
+    <QueryState
+      query={query}
+      skeleton={<SkeletonList className="space-y-3 [&>*]:h-[5.5rem] [&>*]:rounded-card [&>*]:border [&>*]:px-5" />}
+    >
       {({ orders, markets }) =>
         orders.length === 0 ? (
           <NoOrders filter={filter} />

@@ -1,28 +1,19 @@
-import { useCallableMutation } from '@oriole/client/core';
-import { useErrorMessage } from '@oriole/client/formatting';
+import { STAR_COUNTS, useRatingForm } from '@oriole/client/orders';
 import { TEXT_LIMITS, type Order } from '@oriole/domain';
 import { clsx } from 'clsx';
 import { star, starOutline } from 'ionicons/icons';
-import { useState, type FormEvent, type ReactElement } from 'react';
+import type { FormEvent, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceGroup, HIDDEN_INPUT_CLASSES, Icon, NavigationGuard, TextArea } from '../../components';
 
-const STAR_COUNTS = [1, 2, 3, 4, 5];
-
-/** A rating is final, so a star only selects and the button sends. */
 export function RatingCard({ order, driverName }: { order: Order; driverName: string }): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const rateOrder = useCallableMutation('rateOrder');
-  const [selectedStars, setSelectedStars] = useState(0);
-  const [comment, setComment] = useState('');
-  const isRated = order.ratingStars !== null;
-  const stars = order.ratingStars ?? selectedStars;
-  const title = t(isRated ? 'orders.rating.thanks' : 'orders.rating.question', { name: driverName });
+  const form = useRatingForm(order, driverName);
+  const { title, stars, isRated } = form;
 
   function handleSubmit(event: FormEvent): void {
     event.preventDefault();
-    rateOrder.mutate({ orderId: order.id, stars, comment });
+    form.submit();
   }
 
   return (
@@ -40,7 +31,7 @@ export function RatingCard({ order, driverName }: { order: Order; driverName: st
               className={HIDDEN_INPUT_CLASSES}
               checked={count === stars}
               disabled={isRated}
-              onChange={() => setSelectedStars(count)}
+              onChange={() => form.selectStars(count)}
             />
             <Icon icon={star} size="xl" className={count <= stars ? 'text-brand' : 'text-background'} />
             <Icon
@@ -57,14 +48,14 @@ export function RatingCard({ order, driverName }: { order: Order; driverName: st
             label={t('orders.rating.comment')}
             isOptional
             maxLength={TEXT_LIMITS.note}
-            value={comment}
-            error={rateOrder.error && getErrorMessage(rateOrder.error)}
-            onChange={({ target }) => setComment(target.value)}
+            value={form.comment}
+            error={form.error}
+            onChange={({ target }) => form.setComment(target.value)}
           />
-          <Button type="submit" variant="inverse" className="w-full" isLoading={rateOrder.isPending}>
+          <Button type="submit" variant="inverse" className="w-full" isLoading={form.isSubmitting}>
             {t('orders.rating.submit')}
           </Button>
-          <NavigationGuard isDirty={comment.trim() !== ''} />
+          <NavigationGuard isDirty={form.isDirty} />
         </>
       )}
     </form>

@@ -3,7 +3,7 @@ import { describeOutcome, describePayment, listOtherAmounts } from '@oriole/clie
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Artwork, FareBreakdown, Logo, StoredImage, Tag } from '../../components';
-import type { JobViewProps } from '../orders/useRequestedJob';
+import type { JobViewProps } from '../orders/RequestedJob';
 import { ReceiptStops } from './ReceiptStops';
 
 /** The part of the page that is printed. */

@@ -4,9 +4,9 @@ import { helpBuoyOutline, printOutline, repeat } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Navigate } from 'react-router';
-import { Button, LinkButton, PageTitle, QueryState, SkeletonList } from '../../components';
+import { Button, LinkButton, PageTitle, SkeletonList } from '../../components';
 import { BookAgainButton } from '../orders/BookAgainButton';
-import { useRequestedJob, type JobViewProps } from '../orders/useRequestedJob';
+import { RequestedJob, type JobViewProps } from '../orders/RequestedJob';
 import { paths } from '../paths';
 import { RatingCard } from './RatingCard';
 import { Receipt } from './Receipt';
@@ -46,8 +46,8 @@ function OrderReceipt({ job, market }: JobViewProps): ReactElement {
 
 export function ReceiptPage(): ReactElement {
   return (
-    <QueryState query={useRequestedJob()} skeleton={<SkeletonList rowCount={6} className={PAGE_CLASSES} />}>
+    <RequestedJob skeleton={<SkeletonList rowCount={6} className={PAGE_CLASSES} />}>
       {(props) => <OrderReceipt {...props} />}
-    </QueryState>
+    </RequestedJob>
   );
 }

@@ -4,7 +4,7 @@ import { getStopStatus } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StopImages, StopList, type StopListItem } from '../../components';
-import type { JobViewProps } from '../orders/useRequestedJob';
+import type { JobViewProps } from '../orders/RequestedJob';
 
 export function ReceiptStops({ job: { order, stops }, market }: JobViewProps): ReactElement {
   const { t } = useTranslation();

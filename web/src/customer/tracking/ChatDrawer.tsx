@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Drawer, MessageList, QueryState, useDiscardGuard, type MessageListItem } from '../../components';
 import { MessageComposer } from '../MessageComposer';
-import type { JobViewProps } from '../orders/useRequestedJob';
+import type { JobViewProps } from '../orders/RequestedJob';
 
 const QUICK_REPLIES = ['thanks', 'callMe', 'coming'] as const;
 

@@ -5,7 +5,7 @@ import { call, chatbubbleEllipses, timeOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DriverCard, FreshnessTag, LinkButton, Notice, PanelBody, ProgressBar, Tag } from '../../components';
-import type { JobViewProps } from '../orders/useRequestedJob';
+import type { JobViewProps } from '../orders/RequestedJob';
 import { ChatDrawer } from './ChatDrawer';
 import { OrderActions } from './OrderActions';
 import { StopsAndFare } from './StopsAndFare';

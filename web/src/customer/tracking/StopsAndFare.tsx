@@ -1,10 +1,11 @@
 import { useFormatters } from '@oriole/client/formatting';
-import { describePayment, describeStop, useProofs } from '@oriole/client/orders';
+import { describePayment, useProofs } from '@oriole/client/orders';
 import { findCurrentStop, getStopStatus, type EpochMs } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FareBreakdown, StopList, StopTime, Tag, type StopListItem } from '../../components';
-import type { JobViewProps } from '../orders/useRequestedJob';
+import { describeJobStop } from '../../describeJobStop';
+import type { JobViewProps } from '../orders/RequestedJob';
 
 /** The stops and the price. `arrivals` holds the estimates once a driver has the order. */
 export function StopsAndFare({
@@ -23,7 +24,7 @@ export function StopsAndFare({
     return {
       ...stop,
       status: getStopStatus(stop),
-      subtitle: describeStop(stop, proof, { t, formatters }),
+      subtitle: describeJobStop(order, stop, proof, { t, formatters }),
       trailing: time !== undefined && <StopTime text={formatters.formatTime(time)} isCurrent={stop === currentStop} />,
     };
   });

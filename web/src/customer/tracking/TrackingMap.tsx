@@ -4,7 +4,7 @@ import { findCurrentStop, getStopStatus, isJobState, type Stop } from '@oriole/d
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MarketMap, PulseMarker, StopMarker, VehicleMarker } from '../../components';
-import type { JobViewProps } from '../orders/useRequestedJob';
+import type { JobViewProps } from '../orders/RequestedJob';
 
 export function TrackingMap({ job, market }: JobViewProps): ReactElement {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { chevronBack, helpBuoyOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Navigate } from 'react-router';
-import { LinkButton, MapLayout, MapLayoutSkeleton, PageTitle, QueryState } from '../../components';
-import { useRequestedJob, type JobViewProps } from '../orders/useRequestedJob';
+import { LinkButton, MapLayout, MapLayoutSkeleton, PageTitle } from '../../components';
+import { RequestedJob, type JobViewProps } from '../orders/RequestedJob';
 import { paths } from '../paths';
 import { LivePanel } from './LivePanel';
 import { TrackingMap } from './TrackingMap';
@@ -45,9 +45,5 @@ function OrderTracking({ job, market }: JobViewProps): ReactElement {
 }
 
 export function TrackingPage(): ReactElement {
-  return (
-    <QueryState query={useRequestedJob()} skeleton={<MapLayoutSkeleton />}>
-      {(props) => <OrderTracking {...props} />}
-    </QueryState>
-  );
+  return <RequestedJob skeleton={<MapLayoutSkeleton />}>{(props) => <OrderTracking {...props} />}</RequestedJob>;
 }

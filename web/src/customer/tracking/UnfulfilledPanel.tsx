@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, LinkButton, PanelBody, PanelFooter, Tag } from '../../components';
 import { BookAgainButton } from '../orders/BookAgainButton';
-import type { JobViewProps } from '../orders/useRequestedJob';
+import type { JobViewProps } from '../orders/RequestedJob';
 import { paths } from '../paths';
 import { StopsAndFare } from './StopsAndFare';
 

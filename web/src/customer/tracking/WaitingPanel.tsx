@@ -5,7 +5,7 @@ import { calendarOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Artwork, Notice, PanelBody, ProgressBar } from '../../components';
-import type { JobViewProps } from '../orders/useRequestedJob';
+import type { JobViewProps } from '../orders/RequestedJob';
 import { OrderActions } from './OrderActions';
 import { StopsAndFare } from './StopsAndFare';
 import { StatusHeading } from './StatusHeading';

@@ -5,8 +5,8 @@ import { useTopUpForm, useWalletBalance } from '@oriole/client/wallet';
 import { formatMoney, type Market, type WalletTransaction } from '@oriole/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Artwork, Button, QueryState, Section } from '../../components';
-import { Page } from '../Page';
+import { Artwork, Button, QueryState, Section, Skeleton, SkeletonList } from '../../components';
+import { Page, TWO_COLUMN_CLASSES } from '../Page';
 import { TopUpFields } from './TopUpFields';
 import { TopUpResultDialog } from './TopUpResultDialog';
 import { TransactionList } from './TransactionList';
@@ -58,7 +58,7 @@ function Wallet({ market, balance }: WalletProps): ReactElement {
   const [openedTopUp, setOpenedTopUp] = useState<WalletTransaction | null>(null);
 
   return (
-    <div className="grid items-start gap-x-12 gap-y-8 lg:grid-cols-[26rem_minmax(0,1fr)]">
+    <div className={TWO_COLUMN_CLASSES}>
       <div className="space-y-6">
         <BalanceCard market={market} balance={balance} />
         <Section title={t('wallet.topUp')}>
@@ -82,6 +82,18 @@ function Wallet({ market, balance }: WalletProps): ReactElement {
   );
 }
 
+function WalletSkeleton(): ReactElement {
+  return (
+    <div className={TWO_COLUMN_CLASSES}>
+      <div className="space-y-6">
+        <Skeleton className="h-40 !rounded-balance-card" />
+        <Skeleton className="h-52" />
+      </div>
+      <SkeletonList rowCount={5} />
+    </div>
+  );
+}
+
 export function WalletPage(): ReactElement {
   const { t } = useTranslation();
   const marketQuery = useCurrentMarket();
@@ -92,7 +104,9 @@ export function WalletPage(): ReactElement {
 
   return (
     <Page title={t('wallet.title')}>
-      <QueryState query={query}>{(props) => <Wallet key={props.market.id} {...props} />}</QueryState>
+      <QueryState query={query} skeleton={<WalletSkeleton />}>
+        {(props) => <Wallet key={props.market.id} {...props} />}
+      </QueryState>
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { joinDetails } from '@oriole/client/formatting';
-import { describeStop, useProofs, useStops, useTracking } from '@oriole/client/orders';
+import { useProofs, useStops, useTracking } from '@oriole/client/orders';
 import {
   findCurrentStop,
   getStopStatus,
@@ -10,6 +10,7 @@ import {
 } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { QueryState, Section, SkeletonList, StopImages, StopList, StopTime, type StopListItem } from '../../components';
+import { describeJobStop } from '../../describeJobStop';
 import { useStaffTranslate } from '../locales';
 import { MEMORY_ONLY } from '../shared/cacheOptions';
 import { useScopedMarket } from '../shared/MarketScope';
@@ -26,15 +27,13 @@ function JobStops({ job }: { job: Job }): ReactElement {
   const items = job.stops.map((stop): StopListItem => {
     const proof = proofs.find(({ stopId }) => stopId === stop.id);
     const time = stop.doneAt ?? (isUnderWay ? arrivals[stop.seq] : undefined);
-    // A cancelled order keeps `arrivedAt`, which would read as a driver who is still there.
-    const describedStop = isUnderWay ? stop : { ...stop, arrivedAt: null };
     return {
       ...stop,
       status: getStopStatus(stop),
       title: stop.title || t('staff:order.erasedAddress'),
       subtitle: (
         <div className="space-y-1 [&>:empty]:hidden">
-          <p className="text-secondary">{describeStop(describedStop, proof, { t, formatters })}</p>
+          <p className="text-secondary">{describeJobStop(job.order, stop, proof, { t, formatters })}</p>
           <p>{joinDetails(stop.unit, stop.address)}</p>
           <p className="italic">{joinDetails(stop.note, stop.failure?.note)}</p>
           <p className="py-1">

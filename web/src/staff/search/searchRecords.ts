@@ -1,7 +1,8 @@
 import { awaitRequest, readDocuments } from '@oriole/client/core';
-import { collectionPaths, type Driver, type Order, type User } from '@oriole/domain';
+import { collectionPaths, type Driver, type Order, type Stop, type User } from '@oriole/domain';
 import {
   collection,
+  collectionGroup,
   getDocsFromServer,
   limit,
   orderBy,
@@ -45,7 +46,7 @@ async function findDrivers(firestore: Firestore, ...constraints: QueryConstraint
   return (await Promise.all(results)).flat();
 }
 
-async function findByPhone(firestore: Firestore, phone: string): Promise<SearchResult[]> {
+async function findByAccountPhone(firestore: Firestore, phone: string): Promise<SearchResult[]> {
   const [user] = await fetchMatches<User>(firestore, collectionPaths.users, where('phone', '==', phone));
   if (!user) {
     return [];
@@ -55,13 +56,27 @@ async function findByPhone(firestore: Firestore, phone: string): Promise<SearchR
     : findOrders(firestore, where('customerId', '==', user.id), orderBy('createdAt', 'desc'));
 }
 
+/** The orders in which `phone` is the contact of a stop, latest arrival first. */
+async function findByContactPhone(firestore: Firestore, phone: string): Promise<SearchResult[]> {
+  const latestStops = query(
+    collectionGroup(firestore, 'stops'),
+    where('contactPhone', '==', phone),
+    orderBy('plannedArrivalAt', 'desc'),
+    limit(MAX_RESULT_COUNT),
+  );
+  const stops = readDocuments<Stop>(await awaitRequest(getDocsFromServer(latestStops)));
+  const results = stops.map(({ orderId }) => findOrders(firestore, where('id', '==', orderId)));
+  return (await Promise.all(results)).flat();
+}
+
 /** Searches every market. */
 export async function searchRecords(
   firestore: Firestore,
   { referencePrefix, platePrefix, phone }: SearchTerms,
 ): Promise<SearchResult[]> {
   const results = await Promise.all([
-    phone ? findByPhone(firestore, phone) : [],
+    phone ? findByAccountPhone(firestore, phone) : [],
+    phone ? findByContactPhone(firestore, phone) : [],
     referencePrefix ? findOrders(firestore, ...wherePrefix('reference', referencePrefix)) : [],
     findDrivers(firestore, ...wherePrefix('plateKey', platePrefix)),
   ]);

@@ -69,7 +69,7 @@ function PlacementFooter({ plan, placement }: PlacementProps): ReactElement {
   return (
     <PanelFooter>
       <RouteErrorNotice plan={plan} />
-      {error && <Notice tone="error">{error}</Notice>}
+      {error && !isOffline && <Notice tone="error">{error}</Notice>}
       {isOffline && <Notice>{t('booking.confirm.offline')}</Notice>}
       {needsTopUp && <Notice>{t('booking.confirm.shortfall', { shortfall: formatAmount(shortfall) })}</Notice>}
       <div className="flex items-center gap-4">

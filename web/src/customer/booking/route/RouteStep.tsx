@@ -7,7 +7,8 @@ import {
   type LabelledStop,
 } from '@oriole/client/booking';
 import { useCurrentUser } from '@oriole/client/core';
-import { documentTextOutline, mapOutline, sparklesOutline } from 'ionicons/icons';
+import type { Place } from '@oriole/domain';
+import { documentTextOutline, mapOutline, navigateOutline, sparklesOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
@@ -19,6 +20,7 @@ import { AddressSearch } from './AddressSearch';
 import { KnownAddresses } from './KnownAddresses';
 import { SortableStops } from './SortableStops';
 import { StopDialog, type StopEditor } from './StopDialog';
+import { useCurrentPlace } from './useCurrentPlace';
 
 function PromiseBanner(): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +42,7 @@ export function RouteStep({ plan }: { plan: BookingPlan }): ReactElement {
   const user = useCurrentUser().data;
   const { clearDraft } = useDraftActions(market.id);
   const optimiser = useStopOptimiser(market);
+  const currentPlace = useCurrentPlace(market);
   const [editor, setEditor] = useState<StopEditor | null>(null);
   const [openDialog, setOpenDialog] = useState<'import' | 'clear' | null>(null);
 
@@ -47,7 +50,8 @@ export function RouteStep({ plan }: { plan: BookingPlan }): ReactElement {
   const near = stops.at(-1) ?? null;
   const dropoffLabel = t(draft.dropoffs.length === 0 ? 'booking.route.addFirstDropoff' : 'booking.route.addDropoff');
 
-  function addStop(suggestion?: AddressSuggestion): void {
+  function addStop(suggestion?: { place: Place; details?: AddressSuggestion['details'] }): void {
+    currentPlace.reset();
     const defaultValues = draft.pickup ? {} : { contactName: user?.name, contactPhone: user?.phone };
     setEditor({
       stopId: null,
@@ -76,6 +80,17 @@ export function RouteStep({ plan }: { plan: BookingPlan }): ReactElement {
           <Notice tone="neutral">{t('booking.route.dropoffLimit')}</Notice>
         )}
         <div className="flex flex-wrap gap-2">
+          {!draft.pickup && (
+            <Button
+              variant="outline"
+              size="small"
+              icon={navigateOutline}
+              isLoading={currentPlace.isLocating}
+              onClick={() => currentPlace.locate((place) => addStop({ place }))}
+            >
+              {t('booking.search.useLocation')}
+            </Button>
+          )}
           {canAddStop && (
             <Button variant="outline" size="small" icon={mapOutline} onClick={() => addStop()}>
               {t('booking.search.chooseOnMap')}
@@ -98,6 +113,7 @@ export function RouteStep({ plan }: { plan: BookingPlan }): ReactElement {
             </Button>
           )}
         </div>
+        {currentPlace.error && <Notice>{currentPlace.error}</Notice>}
         {canAddStop && <KnownAddresses market={market} onSelect={addStop} />}
       </PanelBody>
       <PanelFooter>

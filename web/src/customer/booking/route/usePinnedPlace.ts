@@ -1,4 +1,4 @@
-import { usePlaceAt, type PlaceLookup } from '@oriole/client/booking';
+import { resolvePinnedPlace, usePlaceAt, type PlaceLookup } from '@oriole/client/booking';
 import { getDistanceM, type Coordinate, type Market, type Place } from '@oriole/domain';
 import { useState } from 'react';
 
@@ -21,10 +21,11 @@ export function usePinnedPlace(market: Market, initialPlace: Place | null, fallb
   const cameraCenter = selectedPlace ?? initialPoint;
   const lookupPoint = movedPoint ?? (selectedPlace ? null : initialPoint);
   const lookup = usePlaceAt(market, lookupPoint);
+  const placeAtPin = lookup.place && resolvePinnedPlace(lookup.place, selectedPlace ?? undefined);
 
   return {
     ...lookup,
-    place: lookupPoint ? lookup.place : (selectedPlace ?? undefined),
+    place: lookupPoint ? placeAtPin : (selectedPlace ?? undefined),
     cameraCenter,
     isChanged: movedPoint !== null || cameraCenter !== initialPoint,
     selectPlace: (place) => {
