@@ -30,6 +30,8 @@ interface MapScreenProps {
   minMapShare?: number;
   /** On a short window, the resting sheet takes from the map's share to reach this height. */
   minRestingHeight?: number;
+  /** When it changes, the sheet returns to its resting height and to the top of its content. */
+  contentKey?: string;
   /** The sheet's content. */
   children: ReactNode;
 }
@@ -43,6 +45,7 @@ export function MapScreen({
   collapsedHeight = DEFAULT_COLLAPSED_HEIGHT,
   minMapShare = DEFAULT_MIN_MAP_SHARE,
   minRestingHeight = 0,
+  contentKey,
   children,
 }: MapScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -96,6 +99,7 @@ export function MapScreen({
           heights={heights}
           bottomInset={footer ? 0 : bottomInset + tokens.spacing.md}
           position={sheetPosition}
+          contentKey={contentKey}
           onPositionChange={setSheetPosition}
           onContentLayout={measureContent}
         >

@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { colors, tokens } from '@oriole/client/design';
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -55,6 +55,7 @@ interface MapSheetProps {
   bottomInset: number;
   /** One of `SHEET_POSITIONS`, as last reported to `onPositionChange`. */
   position: number;
+  contentKey: string | undefined;
   onPositionChange: (position: number) => void;
   onContentLayout: (event: LayoutChangeEvent) => void;
   children: ReactNode;
@@ -64,6 +65,7 @@ export function MapSheet({
   heights: [collapsed, resting, expanded],
   bottomInset,
   position,
+  contentKey,
   onPositionChange,
   onContentLayout,
   children,
@@ -77,6 +79,15 @@ export function MapSheet({
     (): MapSheetControls => ({ scrollableRef, isExpanded, expand: () => sheetRef.current?.expand() }),
     [scrollableRef, isExpanded],
   );
+  const shownContentKey = useRef(contentKey);
+
+  useEffect(() => {
+    if (contentKey !== shownContentKey.current) {
+      shownContentKey.current = contentKey;
+      scrollableRef.current?.scrollTo({ y: 0, animated: false });
+      sheetRef.current?.snapToIndex(SHEET_POSITIONS.resting);
+    }
+  }, [contentKey, scrollableRef]);
 
   return (
     // The sheet settles at a wrong height when its container and its snap points change together, so this height is fixed.

@@ -48,6 +48,7 @@ export function MarketMap({
   const isMotionReduced = useReducedMotion();
   const [height, measureHeight] = useMeasuredHeight(useWindowDimensions().height);
   const insets = { top: 0, right: 0, bottom: 0, left: 0, ...padding };
+  const hasPins = markers.some(({ anchor }) => anchor === 'bottom');
 
   return (
     <View
@@ -59,7 +60,12 @@ export function MarketMap({
         key={market.id}
         market={market}
         language={language}
-        camera={resolveCameraTarget(camera, lines, market, height - insets.top - insets.bottom)}
+        camera={resolveCameraTarget(camera, {
+          market,
+          lines,
+          hasPins,
+          visibleHeight: height - insets.top - insets.bottom,
+        })}
         padding={insets}
         lines={lines}
         isInteractive={isInteractive}

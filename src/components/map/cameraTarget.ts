@@ -2,8 +2,16 @@ import { getFitBounds, MAP_ZOOM, type RouteLine } from '@oriole/client/map';
 import { toLngLat, type Coordinate, type Market } from '@oriole/domain';
 import type { CameraTarget, MapPadding } from '@/services';
 
-/** Room for the pins and callouts at the edges of a fitted route. */
-const FIT_MARGIN: MapPadding = { top: 56, right: 48, bottom: 56, left: 48 };
+const SIDE_MARGIN = 48;
+
+/** The room at each edge of a fitted route: `size`, or `maxShare` of a short map's height. */
+const VERTICAL_MARGINS = {
+  /** A pin and its callout stand above their position. */
+  topWithPins: { size: 80, maxShare: 0.42 },
+  top: { size: 56, maxShare: 0.18 },
+  /** Clears the attribution, and a callout below a disc. */
+  bottom: { size: 56, maxShare: 0.27 },
+};
 
 export type MapCamera = (
   | {
@@ -18,24 +26,35 @@ export type MapCamera = (
   revision?: number;
 };
 
-/** Scales `FIT_MARGIN` down on a short map, where it would leave no room for the route. */
-function getFitMargin(visibleHeight: number): MapPadding {
-  const vertical = Math.max(0, Math.min(FIT_MARGIN.top, Math.round(visibleHeight / 4)));
-  return { ...FIT_MARGIN, top: vertical, bottom: vertical };
+interface MapContent {
+  market: Market;
+  lines: readonly RouteLine[];
+  hasPins: boolean;
+  /** The height that no other view covers. */
+  visibleHeight: number;
 }
 
-export function resolveCameraTarget(
-  camera: MapCamera,
-  lines: readonly RouteLine[],
-  market: Market,
-  visibleHeight: number,
-): CameraTarget {
+function getFitMargin({ hasPins, visibleHeight }: MapContent): MapPadding {
+  function getMargin(edge: keyof typeof VERTICAL_MARGINS): number {
+    const { size, maxShare } = VERTICAL_MARGINS[edge];
+    return Math.max(0, Math.min(size, Math.round(visibleHeight * maxShare)));
+  }
+  return {
+    top: getMargin(hasPins ? 'topWithPins' : 'top'),
+    right: SIDE_MARGIN,
+    bottom: getMargin('bottom'),
+    left: SIDE_MARGIN,
+  };
+}
+
+export function resolveCameraTarget(camera: MapCamera, content: MapContent): CameraTarget {
+  const { market, lines } = content;
   const revision = camera.revision ?? 0;
   if (camera.kind === 'center') {
     return { center: toLngLat(camera.center), zoom: camera.zoom ?? MAP_ZOOM.street, revision };
   }
   const bounds = getFitBounds(camera.coordinates, camera.shouldFitLines === false ? [] : lines);
   return bounds
-    ? { bounds, margin: getFitMargin(visibleHeight), revision }
+    ? { bounds, margin: getFitMargin(content), revision }
     : { center: toLngLat(market.center), zoom: MAP_ZOOM.city, revision };
 }

@@ -1,8 +1,11 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { createMarketCatalog, LAUNCH_MARKETS } from '@oriole/domain';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderComponent } from '../../../test/phone/renderComponent';
+import { MapScreen } from './MapScreen';
+import { createStopMarker } from './markers';
 import { MarketMap } from './MarketMap';
-import { getSheetHeights } from './sheetHeights';
+import { getSheetHeights, SHEET_POSITIONS } from './sheetHeights';
 
 const { market } = createMarketCatalog(LAUNCH_MARKETS[0], [103.6, 1.2, 104.1, 1.5]);
 
@@ -35,6 +38,17 @@ describe('MarketMap', () => {
     expect(screen.getByTestId('map').props.camera.center).toEqual([market.center.lng, market.center.lat]);
   });
 
+  test('leaves a pin its height above a fitted route on a short map', () => {
+    const pin = createStopMarker({ id: 'stop', coordinate: market.center, stop: { kind: 'dropoff', number: 1 } });
+    renderComponent(
+      <MarketMap market={market} camera={{ kind: 'fit', coordinates: [market.center] }} markers={[pin]} />,
+    );
+
+    fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout: { height: 130 } } });
+
+    expect(screen.getByTestId('map').props.camera.margin).toMatchObject({ top: 55, bottom: 35 });
+  });
+
   test('glides the vehicle to a nearby position', () => {
     renderComponent(createMap(1.3));
 
@@ -51,6 +65,23 @@ describe('MarketMap', () => {
     act(() => jest.advanceTimersByTime(50));
 
     expect(readVehicleLat()).toBe(1.4);
+  });
+});
+
+describe('MapScreen', () => {
+  const createScreen = (contentKey: string) => (
+    <MapScreen map={() => null} contentKey={contentKey}>
+      {null}
+    </MapScreen>
+  );
+
+  test('returns the sheet to its resting height when contentKey changes', () => {
+    const snapToIndex = jest.spyOn(BottomSheet.prototype, 'snapToIndex');
+    renderComponent(createScreen('pickup'));
+
+    screen.rerender(createScreen('dropoff'));
+
+    expect(snapToIndex.mock.calls).toEqual([[SHEET_POSITIONS.resting]]);
   });
 });
 

@@ -103,7 +103,6 @@ export const tracking = {
     inputLabel: 'Message {{name}}',
     send: 'Send',
     sending: 'Sending…',
-    track: 'Track',
     empty: 'No messages yet. Say hello, or tap a quick reply.',
     closedTitle: 'This chat has closed',
     closedMessage: 'Chat is open only while a driver is on the job.',

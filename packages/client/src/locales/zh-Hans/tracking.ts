@@ -105,7 +105,6 @@ export const tracking: typeof english = {
     inputLabel: '发消息给 {{name}}',
     send: '发送',
     sending: '发送中…',
-    track: '追踪',
     empty: '还没有消息。打个招呼，或点选快捷回复。',
     closedTitle: '对话已结束',
     closedMessage: '只有在司机配送期间才可发送消息。',

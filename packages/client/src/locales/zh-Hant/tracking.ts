@@ -105,7 +105,6 @@ export const tracking: typeof english = {
     inputLabel: '傳訊息給 {{name}}',
     send: '傳送',
     sending: '傳送中…',
-    track: '追蹤',
     empty: '還沒有訊息。打個招呼，或點選快速回覆。',
     closedTitle: '對話已結束',
     closedMessage: '只有在司機運送期間才可傳送訊息。',
