@@ -1,14 +1,18 @@
-import { STOP_FAILURE_REASONS, TEXT_LIMITS, type ImageUpload, type StopFailureReason } from '@oriole/domain';
+import {
+  STOP_FAILURE_REASONS,
+  TEXT_LIMITS,
+  type ImageUpload,
+  type JobAction,
+  type StopFailureReason,
+} from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, FieldError, FormTextField, Notice, RadioRow, Screen, Text, useDiscardGuard } from '@/components';
-import type { DriverScreenProps } from '@/routes/driverRouteTypes';
+import { FieldError, FormTextField, Notice, RadioRow, Text } from '@/components';
 import { useActiveJob } from '../DriverContext';
-import { useActionSubmission } from '../shared/useActionSubmission';
+import { HandoverForm } from './HandoverForm';
 import { PhotoField } from './PhotoField';
-import { StopHeading } from './StopHeading';
 
 interface FailureForm {
   reason: StopFailureReason | null;
@@ -16,50 +20,34 @@ interface FailureForm {
   note: string;
 }
 
-export function FailedDropoffScreen({ navigation }: DriverScreenProps<'FailedDropoff'>): ReactElement {
+export function FailedDropoffScreen(): ReactElement {
   const { t } = useTranslation();
   const { stop } = useActiveJob().step;
-  const { submitAction, isSaving } = useActionSubmission();
-  const { control, handleSubmit, formState } = useForm<FailureForm>({
+  const form = useForm<FailureForm>({
     defaultValues: { reason: null, photo: null, note: '' },
   });
-  const discardDialog = useDiscardGuard(formState.isDirty);
+  const { control } = form;
   const reasons = STOP_FAILURE_REASONS.filter((reason) => reason !== 'cash_unpaid' || stop.codAmount !== null);
 
-  const reportFailure = handleSubmit(({ reason, photo, note }) => {
-    if (reason && photo) {
-      submitAction({ type: 'fail_stop', stopSeq: stop.seq, reason, photo, note });
+  function createAction({ reason, photo, note }: FailureForm): JobAction {
+    if (!reason || !photo) {
+      throw new Error('fail_stop requires a reason and a photo');
     }
-  });
+    return { type: 'fail_stop', stopSeq: stop.seq, reason, photo, note };
+  }
 
   return (
-    <Screen
+    <HandoverForm
       title={t('jobs.failure.title')}
-      onBack={navigation.goBack}
-      hasOfflineBanner={false}
-      contentClassName="gap-4"
-      footer={
-        <Button
-          variant="inverse"
-          label={t('jobs.failure.submit')}
-          isLoading={isSaving}
-          onPress={() => void reportFailure()}
-        />
-      }
+      submitLabel={t('jobs.failure.submit')}
+      form={form}
+      createAction={createAction}
     >
-      <StopHeading />
-      <Controller
+      <PhotoField
         control={control}
         name="photo"
-        rules={{ required: t('jobs.failure.photoRequired') }}
-        render={({ field, fieldState }) => (
-          <PhotoField
-            label={t('jobs.failure.photo')}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
+        label={t('jobs.failure.photo')}
+        requiredMessage={t('jobs.failure.photoRequired')}
       />
       <Controller
         control={control}
@@ -91,7 +79,6 @@ export function FailedDropoffScreen({ navigation }: DriverScreenProps<'FailedDro
         multiline
         maxLength={TEXT_LIMITS.note}
       />
-      {discardDialog}
-    </Screen>
+    </HandoverForm>
   );
 }

@@ -2,6 +2,7 @@ import { tokens } from '@oriole/client/design';
 import type { ImageUpload } from '@oriole/domain';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, FieldError, Icon, IconBadge, IconButton, ListRow } from '@/components';
@@ -9,17 +10,26 @@ import { useImagePicker } from '../shared/useImagePicker';
 
 const THUMBNAIL_STYLE = { width: 48, height: 48, borderRadius: tokens.radius.callout };
 
-interface PhotoFieldProps {
+interface PhotoFieldProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, ImageUpload | null>;
   label: string;
-  value: ImageUpload | null;
-  onChange: (photo: ImageUpload | null) => void;
-  isOptional?: boolean;
-  error?: string;
+  /** The error for a missing photo. Without it, the photo is optional. */
+  requiredMessage?: string;
 }
 
 /** Camera only: the photo is evidence of this moment. */
-export function PhotoField({ label, value, onChange, isOptional = false, error }: PhotoFieldProps): ReactElement {
+export function PhotoField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  requiredMessage,
+}: PhotoFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name, rules: { required: requiredMessage } });
   const { pickImage, permissionSheet } = useImagePicker(onChange);
 
   return (
@@ -44,13 +54,13 @@ export function PhotoField({ label, value, onChange, isOptional = false, error }
             className="flex-1"
             leading={<IconBadge name="camera-outline" />}
             title={label}
-            subtitle={t(isOptional ? 'common.optional' : 'jobs.photo.required')}
+            subtitle={t(requiredMessage ? 'jobs.photo.required' : 'common.optional')}
             trailing={<Icon name="add" size="lg" />}
             onPress={() => pickImage('camera')}
           />
         )}
       </Card>
-      {error ? <FieldError message={error} /> : null}
+      {error?.message ? <FieldError message={error.message} /> : null}
       {permissionSheet}
     </View>
   );

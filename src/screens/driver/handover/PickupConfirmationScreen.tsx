@@ -1,16 +1,21 @@
 import { useErrorMessage } from '@oriole/client/formatting';
-import { findPurchaseRefusal, findRoundingRefusal, getCashDue, parseAmount, type ImageUpload } from '@oriole/domain';
+import {
+  findPurchaseRefusal,
+  findRoundingRefusal,
+  getCashDue,
+  parseAmount,
+  type ImageUpload,
+  type JobAction,
+} from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AmountField, Button, Screen, useDiscardGuard } from '@/components';
-import type { DriverScreenProps } from '@/routes/driverRouteTypes';
+import { AmountField } from '@/components';
 import { useActiveJob, useDriverContext } from '../DriverContext';
 import { Instruction, JobInstructions } from '../job/JobInstructions';
-import { useActionSubmission } from '../shared/useActionSubmission';
 import { CashCard } from './CashCard';
+import { HandoverForm } from './HandoverForm';
 import { PhotoField } from './PhotoField';
-import { StopHeading } from './StopHeading';
 
 interface PickupForm {
   costText: string;
@@ -19,17 +24,16 @@ interface PickupForm {
 }
 
 /** For a pickup with a cash fare or a purchase. Any other pickup is one tap on the job screen. */
-export function PickupConfirmationScreen({ navigation }: DriverScreenProps<'PickupConfirmation'>): ReactElement {
+export function PickupConfirmationScreen(): ReactElement {
   const { t } = useTranslation();
   const { market, formatters } = useDriverContext();
   const getErrorMessage = useErrorMessage(market);
   const { order, step } = useActiveJob();
-  const { submitAction, isSaving } = useActionSubmission();
-  const { control, handleSubmit, setValue, formState } = useForm<PickupForm>({
+  const form = useForm<PickupForm>({
     defaultValues: { costText: '', receipt: null, isCashCollected: false },
   });
+  const { control, setValue } = form;
   const isCashCollected = useWatch({ control, name: 'isCashCollected' });
-  const discardDialog = useDiscardGuard(formState.isDirty);
   const { purchaseRequest } = order;
   const cashDue = getCashDue(order, step.stop);
 
@@ -42,28 +46,19 @@ export function PickupConfirmationScreen({ navigation }: DriverScreenProps<'Pick
     return refusal ? getErrorMessage(refusal) : true;
   }
 
-  const confirmPickup = handleSubmit(({ costText, receipt }) => {
+  function createAction({ costText, receipt }: PickupForm): JobAction {
     const cost = parseAmount(costText, market);
-    submitAction({ type: 'pick_up', isCashCollected, purchase: cost !== null && receipt ? { cost, receipt } : null });
-  });
+    return { type: 'pick_up', isCashCollected, purchase: cost !== null && receipt ? { cost, receipt } : null };
+  }
 
   return (
-    <Screen
+    <HandoverForm
       title={t('jobs.pickup.title')}
-      onBack={navigation.goBack}
-      hasOfflineBanner={false}
-      contentClassName="gap-4"
-      footer={
-        <Button
-          variant="inverse"
-          label={t('jobs.steps.pickUp')}
-          isDisabled={cashDue > 0 && !isCashCollected}
-          isLoading={isSaving}
-          onPress={() => void confirmPickup()}
-        />
-      }
+      submitLabel={t('jobs.steps.pickUp')}
+      form={form}
+      createAction={createAction}
+      isSubmitDisabled={cashDue > 0 && !isCashCollected}
     >
-      <StopHeading />
       {cashDue > 0 && (
         <CashCard
           label={t('jobs.cash.fare')}
@@ -92,23 +87,15 @@ export function PickupConfirmationScreen({ navigation }: DriverScreenProps<'Pick
               />
             )}
           />
-          <Controller
+          <PhotoField
             control={control}
             name="receipt"
-            rules={{ required: t('jobs.pickup.receiptRequired') }}
-            render={({ field, fieldState }) => (
-              <PhotoField
-                label={t('jobs.pickup.receipt')}
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-              />
-            )}
+            label={t('jobs.pickup.receipt')}
+            requiredMessage={t('jobs.pickup.receiptRequired')}
           />
         </>
       )}
       {!purchaseRequest && <JobInstructions order={order} />}
-      {discardDialog}
-    </Screen>
+    </HandoverForm>
   );
 }

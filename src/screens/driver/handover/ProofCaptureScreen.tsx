@@ -6,21 +6,20 @@ import {
   TEXT_LIMITS,
   type Coordinate,
   type ImageUpload,
+  type JobAction,
 } from '@oriole/domain';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, TextField, useDiscardGuard } from '@/components';
+import { TextField } from '@/components';
 import { hasSignatureStroke } from '@/features/signature/signature';
-import type { DriverScreenProps } from '@/routes/driverRouteTypes';
 import { useServices } from '@/services';
 import type { SignatureDrawing } from '@/services/driver';
 import { useActiveJob } from '../DriverContext';
-import { useActionSubmission } from '../shared/useActionSubmission';
 import { CashCard } from './CashCard';
+import { HandoverForm } from './HandoverForm';
 import { PhotoField } from './PhotoField';
 import { SignatureField } from './SignatureField';
-import { StopHeading } from './StopHeading';
 
 interface ProofForm {
   drawing: SignatureDrawing | null;
@@ -29,18 +28,17 @@ interface ProofForm {
   isCashCollected: boolean;
 }
 
-export function ProofCaptureScreen({ navigation }: DriverScreenProps<'ProofCapture'>): ReactElement {
+export function ProofCaptureScreen(): ReactElement {
   const { t } = useTranslation();
   const { connection } = useClient();
   const { positionTracker } = useServices().driver;
   const { order, step } = useActiveJob();
-  const { submitAction, isSaving } = useActionSubmission();
   const [isDrawing, setIsDrawing] = useState(false);
-  const { control, handleSubmit, setValue, formState } = useForm<ProofForm>({
+  const form = useForm<ProofForm>({
     defaultValues: { drawing: null, signerName: step.stop.contactName, photo: null, isCashCollected: false },
   });
+  const { control, setValue } = form;
   const isCashCollected = useWatch({ control, name: 'isCashCollected' });
-  const discardDialog = useDiscardGuard(formState.isDirty);
   const needsSignature = isSignatureRequired(order, step.stop);
   const cashDue = getCashDue(order, step.stop);
 
@@ -57,34 +55,25 @@ export function ProofCaptureScreen({ navigation }: DriverScreenProps<'ProofCaptu
     return isRecent ? { lat: position.lat, lng: position.lng } : null;
   }
 
-  const completeStop = handleSubmit(({ drawing, ...values }) =>
-    submitAction({
+  function createAction({ drawing, ...values }: ProofForm): JobAction {
+    return {
       type: 'complete_stop',
       stopSeq: step.stop.seq,
       signature: drawing?.image ?? null,
       position: getRecentPosition(),
       ...values,
-    }),
-  );
+    };
+  }
 
   return (
-    <Screen
+    <HandoverForm
       title={t('jobs.proof.title')}
-      onBack={navigation.goBack}
-      hasOfflineBanner={false}
+      submitLabel={t('jobs.steps.completeStop')}
+      form={form}
+      createAction={createAction}
+      isSubmitDisabled={cashDue > 0 && !isCashCollected}
       isScrollLocked={isDrawing}
-      contentClassName="gap-3.5"
-      footer={
-        <Button
-          variant="inverse"
-          label={t('jobs.steps.completeStop')}
-          isDisabled={cashDue > 0 && !isCashCollected}
-          isLoading={isSaving}
-          onPress={() => void completeStop()}
-        />
-      }
     >
-      <StopHeading />
       {/* The cash comes first: it gates the button, so it must be in view on a short screen. */}
       {cashDue > 0 && (
         <CashCard
@@ -126,14 +115,7 @@ export function ProofCaptureScreen({ navigation }: DriverScreenProps<'ProofCaptu
           />
         )}
       />
-      <Controller
-        control={control}
-        name="photo"
-        render={({ field }) => (
-          <PhotoField isOptional label={t('jobs.proof.addPhoto')} value={field.value} onChange={field.onChange} />
-        )}
-      />
-      {discardDialog}
-    </Screen>
+      <PhotoField control={control} name="photo" label={t('jobs.proof.addPhoto')} />
+    </HandoverForm>
   );
 }

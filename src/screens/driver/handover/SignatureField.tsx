@@ -35,7 +35,7 @@ export function SignatureField({ label, error, onChange, onDrawingChange }: Sign
   return (
     <View className="gap-2">
       <View className="flex-row items-center justify-between px-1">
-        <Text variant="bodySmall" weight="semibold">
+        <Text variant="bodySmall" weight="semibold" className="shrink">
           {label}
         </Text>
         <TextButton icon="refresh" label={t('common.clear')} onPress={clearSignature} />

@@ -73,3 +73,12 @@ test('requires a photo for a failed drop-off', async () => {
   await screen.findByText('Add a photo of the place first.');
   expect(submitAction).not.toHaveBeenCalled();
 });
+
+test('plays the error haptic for an incomplete form', async () => {
+  const { services } = renderJobScreen(FailedDropoffScreen, jobAtDropoff);
+
+  await press('Report failed drop-off');
+
+  await screen.findByText('Choose what happened.');
+  expect(services.haptics.playedEffects).toEqual(['error']);
+});
