@@ -1,6 +1,8 @@
 import { TZDate } from '@date-fns/tz';
 import { getDayKey, type DailyEarnings, type EpochMs } from '@oriole/domain';
-import { addDays, addWeeks, startOfISOWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addWeeks } from 'date-fns/addWeeks';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 const DAYS_PER_WEEK = 7;
 

@@ -12,6 +12,7 @@ import {
   EmptyState,
   IconBadge,
   ListRow,
+  PagedListFooter,
   ProgressBar,
   QueryState,
   Screen,
@@ -25,7 +26,7 @@ import type { DriverScreenProps } from '@/routes/driverRouteTypes';
 import { useDriverContext } from '../DriverContext';
 import { getBalanceLabel } from './balanceLabel';
 
-const STATE_ARTWORK_WIDTH = 140;
+const STATE_ARTWORK_WIDTH = 112;
 
 const ENTRY_ICONS: Record<DriverLedgerEntryType, IconName> = {
   earning: 'checkmark',
@@ -119,7 +120,7 @@ export function BalanceScreen({ navigation }: DriverScreenProps<'DriverBalance'>
             )}
           </QueryState>
         }
-        ListFooterComponent={ledgerQuery.isLoadingMore ? <SkeletonList rowCount={2} /> : null}
+        ListFooterComponent={<PagedListFooter list={ledgerQuery} />}
         onEndReached={ledgerQuery.loadMore}
       />
     </Screen>

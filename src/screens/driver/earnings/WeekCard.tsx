@@ -1,64 +1,11 @@
-import { formatAmountInput, sumAmounts, type DayKey } from '@oriole/domain';
-import clsx from 'clsx';
+import { sumAmounts, type DayKey } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GradientCard, IconButton, Skeleton, Text, Touchable } from '@/components';
+import { GradientCard, IconButton, Skeleton, Text } from '@/components';
 import type { EarningsDay, Week } from '@/features/earnings/earningsWeek';
 import { useDriverContext } from '../DriverContext';
-
-const MAX_BAR_HEIGHT = 120;
-const MIN_BAR_HEIGHT = 4;
-/** As a rounding unit, it leaves out the decimals that a bar has no room for. */
-const WHOLE_CURRENCY_UNIT = 100;
-
-interface DayBarProps {
-  day: EarningsDay;
-  maxEarning: number;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function DayBar({ day: { earning, startAt }, maxEarning, isSelected, onPress }: DayBarProps): ReactElement {
-  const { formatAmount, formatDate, formatPattern } = useDriverContext().formatters;
-  const barClass = isSelected ? 'bg-brand' : 'bg-dark-chart-bar';
-
-  return (
-    <Touchable
-      aria-label={`${formatDate(startAt)}, ${formatAmount(earning)}`}
-      disabled={earning === 0}
-      onPress={onPress}
-      className="flex-1 items-center justify-end"
-    >
-      {earning > 0 && (
-        <Text
-          isTabular
-          variant="caption"
-          weight="semibold"
-          tone={isSelected ? 'brand' : 'muted'}
-          numberOfLines={1}
-          allowFontScaling={false}
-          className="mb-1"
-        >
-          {formatAmountInput(earning, WHOLE_CURRENCY_UNIT)}
-        </Text>
-      )}
-      <View
-        className={clsx('w-[30px] rounded-lg', earning > 0 ? barClass : 'bg-dark-track')}
-        style={{ height: Math.max(MIN_BAR_HEIGHT, (earning / maxEarning) * MAX_BAR_HEIGHT) }}
-      />
-      <Text
-        variant="caption"
-        weight={isSelected ? 'bold' : 'regular'}
-        tone={isSelected ? 'default' : 'muted'}
-        maxFontSizeMultiplier={1.2}
-        className="mt-2"
-      >
-        {formatPattern(startAt, 'EEE')}
-      </Text>
-    </Touchable>
-  );
-}
+import { WeekChart } from './WeekChart';
 
 interface WeekCardProps {
   week: Week;
@@ -81,8 +28,7 @@ export function WeekCard({
 }: WeekCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatPattern } = useDriverContext().formatters;
-  const earnings = days.map(({ earning }) => earning);
-  const total = sumAmounts(earnings);
+  const total = sumAmounts(days.map(({ earning }) => earning));
   const range = [week.firstDayStart, week.lastDayStart]
     .map((time) => formatPattern(time, t('earnings.rangePattern')))
     .join(' – ');
@@ -116,17 +62,12 @@ export function WeekCard({
           onPress={() => onChangeWeek(1)}
         />
       </View>
-      <View className={clsx('flex-row px-3 pb-5', total > 0 || status === 'loading' ? 'h-[196px]' : 'pt-4')}>
-        {days.map((day) => (
-          <DayBar
-            key={day.dayKey}
-            day={day}
-            maxEarning={Math.max(1, ...earnings)}
-            isSelected={day.dayKey === selectedDayKey}
-            onPress={() => onSelectDay(day.dayKey)}
-          />
-        ))}
-      </View>
+      <WeekChart
+        days={days}
+        isLoading={status === 'loading'}
+        selectedDayKey={selectedDayKey}
+        onSelectDay={onSelectDay}
+      />
     </GradientCard>
   );
 }

@@ -30,7 +30,7 @@ export const earnings = {
     cashLimit: 'You won’t be offered cash jobs that would take you over the limit.',
     history: 'History',
     emptyTitle: 'Nothing here yet',
-    emptyMessage: 'Earnings, cash and settlements show up here.',
+    emptyMessage: 'Earnings and cash show up here.',
   },
   entries: {
     earning: 'Earning',
