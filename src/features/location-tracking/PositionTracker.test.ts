@@ -115,3 +115,12 @@ test('does not send a failed position again', async () => {
 
   expect(writePosition).toHaveBeenCalledTimes(1);
 });
+
+test('forgets the position when tracking stops', async () => {
+  await tracker.start(SETTINGS);
+  await source.moveTo(POSITION);
+
+  await tracker.stop();
+
+  expect(tracker.getState().position).toBeNull();
+});

@@ -64,7 +64,7 @@ export class PositionTracker {
   async stop(): Promise<void> {
     this.settings = null;
     this.lastReportAt = 0;
-    this.setState({ ...this.state, isInterrupted: false });
+    this.setState({ position: null, isInterrupted: false });
     await this.options.storage.removeItem(TRACKING_STORAGE_KEY);
     await this.runSourceOperation(() => {
       this.runningIntervalMs = null;

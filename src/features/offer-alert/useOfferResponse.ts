@@ -1,5 +1,6 @@
 import { useCallableMutation, useServerTime } from '@oriole/client/core';
 import type { DomainError, Offer } from '@oriole/domain';
+import { useServices } from '@/services';
 
 /** `answering` lasts from the driver's tap until the job opens or the server refuses. */
 export type OfferStatus = 'open' | 'answering' | 'declined' | 'expired' | 'taken';
@@ -14,6 +15,7 @@ export interface OfferResponse {
 }
 
 export function useOfferResponse(offer: Offer): OfferResponse {
+  const { haptics } = useServices();
   const now = useServerTime();
   const acceptance = useCallableMutation('acceptOffer');
   const declination = useCallableMutation('declineOffer');
@@ -34,11 +36,16 @@ export function useOfferResponse(offer: Offer): OfferResponse {
     return isExpired ? 'expired' : 'open';
   }
 
+  function accept(): void {
+    haptics.play('impact');
+    acceptance.mutate({ offerId: offer.id });
+  }
+
   return {
     status: getStatus(),
     remainingMs,
     error: acceptance.error,
-    accept: () => acceptance.mutate({ offerId: offer.id }),
+    accept,
     decline: () => declination.mutate({ offerId: offer.id }),
   };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createStops, performSteps, startJob, STEP_COUNTS } from '../../../../test/server/orderScenarios';
 import { getOrder, listLedgerPostings, listProofs, listStops } from '../../../../test/server/storedData';
 import {
@@ -130,14 +130,15 @@ test('releases the job before pickup', async () => {
   expect((await getOrder(orderId)).state).toBe('matching');
 });
 
-test('says so when staff give the job to another driver', async () => {
+test('alerts the driver when staff give the job to another driver', async () => {
   const { driver, orderId } = await startJob();
-  await launchApp(driver);
+  const { haptics } = (await launchApp(driver)).services;
   await screen.findByRole('button', { name: 'Arrived at pickup' });
 
   await (await createStaff()).api.rematchOrder({ actionId: randomUUID(), orderId });
 
   expect(await screen.findByText('This job is no longer yours')).toBeOnTheScreen();
+  await waitFor(() => expect(haptics.playedEffects).toContain('warning'));
 });
 
 test('lets a suspended driver finish the job', async () => {

@@ -48,3 +48,11 @@ test('shows the time left of an hourly rental after pickup', async () => {
 
   expect(await screen.findByText('3 h left')).toBeOnTheScreen();
 });
+
+test('never shortens the title of the current stop', async () => {
+  const title = 'The Grand Waterfront International Exhibition and Convention Centre, North Annexe';
+
+  renderJobScreen(ActiveJobScreen, advanceJob(createJobFixture({}, [{ title }]), 2));
+
+  expect((await screen.findByText(title)).props.numberOfLines).toBeUndefined();
+});

@@ -19,6 +19,8 @@ import { StopContactCard } from './StopContactCard';
 const MIN_MAP_SHARE = 0.33;
 /** A shorter route needs no list below the stepper. */
 const MIN_LISTED_STOP_COUNT = 4;
+/** A longer title is set smaller, never shortened: its end can name the wing or the gate. */
+const MAX_LARGE_TITLE_LENGTH = 28;
 
 export function ActiveJobScreen({ navigation }: DriverScreenProps<'ActiveJob'>): ReactElement {
   const { t } = useTranslation();
@@ -58,13 +60,12 @@ export function ActiveJobScreen({ navigation }: DriverScreenProps<'ActiveJob'>):
       <View className="gap-3">
         <JobStepper stops={stops} currentStop={step.stop} />
         <View accessible role="heading">
-          <Text variant="title" numberOfLines={2}>
-            {title}
-          </Text>
+          <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>{title}</Text>
           <Text tone="secondary">{[address, unit].filter(Boolean).join(', ')}</Text>
         </View>
-        <StopContactCard />
+        {/* Above the contact's note, which can be long enough to push them out of view. */}
         <JobShortcuts />
+        <StopContactCard />
         <JobInstructions order={order} />
         {stops.length >= MIN_LISTED_STOP_COUNT && (
           <View>

@@ -1,17 +1,20 @@
 import { joinDetails } from '@oriole/client/formatting';
-import { countDropoffs, getCashDue, sumAmounts, type Job } from '@oriole/domain';
-import type { ReactElement } from 'react';
+import { countDropoffs, getCashDue, sumAmounts, type Job, type Order } from '@oriole/domain';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, EmptyState, Notice, Screen, SuccessTick, Text, useAnnouncement } from '@/components';
+import type { JobOutcome } from '@/features/action-queue/jobPhase';
 import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
 import { useIncomingOffers } from '@/features/offer-alert/useIncomingOffers';
 import type { DriverScreenProps } from '@/routes/driverRouteTypes';
+import { useServices } from '@/services';
 import { useDriverContext } from '../DriverContext';
 import { AmountRow } from '../shared/AmountRow';
 import { DriverBanners } from '../shared/DriverBanners';
 import { EarningBreakdown } from '../shared/EarningBreakdown';
 import { ReviewReasonCard } from '../shared/ReviewReasonCard';
+import { useArtworkWidth } from '../shared/useArtworkWidth';
 
 /** The status comes from the order, because the driver may no longer read the stops once it has ended. */
 function getCollectedCash({ order, stops }: Job): number {
@@ -56,6 +59,33 @@ function CompletionSummary({ job }: { job: Job }): ReactElement {
   );
 }
 
+function InterruptionSummary({
+  order,
+  outcome,
+}: {
+  order: Order;
+  outcome: Exclude<JobOutcome, 'completed'>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const artworkWidth = useArtworkWidth();
+
+  // The driver did not cause this change, and may not be looking at the screen.
+  useEffect(() => haptics.play('warning'), [haptics]);
+
+  return (
+    <EmptyState
+      artwork="parcels"
+      artworkWidth={artworkWidth}
+      title={t(`jobs.ended.${outcome}.title`)}
+      message={t(`jobs.ended.${outcome}.message`)}
+    >
+      <ReviewReasonCard reason={order.cancelledBy === 'staff' ? order.cancelReason : null} />
+      <Notice tone="neutral" className="self-stretch" message={t('jobs.ended.holdingGoods')} />
+    </EmptyState>
+  );
+}
+
 export function JobEndedScreen({ navigation }: DriverScreenProps<'JobEnded'>): ReactElement | null {
   const { t } = useTranslation();
   const { driver, session } = useDriverContext();
@@ -69,7 +99,7 @@ export function JobEndedScreen({ navigation }: DriverScreenProps<'JobEnded'>): R
     return null;
   }
   const { job, outcome } = phase;
-  const { id: orderId, reference: orderReference, cancelledBy, cancelReason } = job.order;
+  const { id: orderId, reference: orderReference } = job.order;
 
   return (
     <Screen
@@ -96,14 +126,7 @@ export function JobEndedScreen({ navigation }: DriverScreenProps<'JobEnded'>): R
       {outcome === 'completed' ? (
         <CompletionSummary job={job} />
       ) : (
-        <EmptyState
-          artwork="parcels"
-          title={t(`jobs.ended.${outcome}.title`)}
-          message={t(`jobs.ended.${outcome}.message`)}
-        >
-          <ReviewReasonCard reason={cancelledBy === 'staff' ? cancelReason : null} />
-          <Notice tone="neutral" className="mt-2 self-stretch" message={t('jobs.ended.holdingGoods')} />
-        </EmptyState>
+        <InterruptionSummary order={job.order} outcome={outcome} />
       )}
     </Screen>
   );

@@ -27,7 +27,7 @@ export function JobMap({ padding, revision }: { padding: MapPadding; revision: n
   const now = useServerTime(ESTIMATE_REFRESH_MS);
   const vehicle = useOwnVehicle();
   const position = vehicle?.coordinate ?? null;
-  const cameraPosition = useCoarsePosition(vehicle?.coordinate) ?? null;
+  const cameraPosition = useCoarsePosition(vehicle?.coordinate, revision) ?? null;
 
   const arrivalAt = estimateStopArrivals(order, stops, position, now)[step.stop.seq] ?? now;
   const stopMarker = createStopMarker({

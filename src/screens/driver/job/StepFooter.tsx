@@ -84,16 +84,17 @@ export function StepFooter(): ReactElement {
           </Text>
         )}
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {canFail && (
           <Button
             variant="secondary"
             label={t('jobs.failure.title')}
             isDisabled={!isSettled}
             onPress={() => navigation.navigate('FailedDropoff')}
+            className="grow"
           />
         )}
-        <Button label={getStepLabel(step, t)} isDisabled={!isSettled} onPress={takeStep} className="flex-1" />
+        <Button label={getStepLabel(step, t)} isDisabled={!isSettled} onPress={takeStep} className="grow-[6]" />
       </View>
     </>
   );

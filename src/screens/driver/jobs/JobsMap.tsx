@@ -8,8 +8,8 @@ import { useOwnVehicle } from '../shared/useOwnVehicle';
 
 export function JobsMap({ padding, revision }: { padding: MapPadding; revision: number }): ReactElement {
   const { driver, market } = useDriverContext();
-  const vehicle = useOwnVehicle();
-  const center = useCoarsePosition(vehicle?.coordinate);
+  const vehicle = useOwnVehicle(revision);
+  const center = useCoarsePosition(vehicle?.coordinate, revision);
 
   return (
     <MarketMap

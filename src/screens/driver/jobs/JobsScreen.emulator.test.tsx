@@ -90,3 +90,14 @@ test('shows a suspension with its reason as it happens', async () => {
 
   expect(await screen.findByText('Your licence has expired.')).toBeOnTheScreen();
 });
+
+test('reads the position again when an offline driver recentres the map', async () => {
+  const { location } = (await launchApp(await createDriver())).services;
+  await screen.findByText('You’re offline');
+  location.permission = 'granted';
+  location.position = { lat, lng };
+
+  await press('Recentre the map');
+
+  expect(await screen.findByTestId('map-vehicle')).toHaveAccessibilityValue({ text: `${lat},${lng}` });
+});

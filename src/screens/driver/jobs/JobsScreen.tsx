@@ -9,6 +9,7 @@ import { useServices } from '@/services';
 import { useDriverContext } from '../DriverContext';
 import { DriverBanners } from '../shared/DriverBanners';
 import { JobsMap } from './JobsMap';
+import { NotificationsNotice } from './NotificationsNotice';
 import { OnlinePill } from './OnlinePill';
 import { TodayPill } from './TodayPill';
 import { useOnlineSwitch } from './useOnlineSwitch';
@@ -80,7 +81,12 @@ export function JobsScreen(): ReactElement {
           <TodayPill onPress={() => navigation.navigate('DriverTabs', { screen: 'Earnings' })} />
         </>
       }
-      banner={<DriverBanners />}
+      banner={
+        <>
+          <DriverBanners />
+          {driver.online && <NotificationsNotice />}
+        </>
+      }
       mapAccessory={
         <MapButton
           icon="locate"

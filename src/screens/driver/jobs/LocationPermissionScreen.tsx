@@ -4,10 +4,8 @@ import { AppState } from 'react-native';
 import { Button, Card, EmptyState, IconBadge, ListRow, Screen } from '@/components';
 import type { DriverScreenProps } from '@/routes/driverRouteTypes';
 import { useServices, type PermissionStatus } from '@/services';
-import { useIsShortWindow } from '../shared/useIsShortWindow';
+import { useArtworkWidth } from '../shared/useArtworkWidth';
 import { useOnlineSwitch } from './useOnlineSwitch';
-
-const SHORT_WINDOW_ARTWORK_WIDTH = 104;
 
 const BENEFITS = [
   { id: 'nearest', icon: 'flash' },
@@ -19,7 +17,7 @@ export function LocationPermissionScreen({ navigation }: DriverScreenProps<'Loca
   const { t } = useTranslation();
   const { location, links } = useServices();
   const { isPending, setOnline } = useOnlineSwitch();
-  const isShortWindow = useIsShortWindow();
+  const artworkWidth = useArtworkWidth();
   const [isBlocked, setIsBlocked] = useState(false);
 
   async function applyPermission(permission: PermissionStatus): Promise<void> {
@@ -58,11 +56,11 @@ export function LocationPermissionScreen({ navigation }: DriverScreenProps<'Loca
     >
       <EmptyState
         artwork="locationPermission"
-        artworkWidth={isShortWindow ? SHORT_WINDOW_ARTWORK_WIDTH : undefined}
+        artworkWidth={artworkWidth}
         title={t(isBlocked ? 'jobs.location.blockedTitle' : 'jobs.location.title')}
         message={t(isBlocked ? 'jobs.location.blockedMessage' : 'jobs.location.message')}
       >
-        <Card isPadded={false} className="mt-4 self-stretch px-4 py-2">
+        <Card isPadded={false} className="mt-2 self-stretch px-4 py-1">
           {BENEFITS.map(({ id, icon }) => (
             <ListRow
               key={id}

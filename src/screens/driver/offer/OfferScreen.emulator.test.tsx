@@ -1,5 +1,6 @@
 import { MINUTE_MS, OFFER_LIFETIME_MS } from '@oriole/domain';
 import { screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import {
   acceptPendingOffer,
   createDriverAt,
@@ -14,6 +15,8 @@ import { press } from '../../../../test/phone/interactions';
 import { launchApp } from '../../../../test/phone/launchApp';
 
 setUpEmulatorTests();
+
+afterEach(() => jest.restoreAllMocks());
 
 async function receiveOffer() {
   const [driver, rival] = await Promise.all([createDriverAt(300), createDriverAt(400)]);
@@ -90,4 +93,38 @@ test('counts down in server time on a phone whose clock is 10 minutes behind', a
 
   // By the phone's own clock, the countdown would stay at its maximum for 10 minutes.
   expect(await screen.findByText(/^([1-9]|1[0-2]) s left$/)).toBeOnTheScreen();
+});
+
+test('hides an open sheet while the offer is shown', async () => {
+  await launchApp(await createDriverAt(300));
+  await press('Profile', 'tab');
+  await press(/^Language/);
+  await screen.findByRole('radio', { name: 'English' });
+
+  await placeOrder(await createFundedCustomer());
+
+  await screen.findByRole('button', { name: 'Accept' });
+  expect(screen.queryByRole('radio', { name: 'English', includeHiddenElements: true })).toBeNull();
+});
+
+test('dismisses the keyboard when an offer arrives', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await receiveOffer();
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test("keeps the offer open on Android's back button", async () => {
+  await launchApp(await createDriverAt(300));
+  await screen.findByText('Looking for jobs');
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await placeOrder(await createFundedCustomer());
+  await waitFor(() => expect(addBackListener).toHaveBeenCalled());
+
+  const [, handleBackPress] = addBackListener.mock.lastCall!;
+
+  expect(handleBackPress()).toBe(true);
+  expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ import { OnlinePill } from '../jobs/OnlinePill';
 import { TodayPill } from '../jobs/TodayPill';
 import { useOnlineSwitch } from '../jobs/useOnlineSwitch';
 import { LoadingScreen } from '../shared/LoadingScreen';
+import { useAndroidBack } from '../shared/useAndroidBack';
 import { OfferDetails } from './OfferDetails';
 import { OfferMap } from './OfferMap';
 
@@ -56,6 +57,8 @@ function OfferView({ offer, onClose }: { offer: Offer; onClose: () => void }): R
   });
   useOfferAlert(status === 'open' && error === null, { title: t('jobs.offer.title'), body: summary });
   useAnnouncement(summary);
+  // An offer opens only once, so an accidental back gesture would lose it.
+  useAndroidBack(hasOutcome ? undefined : () => undefined);
 
   useEffect(() => {
     if (isDismissed) {
@@ -66,19 +69,19 @@ function OfferView({ offer, onClose }: { offer: Offer; onClose: () => void }): R
   const answerButtons = (
     <>
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
           label={t('jobs.offer.decline')}
           isDisabled={status !== 'open'}
           onPress={decline}
-          className="flex-1"
+          className="grow"
         />
         <Button
           label={t('jobs.offer.accept')}
           isLoading={status === 'answering'}
           onPress={accept}
-          className="flex-[2]"
+          className="grow-[6]"
         />
       </View>
     </>

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState, IconBadge, ListRow } from '@/components';
 import type { DriverScreenProps } from '@/routes/driverRouteTypes';
 import { useDriverContext } from '../DriverContext';
+import { useArtworkWidth } from '../shared/useArtworkWidth';
 import { ApplicationScreen } from './ApplicationScreen';
 
 export function ApplicationPendingScreen({ navigation }: DriverScreenProps<'ApplicationPending'>): ReactElement {
   const { t } = useTranslation();
   const { driver, vehicleType, formatters } = useDriverContext();
+  const artworkWidth = useArtworkWidth();
   const doneBadge = <IconBadge name="checkmark" tone="success" size={32} />;
 
   return (
@@ -23,6 +25,7 @@ export function ApplicationPendingScreen({ navigation }: DriverScreenProps<'Appl
     >
       <EmptyState
         artwork="reviewPending"
+        artworkWidth={artworkWidth}
         title={t('onboarding.pending.title')}
         message={t('onboarding.pending.message')}
       >

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Screen } from '@/components';
 import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
 import type { DriverNavigation } from '@/routes/driverRouteTypes';
-import { useAndroidBack } from './useAndroidBack';
+import { useAndroidBack } from '../shared/useAndroidBack';
 
 interface ApplicationScreenProps {
   children: ReactNode;

@@ -75,7 +75,7 @@ export function DocumentCaptureCard({ kind, isRetake, onClose }: DocumentCapture
   const { pickImage, permissionSheet } = useImagePicker(upload.mutate);
 
   return (
-    <Card variant="dashed" className="gap-3">
+    <Card variant="dashed" isPadded={false} className="gap-3 px-2.5 pb-3 pt-4">
       <View className="items-center gap-1">
         {!isShortWindow && <StateArtwork name="cameraPermission" width={132} />}
         <Text role="heading" weight="semibold">

@@ -4,6 +4,7 @@ import { TRAINING_PASS_COUNT, TRAINING_TOPICS, trainingAnswersSchema, type Train
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState, ListRow, Notice } from '@/components';
+import { useArtworkWidth } from '../shared/useArtworkWidth';
 import { ApplicationScreen } from './ApplicationScreen';
 import { ApplicationStepCard, type ApplicationStepProps } from './ApplicationStepCard';
 import { Lesson, TOPIC_ICONS } from './Lesson';
@@ -16,6 +17,7 @@ function QuizFailure({
   onReview: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const artworkWidth = useArtworkWidth();
   const message = t('onboarding.training.failedMessage', {
     passCount: TRAINING_PASS_COUNT,
     total: TRAINING_TOPICS.length,
@@ -25,7 +27,7 @@ function QuizFailure({
       <ApplicationStepCard step="training" />
       <EmptyState
         artwork="reviewPending"
-        artworkWidth={150}
+        artworkWidth={artworkWidth}
         title={t('onboarding.training.failedTitle')}
         message={message}
       >

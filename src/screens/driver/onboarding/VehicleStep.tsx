@@ -62,7 +62,7 @@ function VehicleChoice({
   return (
     <ChoiceCard isSelected={isSelected} onPress={onPress} className="grow basis-[45%] items-center">
       <VehicleArtwork vehicleClass={vehicleType.vehicleClass} width={104} />
-      <Text weight="semibold" className="text-center">
+      <Text weight="semibold" maxFontSizeMultiplier={1.4} className="text-center">
         {localize(vehicleType.name)}
       </Text>
       <Text variant="caption" tone="muted" className="text-center">

@@ -65,12 +65,7 @@ function LocationNotice(): ReactElement | null {
       title={t('jobs.location.interruptedTitle')}
       message={t('jobs.location.interruptedMessage')}
       accessory={
-        <Button
-          size="small"
-          variant="inverse"
-          label={t('jobs.location.turnOn')}
-          onPress={() => void restoreLocation()}
-        />
+        <Button size="small" variant="inverse" label={t('jobs.turnOn')} onPress={() => void restoreLocation()} />
       }
     />
   ) : null;

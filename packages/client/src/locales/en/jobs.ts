@@ -21,7 +21,7 @@ export const jobs = {
     blockedMessage: 'Open Settings, tap Location and allow it while using Oriole.',
     nearest: {
       title: 'Get the nearest jobs first',
-      body: 'Offers go to drivers close to the pickup',
+      body: 'Offers go to the closest drivers',
     },
     customers: {
       title: 'Keep customers updated',
@@ -34,10 +34,14 @@ export const jobs = {
     allow: 'Allow location',
     interruptedTitle: 'We can’t find your location',
     interruptedMessage: 'Check that location is on for Oriole.',
-    turnOn: 'Turn on',
     serviceTitle: 'You’re online with Oriole',
     serviceBody: 'Your location is shared until you go offline.',
   },
+  notifications: {
+    title: 'Notifications are off',
+    message: 'You’ll miss jobs in other apps.',
+  },
+  turnOn: 'Turn on',
   offer: {
     title: 'New job',
     notification: 'Earn {{earning}}. Pickup is {{distance}} away.',
@@ -85,8 +89,8 @@ export const jobs = {
     next: {
       signature: 'Next: signature',
       cash: 'Next: cash',
-      signatureAndCash: 'Next: signature and cash',
-      purchase: 'Next: cost and receipt',
+      signatureAndCash: 'Next: cash, signature',
+      purchase: 'Next: cost, receipt',
     },
     deliverAt: 'Deliver {{time}}',
     returnNote: 'Hand the undelivered goods back to the sender.',
@@ -171,7 +175,7 @@ export const jobs = {
     cashCollected: 'Cash collected',
   },
   queue: {
-    offlineMessage: 'Keep going. Your steps are saved.',
+    offlineMessage: 'Your steps are saved.',
     sendingTitle: 'Sending your steps',
     unsentCount: '{{unsentCount}} to send',
     refusedTitle_one: '{{count}} step wasn’t accepted',

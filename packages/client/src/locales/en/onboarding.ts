@@ -14,7 +14,7 @@ export const onboarding = {
     title: 'Your documents',
     licence: 'Driving licence',
     identity: 'Identity card',
-    hint: 'Front side, all four corners showing, no glare.',
+    hint: 'Front side, all four corners, no glare.',
     takePhoto: 'Take photo',
     choosePhoto: 'Choose photo',
     uploading: 'Uploading…',

@@ -36,10 +36,14 @@ export const jobs: typeof english = {
     allow: '允许定位',
     interruptedTitle: '无法获取你的位置',
     interruptedMessage: '请确认已为 Oriole 开启定位。',
-    turnOn: '开启',
     serviceTitle: '你已在 Oriole 上线',
     serviceBody: '下线前会持续分享你的位置。',
   },
+  notifications: {
+    title: '通知已关闭',
+    message: '使用其他 App 时会错过订单。',
+  },
+  turnOn: '开启',
   offer: {
     title: '新订单',
     notification: '可赚 {{earning}}，取件点距离 {{distance}}。',

@@ -36,10 +36,14 @@ export const jobs: typeof english = {
     allow: '允許定位',
     interruptedTitle: '無法取得你的位置',
     interruptedMessage: '請確認已為 Oriole 開啟定位。',
-    turnOn: '開啟',
     serviceTitle: '你已在 Oriole 上線',
     serviceBody: '下線前會持續分享你的位置。',
   },
+  notifications: {
+    title: '通知已關閉',
+    message: '使用其他 App 時會錯過訂單。',
+  },
+  turnOn: '開啟',
   offer: {
     title: '新訂單',
     notification: '可賺 {{earning}}，取件點距離 {{distance}}。',

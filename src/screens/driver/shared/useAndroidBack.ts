@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** For steps inside one route, where the navigator's own back action would leave the app. */
+/** While the screen is focused, `onBack` replaces the navigator's action for Android's back button. */
 export function useAndroidBack(onBack: (() => void) | undefined): void {
   useFocusEffect(
     useCallback(() => {
