@@ -1,9 +1,8 @@
-import type { Client } from '@oriole/client/core';
+import { listenToNotifications, type Client } from '@oriole/client/core';
 import { NOTIFICATION_TYPES, type UserNotification } from '@oriole/domain';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
-import { listenToNotifications } from '../firebase/listenToNotifications';
 import type { PermissionStatus, PushGateway, SystemNotification, Unsubscribe } from '../types';
 import { toPermissionStatus } from './permissions';
 
