@@ -2,8 +2,8 @@ import type { PagedList } from '@oriole/client/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from './buttons/Button';
-import { SkeletonList } from './feedback/Skeleton';
+import { Button } from '../buttons/Button';
+import { SkeletonList } from './Skeleton';
 
 /** Shows that the next page is loading, or offers to load it again after a failure. */
 export function PagedListFooter({ list }: { list: PagedList<unknown> }): ReactElement {

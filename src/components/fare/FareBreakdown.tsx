@@ -3,7 +3,7 @@ import type { Market } from '@oriole/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from './foundation/Text';
+import { Text } from '../foundation/Text';
 
 interface AmountRowProps {
   label: string;
