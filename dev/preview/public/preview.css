@@ -37,3 +37,13 @@ body > div[style*='safe-area-inset'] {
   display: flex !important;
   visibility: hidden;
 }
+
+/*
+ * A phone cannot scroll a view that only clips. A browser scrolls `hidden` to reveal a focused control, but never
+ * `clip`. The `r-overflow` class is react-native-web's for `overflow: hidden`.
+ */
+#root .overflow-hidden,
+#root [class*='r-overflow-1udh08x'],
+#root [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
