@@ -9,15 +9,16 @@ import {
   type CallableOutput,
   type Language,
 } from '@oriole/domain';
-import { listData, logError, runInTransaction, type CallableRequest, type ServerContext } from '../core';
-import { parseSignInPhone, throwIfUnsupportedPhone } from './signInPhone';
 import {
   getRetryAfterS,
-  getSignInDeleteAt,
-  getSignInStateReference,
-  hashSignInCode,
-  throwIfLocked,
-} from './signInState';
+  listData,
+  logError,
+  runInTransaction,
+  type CallableRequest,
+  type ServerContext,
+} from '../core';
+import { parseSignInPhone, throwIfUnsupportedPhone } from './signInPhone';
+import { getSignInDeleteAt, getSignInStateReference, hashSignInCode, throwIfLocked } from './signInState';
 import { consumeSmsQuotas } from './smsQuota';
 
 const LIFETIME_MINUTES = SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS;

@@ -1,6 +1,6 @@
-import { DAY_MS, DomainError, SECOND_MS, type EpochMs } from '@oriole/domain';
+import { DAY_MS, DomainError, type EpochMs } from '@oriole/domain';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
-import { getCollection, hashPhone, hashWithSecret, type Expiring, type ServerContext } from '../core';
+import { getCollection, getRetryAfterS, hashPhone, hashWithSecret, type Expiring, type ServerContext } from '../core';
 
 /** `signInCodes/{phoneHash}`. It holds neither the phone number nor the code. */
 export interface SignInState {
@@ -28,10 +28,6 @@ export function getSignInDeleteAt(now: EpochMs): Timestamp {
 
 export function hashSignInCode(context: ServerContext, phone: string, code: string): string {
   return hashWithSecret(context, `code:${phone}:${code}`);
-}
-
-export function getRetryAfterS(retryAt: EpochMs, now: EpochMs): number {
-  return Math.ceil((retryAt - now) / SECOND_MS);
 }
 
 export function createLockoutError(lockedUntil: EpochMs, now: EpochMs): DomainError {

@@ -1,7 +1,13 @@
 import { DAY_MS, DomainError, HOUR_MS } from '@oriole/domain';
 import { Timestamp } from 'firebase-admin/firestore';
-import { getCollection, hashWithSecret, type Expiring, type TransactionContext } from '../core';
-import { getRetryAfterS } from './signInState';
+import {
+  getCollection,
+  getRetryAfterS,
+  getWindowEndAt,
+  hashWithSecret,
+  type Expiring,
+  type TransactionContext,
+} from '../core';
 
 export const SMS_QUOTAS = {
   phone: { limit: 10, windowMs: HOUR_MS },
@@ -26,8 +32,7 @@ export async function consumeSmsQuotas(
   ];
   const usages = await Promise.all(
     subjects.map(async ([scope, subject]) => {
-      const { windowMs } = SMS_QUOTAS[scope];
-      const windowEndsAt = (Math.floor(now / windowMs) + 1) * windowMs;
+      const windowEndsAt = getWindowEndAt(now, SMS_QUOTAS[scope].windowMs);
       const reference = counters.doc(hashWithSecret(context, `sms:${scope}:${subject}:${windowEndsAt}`));
       const count = (await context.transaction.get(reference)).data()?.count ?? 0;
       return { scope, reference, count, windowEndsAt };

@@ -3,6 +3,7 @@ export * from './functionArea';
 export * from './keyedHash';
 export { logError } from './logging';
 export * from './marketCatalog';
+export * from './rateWindow';
 export * from './serverContext';
 export * from './shortReference';
 export * from './staffAction';

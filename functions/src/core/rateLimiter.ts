@@ -1,5 +1,6 @@
-import { DomainError, MINUTE_MS, SECOND_MS } from '@oriole/domain';
+import { DomainError, MINUTE_MS } from '@oriole/domain';
 import type { Clock } from '../services/clock';
+import { getRetryAfterS, getWindowEndAt } from './rateWindow';
 
 /**
  * Counts calls per key in one-minute windows, in the memory of one function instance, so that a call
@@ -14,7 +15,7 @@ export class RateLimiter {
   /** Counts one call, and refuses with `rate_limited` when it exceeds `callsPerMinute`. */
   countCall(key: string, callsPerMinute: number): void {
     const now = this.clock.now();
-    const windowEndsAt = (Math.floor(now / MINUTE_MS) + 1) * MINUTE_MS;
+    const windowEndsAt = getWindowEndAt(now, MINUTE_MS);
     if (windowEndsAt !== this.windowEndsAt) {
       this.windowEndsAt = windowEndsAt;
       this.callCounts.clear();
@@ -22,7 +23,7 @@ export class RateLimiter {
     const callCount = (this.callCounts.get(key) ?? 0) + 1;
     if (callCount > callsPerMinute) {
       throw new DomainError('rate_limited', `the limit is ${callsPerMinute} calls per minute`, {
-        retryAfterS: Math.ceil((windowEndsAt - now) / SECOND_MS),
+        retryAfterS: getRetryAfterS(windowEndsAt, now),
       });
     }
     this.callCounts.set(key, callCount);

@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from './serverContext';
 
 /** The context inside one Firestore transaction, in which every read must precede the first write. */
@@ -19,4 +19,16 @@ export async function awaitReads<Reads extends unknown[] | []>(
 ): Promise<{ [Index in keyof Reads]: Awaited<Reads[Index]> }> {
   await Promise.allSettled(reads);
   return Promise.all(reads);
+}
+
+/**
+ * Reads documents of different types in one round trip. As a transaction's first reads, concurrent `get` calls take
+ * two, because the others wait for the transaction id in the first response.
+ */
+export async function readDocuments<Documents extends unknown[]>(
+  { transaction }: TransactionContext,
+  ...references: { [Index in keyof Documents]: DocumentReference<Documents[Index]> }
+): Promise<Partial<Documents>> {
+  const snapshots = await transaction.getAll(...references);
+  return snapshots.map((snapshot) => snapshot.data()) as Partial<Documents>;
 }

@@ -18,7 +18,7 @@ import {
   INITIAL_QUERY_RADIUS_M,
   type PositionedDriver,
 } from './nearbyDrivers';
-import { filterOfferableDrivers } from './offerableDrivers';
+import { filterOfferableDrivers, listDriverReferences } from './offerableDrivers';
 
 /** How many drivers are checked and routed at once. */
 const BATCH_SIZE = 2 * MAX_PENDING_OFFER_COUNT;
@@ -49,7 +49,11 @@ async function routeOfferableDrivers(
   search: CandidateSearch,
   drivers: PositionedDriver[],
 ): Promise<Candidate[]> {
-  const offerableDrivers = await filterOfferableDrivers(context, drivers, search);
+  if (drivers.length === 0) {
+    return [];
+  }
+  const snapshots = await context.firestore.getAll(...listDriverReferences(context, drivers));
+  const offerableDrivers = filterOfferableDrivers(drivers, snapshots, search);
   const dataset = context.marketDatasets.getDataset(search.order.marketId);
   const approaches = dataset.planApproaches(offerableDrivers, search.pickup);
   return offerableDrivers.flatMap((driver, driverIndex) => {
@@ -67,7 +71,7 @@ function hasEnoughCandidates(candidates: Candidate[], state: MatchingState, near
 
 /**
  * Returns the drivers who should get an offer, best first. The query radius doubles until it holds enough of them,
- * so the number of documents read does not grow with the fleet.
+ * so a search reads many documents only when it widens from an empty district into a dense one.
  * It takes no locks: the transaction that sends the offers checks each driver again.
  */
 export async function findCandidates(context: ServerContext, search: CandidateSearch): Promise<Candidate[]> {

@@ -10,8 +10,8 @@ import {
 } from '@oriole/domain';
 import { runInTransaction, type ServerContext } from '../core';
 import { findCandidates } from './findCandidates';
-import { readMatchingState, saveMatchingState } from './matchingStore';
-import { filterOfferableDrivers } from './offerableDrivers';
+import { getMatchingStates, saveMatchingState } from './matchingStore';
+import { filterOfferableDrivers, listDriverReferences } from './offerableDrivers';
 import { sendOffers } from './sendOffers';
 
 export interface MatchingRound extends Job {
@@ -35,15 +35,17 @@ export async function runMatchingRound(
   const candidates = slotCount > 0 ? (await findCandidates(context, search)).slice(0, slotCount) : [];
 
   return runInTransaction(context, async (context) => {
-    const [storedState, offerableCandidates] = await Promise.all([
-      readMatchingState(context, order.id),
-      filterOfferableDrivers(context, candidates, round, context.transaction),
-    ]);
+    const [stateSnapshot, ...driverSnapshots] = await context.transaction.getAll(
+      getMatchingStates(context).doc(order.id),
+      ...listDriverReferences(context, candidates),
+    );
+    const storedState = (stateSnapshot?.data() as MatchingState | undefined) ?? null;
     // Every accept, decline, cancellation and other round writes the state, and makes this search obsolete.
     if (!isDeepStrictEqual(storedState, state)) {
       return storedState;
     }
     const now = Math.max(startedAt, context.clock.now());
+    const offerableCandidates = filterOfferableDrivers(candidates, driverSnapshots, round);
     // When another order took a candidate during the search, the round stays due and searches again.
     const isComplete = offerableCandidates.length === candidates.length;
     const nextRoundAt = isComplete ? getNextRoundAt(matchingStartedAt, now) : state.nextRoundAt;

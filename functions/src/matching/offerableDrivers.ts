@@ -1,26 +1,25 @@
 import { findAssignmentRefusal, type Driver, type Market, type NearbyDriver, type Order } from '@oriole/domain';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core';
 import { getOfferLocks } from './matchingStore';
 
-/** Keeps the drivers who have no pending offer and may take the order. */
-export async function filterOfferableDrivers<Item extends NearbyDriver>(
-  context: ServerContext,
+/** The documents that `filterOfferableDrivers` needs: each driver's document, followed by that driver's offer lock. */
+export function listDriverReferences(context: ServerContext, drivers: readonly NearbyDriver[]): DocumentReference[] {
+  return drivers.flatMap(({ driverId }) => [
+    context.collections.drivers.doc(driverId),
+    getOfferLocks(context).doc(driverId),
+  ]);
+}
+
+/** Keeps the drivers who have no pending offer and may take the order. `snapshots` follow `listDriverReferences`. */
+export function filterOfferableDrivers<Item extends NearbyDriver>(
   drivers: readonly Item[],
+  snapshots: readonly DocumentSnapshot[],
   { order, market }: { order: Order; market: Market },
-  transaction?: Transaction,
-): Promise<Item[]> {
-  if (drivers.length === 0) {
-    return [];
-  }
-  const references: DocumentReference[] = [
-    ...drivers.map(({ driverId }) => context.collections.drivers.doc(driverId)),
-    ...drivers.map(({ driverId }) => getOfferLocks(context).doc(driverId)),
-  ];
-  const snapshots = await (transaction?.getAll(...references) ?? context.firestore.getAll(...references));
-  const lockSnapshots = snapshots.slice(drivers.length);
+): Item[] {
   return drivers.filter((_, driverIndex) => {
-    const driver = snapshots[driverIndex]?.data() as Driver | undefined;
-    return driver && !lockSnapshots[driverIndex]?.exists && findAssignmentRefusal(driver, order, market) === null;
+    const [driverSnapshot, lockSnapshot] = snapshots.slice(2 * driverIndex);
+    const driver = driverSnapshot?.data() as Driver | undefined;
+    return driver && !lockSnapshot?.exists && findAssignmentRefusal(driver, order, market) === null;
   });
 }

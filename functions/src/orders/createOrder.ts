@@ -3,11 +3,13 @@ import {
   DomainError,
   findBookingRefusal,
   getPlacementMovements,
+  getWalletId,
   throwIfRefused,
   type CallableOutput,
   type Order,
 } from '@oriole/domain';
 import {
+  readDocuments,
   readMarketCatalog,
   runInTransaction,
   type CallableRequest,
@@ -17,7 +19,7 @@ import {
 import { resumeMatching } from '../matching/advanceMatching';
 import type { MatchingRound } from '../matching/matchingRound';
 import { saveMatchingState } from '../matching/matchingStore';
-import { debitWallet, readWallet } from '../wallet/walletLedger';
+import { debitWallet } from '../wallet/walletLedger';
 import { buildOrder, getFirstRoundAt, type Placement } from './buildOrder';
 import { recordEvent, requireCustomer, saveStop } from './orderStore';
 import { readUsablePromo, reservePromoUse } from './promoUses';
@@ -36,17 +38,18 @@ async function placeOrder(
 ): Promise<PlacedOrder> {
   const { transaction, collections } = context;
   const { orderId, booking, customer, catalog, now } = placement;
-  const [orderSnapshot, customerSnapshot, wallet] = await Promise.all([
-    transaction.get(collections.orders.doc(orderId)),
+  const { currency } = catalog.market;
+  const [storedOrder, storedCustomer, storedWallet] = await readDocuments(
+    context,
+    collections.orders.doc(orderId),
     // Account deletion requires that no order is active, so the two transactions must conflict.
-    transaction.get(collections.users.doc(customer.id)),
-    readWallet(transaction, customer.id, catalog.market.currency),
-  ]);
-  const storedOrder = orderSnapshot.data();
+    collections.users.doc(customer.id),
+    collections.wallets.doc(getWalletId(customer.id, currency)),
+  );
   if (storedOrder) {
     return { order: storedOrder };
   }
-  if (customerSnapshot.data()?.status !== 'active') {
+  if (storedCustomer?.status !== 'active') {
     throw new DomainError('account_deleted', `user ${customer.id} is deleted`);
   }
   const promoUser = booking.promoCode
@@ -59,6 +62,7 @@ async function placeOrder(
     });
   }
 
+  const wallet = storedWallet ?? { userId: customer.id, currency, balance: 0 };
   for (const { type, amount } of getPlacementMovements(order).wallet) {
     debitWallet(transaction, wallet, { id: `${orderId}-${type}`, type, amount: -amount, order, createdAt: now });
   }

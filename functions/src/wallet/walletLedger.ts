@@ -27,7 +27,7 @@ function getWalletReference({ userId, currency }: WalletKey): DocumentReference 
   return getFirestore().collection(collectionPaths.wallets).doc(getWalletId(userId, currency));
 }
 
-export function getWalletTransactionReference(transactionId: string): DocumentReference<WalletTransaction> {
+function getWalletTransactionReference(transactionId: string): DocumentReference<WalletTransaction> {
   const reference = getFirestore().collection(collectionPaths.walletTransactions).doc(transactionId);
   return reference as DocumentReference<WalletTransaction>;
 }
@@ -76,7 +76,7 @@ export function creditWallet(transaction: Transaction, wallet: WalletKey, postin
   postWalletTransaction(transaction, buildWalletTransaction(wallet, posting));
 }
 
-/** `wallet` comes from `readWallet` in the same transaction, and serves one debit. */
+/** `wallet` was read in the same transaction, and serves one debit. */
 export function debitWallet(transaction: Transaction, wallet: Wallet, posting: WalletPosting): WalletTransaction {
   if (posting.amount > wallet.balance) {
     throw new DomainError('insufficient_balance', `amount ${posting.amount} exceeds balance ${wallet.balance}`, {
