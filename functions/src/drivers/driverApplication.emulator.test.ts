@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { CallableInput, TrainingAnswers } from '@oriole/domain';
+import { createMarketCatalog, type CallableInput, type TrainingAnswers } from '@oriole/domain';
 import {
   createStaff,
   createUser,
@@ -10,6 +10,7 @@ import {
   type SignedInUser,
 } from '../../../test/harness';
 import { getDriver } from '../../../test/server/storedData';
+import { publishMarket } from '../core/publishMarket';
 
 const ANSWERS: TrainingAnswers = { loading: 'b', proof: 'a', cash: 'c', failed_delivery: 'b', road_safety: 'c' };
 const FAILING_ANSWERS: TrainingAnswers = { ...ANSWERS, loading: 'a', cash: 'a' };
@@ -125,6 +126,20 @@ describe('submitDriverApplication', () => {
         status: 'pending',
         applicationState: 'submitted',
       });
+    });
+
+    test("sends the driver's support requests to the market of the application", async () => {
+      await publishMarket(getAdminContext(), createMarketCatalog({ ...SAMPLE_MARKET, id: 'other' }, [0, 0, 1, 1]));
+      await submitApplication({ marketId: 'other' });
+
+      await driver.api.sendSupportMessage({
+        requestId: 'request',
+        messageId: randomUUID(),
+        orderId: null,
+        text: 'Help',
+      });
+
+      expect((await getAdminContext().collections.supportRequests.doc('request').get()).get('marketId')).toBe('other');
     });
 
     test('refuses an unknown vehicle type', async () => {

@@ -102,6 +102,8 @@ export async function submitDriverApplication(
       reviewReason: null,
       submittedAt: context.clock.now(),
     });
+    // The user's market decides whose queue gets a support request without an order.
+    context.transaction.update(context.collections.users.doc(user.id), { marketId: input.marketId });
   });
   return null;
 }
