@@ -9,6 +9,10 @@ interface PostingCause {
   createdAt: EpochMs;
 }
 
+export function getPostingId(orderId: string, eventId: string, type: string): string {
+  return `${orderId}-${eventId}-${type}`;
+}
+
 /** Posts the movements of any event after placement, and returns the order's new `refundedAmount`. */
 export function postMovements(
   context: TransactionContext,
@@ -16,16 +20,15 @@ export function postMovements(
   { wallet, ledger }: MoneyMovements,
   { eventId, createdAt }: PostingCause,
 ): Pick<Order, 'refundedAmount'> {
-  const getPostingId = (type: string): string => `${order.id}-${eventId}-${type}`;
   for (const movement of wallet) {
-    const posting = { ...movement, id: getPostingId(movement.type), order, createdAt };
+    const posting = { ...movement, id: getPostingId(order.id, eventId, movement.type), order, createdAt };
     creditWallet(context.transaction, { userId: order.customerId, currency: order.currency }, posting);
   }
   for (const movement of ledger) {
     if (order.driverId === null) {
       throw new Error(`order ${order.id} has no driverId for a ledger entry of type ${movement.type}`);
     }
-    const posting = { ...movement, id: getPostingId(movement.type), order, createdAt };
+    const posting = { ...movement, id: getPostingId(order.id, eventId, movement.type), order, createdAt };
     addDriverLedgerEntry(context, order.driverId, posting);
   }
   const refunds = wallet.filter(({ type }) => type === 'refund').map(({ amount }) => amount);

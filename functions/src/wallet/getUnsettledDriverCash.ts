@@ -1,5 +1,6 @@
 import { sumAmounts, type CallableOutput, type WalletTransaction } from '@oriole/domain';
 import { listData, requireData, type CallableRequest, type ServerContext } from '../core';
+import { getPostingId } from '../orders/orderMoney';
 
 const RECENT_PAYOUT_LIMIT = 200;
 
@@ -8,11 +9,27 @@ interface DriverPayout {
   amount: number;
 }
 
-async function listRecentDriverPayouts(
+/** `payouts` belong to the order `orderId`. */
+async function findPayoutDrivers(
   { collections }: ServerContext,
+  orderId: string,
+  payouts: WalletTransaction[],
+): Promise<DriverPayout[]> {
+  const order = requireData(await collections.orders.doc(orderId).get());
+  // After a rematch, the cash of a refused action is with an earlier driver than the order's.
+  const refusedActions =
+    order.matchingAttempt > 1 ? listData(await collections.refusedActions.where('orderId', '==', orderId).get()) : [];
+  return payouts.flatMap(({ id, type, amount }) => {
+    const { driverId } = refusedActions.find((action) => getPostingId(orderId, action.id, type) === id) ?? order;
+    return driverId === null ? [] : { driverId, amount };
+  });
+}
+
+async function listRecentDriverPayouts(
+  context: ServerContext,
   { userId, currency }: WalletTransaction,
 ): Promise<DriverPayout[]> {
-  const payouts = await collections.walletTransactions
+  const payouts = await context.collections.walletTransactions
     .where('userId', '==', userId)
     .where('currency', '==', currency)
     .where('type', '==', 'cod_payout')
@@ -21,11 +38,13 @@ async function listRecentDriverPayouts(
     .get()
     .then(listData);
   const orderIds = [...new Set(payouts.flatMap(({ orderId }) => orderId ?? []))];
-  const orders = await Promise.all(orderIds.map((orderId) => collections.orders.doc(orderId).get().then(requireData)));
-  return payouts.flatMap(({ orderId, amount }) => {
-    const driverId = orders.find(({ id }) => id === orderId)?.driverId;
-    return driverId ? { driverId, amount } : [];
-  });
+  const driverPayouts = await Promise.all(
+    orderIds.map((orderId) => {
+      const orderPayouts = payouts.filter((payout) => payout.orderId === orderId);
+      return findPayoutDrivers(context, orderId, orderPayouts);
+    }),
+  );
+  return driverPayouts.flat();
 }
 
 /**

@@ -10,6 +10,7 @@ import {
 } from '../../../test/harness';
 import { createInProcessClient } from '../../../test/harness/inProcess';
 import { completeOrder, NEAR_PICKUP, requestWithdrawal } from '../../../test/server/accountScenarios';
+import { createActionInput, createCompleteStop, createStops, startJob } from '../../../test/server/orderScenarios';
 import { getBalance, getDriver, listNotificationTypes } from '../../../test/server/storedData';
 
 setUpEmulatorTests();
@@ -103,4 +104,18 @@ describe('getUnsettledDriverCash', () => {
 
     expect(await staff.api.getUnsettledDriverCash({ transactionId })).toEqual({ drivers: [] });
   });
+});
+
+test('getUnsettledDriverCash lists a driver who collected the cash after staff had rematched the order', async () => {
+  const job = await startJob({ stops: createStops({ codAmount: 2500 }) });
+  const completion = createActionInput(job, createCompleteStop(1, { isCashCollected: true }));
+  await staff.api.rematchOrder({ actionId: randomUUID(), orderId: job.orderId });
+  await expect(job.driver.api.submitJobAction(completion)).rejects.toMatchObject({ code: 'job_not_assigned' });
+  await job.customer.api.cancelOrder({ orderId: job.orderId, reason: 'other' });
+  await staff.api.postRefusedCash({ actionId: randomUUID(), refusedActionId: completion.actionId });
+  const { id: transactionId } = await requestWithdrawal(job.customer, 2500);
+
+  const { drivers } = await staff.api.getUnsettledDriverCash({ transactionId });
+
+  expect(drivers).toMatchObject([{ driverId: job.driver.id, amount: 2500 }]);
 });
