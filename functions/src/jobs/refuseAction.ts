@@ -9,7 +9,7 @@ import {
 } from '@oriole/domain';
 import { anonymiseAction } from '../account/eraseOrderData';
 import type { TransactionContext } from '../core';
-import { updateOrder } from '../orders/orderStore';
+import { isCustomerErased, updateOrder } from '../orders/orderStore';
 import { openRefusedActionRequest, readRefusedActionRequest } from '../support/refusedActionRequest';
 import { storeActionImage, type JobSubmission } from './jobSubmission';
 
@@ -45,7 +45,7 @@ export async function storeRefusedAction(
   const supportRequest = await readRefusedActionRequest(context, orderId, driverId);
 
   // A late queue must not bring back the recipient's name and signature after the customer's account was erased.
-  const isErased = order.pickupPosition === null;
+  const isErased = isCustomerErased(order);
   const action = await convertActionImages(submission.action, ({ image }) =>
     image && !isErased ? storeActionImage(context, submission, order, image) : null,
   );

@@ -33,6 +33,11 @@ export async function readJob(context: TransactionContext, orderId: string): Pro
   return { order, stops: (await context.transaction.getAll(...listStopReferences(context, order))).map(requireData) };
 }
 
+/** True once the customer's account deletion has erased the order's personal data. */
+export function isCustomerErased({ pickupPosition }: Order): boolean {
+  return pickupPosition === null;
+}
+
 export function requireCustomer(order: Order, user: User): void {
   if (order.customerId !== user.id) {
     throw new DomainError('permission_denied', `order ${order.id} does not belong to user ${user.id}`);

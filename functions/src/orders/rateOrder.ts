@@ -1,5 +1,6 @@
 import { DomainError, type CallableOutput } from '@oriole/domain';
 import { runInTransaction, type CallableRequest, type ServerContext } from '../core';
+import { readDriver } from '../jobs/driverAssignment';
 import { readOrder, requireCustomer, updateOrder } from './orderStore';
 
 export async function rateOrder(
@@ -20,17 +21,14 @@ export async function rateOrder(
     if (order.ratingStars !== null) {
       throw new DomainError('order_already_rated', `order ${orderId} has ratingStars ${order.ratingStars}`);
     }
-    const driver = (await transaction.get(collections.drivers.doc(driverId))).data();
+    const driver = await readDriver(context, driverId);
 
     const rating = { orderId, customerId: user.id, driverId, stars, comment: comment || null, createdAt: clock.now() };
     transaction.create(collections.ratings.doc(orderId), rating);
     updateOrder(context, order, { ratingStars: stars });
-    // The driver may have deleted the account since the delivery.
-    if (driver) {
-      const starSum = Math.round((driver.rating ?? 0) * driver.ratingCount) + stars;
-      const ratingCount = driver.ratingCount + 1;
-      transaction.update(collections.drivers.doc(driverId), { rating: starSum / ratingCount, ratingCount });
-    }
+    const starSum = Math.round((driver.rating ?? 0) * driver.ratingCount) + stars;
+    const ratingCount = driver.ratingCount + 1;
+    transaction.update(collections.drivers.doc(driverId), { rating: starSum / ratingCount, ratingCount });
   });
   return null;
 }

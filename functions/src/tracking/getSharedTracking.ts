@@ -14,7 +14,7 @@ import {
   type Stop,
 } from '@oriole/domain';
 import { readMarket, requireData, type CallableRequest, type ServerContext } from '../core';
-import { ENDED_EVENT_ID, fetchStops } from '../orders/orderStore';
+import { ENDED_EVENT_ID, fetchStops, isCustomerErased } from '../orders/orderStore';
 import { getTrackingLinks } from './trackingLinks';
 
 /** Long enough for the recipient to see how the order ended. */
@@ -64,10 +64,9 @@ async function hasLinkExpired({ collections, clock }: ServerContext, order: Orde
   if (isActiveState(order.state)) {
     return false;
   }
-  const isCustomerDeleted = order.pickupPosition === null;
   // `endedAt` can be a phone's timestamp, so the lifetime counts from when the server learned of the end.
   const endedEvent = (await collections.orderEvents(order.id).doc(ENDED_EVENT_ID).get()).data();
-  return isCustomerDeleted || clock.now() - (endedEvent?.receivedAt ?? 0) >= LINK_LIFETIME_AFTER_END_MS;
+  return isCustomerErased(order) || clock.now() - (endedEvent?.receivedAt ?? 0) >= LINK_LIFETIME_AFTER_END_MS;
 }
 
 export async function getSharedTracking(

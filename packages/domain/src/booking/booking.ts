@@ -53,7 +53,6 @@ export const petDetailsSchema = z.object({ animal: z.enum(PET_ANIMALS), carrier:
 export const purchaseRequestSchema = z.object({ items: requiredNoteSchema, budget: positiveAmountSchema });
 export const movingDetailsSchema = z.object({ pickup: floorAccessSchema, dropoff: floorAccessSchema });
 export type PetDetails = z.infer<typeof petDetailsSchema>;
-export type PurchaseRequest = z.infer<typeof purchaseRequestSchema>;
 export type MovingDetails = z.infer<typeof movingDetailsSchema>;
 
 /** An add-on is selected exactly when its input is present, so the two cannot disagree. */

@@ -78,3 +78,19 @@ test('rejects a tenth drop-off', () => {
 
   expect(bookingSchema.safeParse(booking).success).toBe(false);
 });
+
+test.each([
+  [0, false],
+  [1, true],
+  [12, true],
+  [13, false],
+])('a rental of %i hours is valid: %s', (hours, expected) => {
+  expect(bookingSchema.safeParse(createBookingFixture({ hours })).success).toBe(expected);
+});
+
+test.each([
+  [0, false],
+  [1, true],
+])('a cash-on-delivery amount of %i is valid: %s', (codAmount, expected) => {
+  expect(bookingSchema.safeParse(createBookingFixture({ stops: createStops({ codAmount }) })).success).toBe(expected);
+});

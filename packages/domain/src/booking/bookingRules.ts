@@ -2,7 +2,7 @@ import type { Refusal } from '../common/errors';
 import type { Route } from '../common/geometry';
 import type { EpochMs } from '../common/time';
 import type { Market, MarketCatalog } from '../market/market';
-import { isRoundedAmount } from '../market/money';
+import { findRoundingRefusal } from '../market/money';
 import { listSelectedAddOnIds, sumCodAmounts, type Booking, type BookingStop } from './booking';
 import { findDeliveryTimeRefusal, findPickupTimeRefusal } from './schedule';
 
@@ -18,17 +18,6 @@ function findVehicleRefusal(booking: Booking, { vehicleTypes, addOns }: MarketCa
     return { code: 'add_on_unavailable', message: `add-on ${unavailableId} is not offered with ${vehicleType.id}` };
   }
   return null;
-}
-
-export function findRoundingRefusal(amount: number, { roundingUnit }: Pick<Market, 'roundingUnit'>): Refusal | null {
-  if (isRoundedAmount(amount, roundingUnit)) {
-    return null;
-  }
-  return {
-    code: 'amount_not_rounded',
-    message: `amount must be a multiple of ${roundingUnit}, received ${amount}`,
-    details: { limit: roundingUnit },
-  };
 }
 
 export function findCodRefusal(stops: readonly Pick<BookingStop, 'codAmount'>[], market: Market): Refusal | null {
@@ -60,7 +49,7 @@ export function findPurchaseBudgetRefusal(budget: number, market: Market): Refus
   return findRoundingRefusal(budget, market);
 }
 
-function findPurchaseRefusal({ purchaseRequest, paymentMethod }: Booking, market: Market): Refusal | null {
+function findPurchaseRequestRefusal({ purchaseRequest, paymentMethod }: Booking, market: Market): Refusal | null {
   if (purchaseRequest === null) {
     return null;
   }
@@ -80,7 +69,7 @@ export function findBookingRefusal(
   return (
     findVehicleRefusal(booking, catalog) ??
     findCodRefusal(booking.stops, catalog.market) ??
-    findPurchaseRefusal(booking, catalog.market) ??
+    findPurchaseRequestRefusal(booking, catalog.market) ??
     findPickupTimeRefusal(booking.scheduledAt, now) ??
     findDeliveryTimeRefusal(booking, route, now)
   );

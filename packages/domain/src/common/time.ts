@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays, format } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 
 /** Milliseconds since the Unix epoch. Unlike a Timestamp, it survives JSON in callables and caches. */
 export type EpochMs = number;

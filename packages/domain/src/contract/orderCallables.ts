@@ -53,32 +53,4 @@ export const orderCallables = {
     input: z.object({ actionId: uuidSchema, orderId: uuidSchema, occurredAt: epochMsSchema, action: jobActionSchema }),
     output: emptyOutput,
   },
-  /** `refundAmount` and `driverPay` apply after pickup. Before it, the refund is always complete. */
-  cancelOrderAsStaff: {
-    access: ['staff'],
-    input: z.object({
-      actionId: uuidSchema,
-      orderId: uuidSchema,
-      reason: optionalNoteSchema.min(1),
-      refundAmount: amountSchema,
-      driverPay: amountSchema,
-    }),
-    output: emptyOutput,
-  },
-  rematchOrder: {
-    access: ['staff'],
-    input: z.object({ actionId: uuidSchema, orderId: uuidSchema }),
-    output: emptyOutput,
-  },
-  /** Posts the cash on delivery of a refused action to the customer's wallet and the driver's ledger. */
-  postRefusedCash: {
-    access: ['staff'],
-    input: z.object({ actionId: uuidSchema, refusedActionId: uuidSchema }),
-    output: emptyOutput,
-  },
-  dismissOrderAlerts: {
-    access: ['staff'],
-    input: z.object({ actionId: uuidSchema, orderId: uuidSchema }),
-    output: emptyOutput,
-  },
 } as const satisfies Record<string, CallableDefinition>;

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import type { Coordinate } from '../common/geometry';
 import {
+  amountSchema,
   dayKeySchema,
   documentIdSchema,
   messageTextSchema,
   optionalNoteSchema,
+  requiredNoteSchema,
   signedAmountSchema,
   uuidSchema,
 } from '../common/schemas';
@@ -27,6 +29,7 @@ export interface OnlineDriver {
 }
 
 const staffActionSchema = z.object({ actionId: uuidSchema });
+const staffOrderActionSchema = staffActionSchema.extend({ orderId: uuidSchema });
 
 export const staffCallables = {
   reviewDriver: {
@@ -71,6 +74,24 @@ export const staffCallables = {
     input: staffActionSchema.extend({ promo: promoSettingsSchema, expectedUseCount: z.int().min(0).nullable() }),
     output: emptyOutput,
   },
+  /** `refundAmount` and `driverPay` apply after pickup. Before it, the refund is always complete. */
+  cancelOrderAsStaff: {
+    access: ['staff'],
+    input: staffOrderActionSchema.extend({
+      reason: requiredNoteSchema,
+      refundAmount: amountSchema,
+      driverPay: amountSchema,
+    }),
+    output: emptyOutput,
+  },
+  rematchOrder: { access: ['staff'], input: staffOrderActionSchema, output: emptyOutput },
+  /** Posts the cash on delivery of a refused action to the customer's wallet and the driver's ledger. */
+  postRefusedCash: {
+    access: ['staff'],
+    input: staffActionSchema.extend({ refusedActionId: uuidSchema }),
+    output: emptyOutput,
+  },
+  dismissOrderAlerts: { access: ['staff'], input: staffOrderActionSchema, output: emptyOutput },
   /** An empty `text` with `shouldClose` closes the request without a reply. */
   answerSupportRequest: {
     access: ['staff'],

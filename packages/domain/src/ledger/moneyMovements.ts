@@ -1,10 +1,10 @@
 import { calculateWalletCharge } from '../booking/booking';
-import { findRoundingRefusal } from '../booking/bookingRules';
 import type { Refusal } from '../common/errors';
 import type { DriverLedgerEntryType } from '../driver/driver';
 import type { JobAction } from '../job/jobAction';
 import { getCashDue } from '../job/jobProgress';
 import type { Market } from '../market/market';
+import { findRoundingRefusal } from '../market/money';
 import type { Order, Stop } from '../order/order';
 import type { WalletTransactionType } from '../wallet/wallet';
 

@@ -1,3 +1,4 @@
+import type { Refusal } from '../common/errors';
 import type { Market } from './market';
 
 const MINOR_UNITS_PER_UNIT = 100;
@@ -8,8 +9,19 @@ export function floorToMultiple(amount: number, roundingUnit: number): number {
   return Math.floor(amount / roundingUnit) * roundingUnit;
 }
 
-export function isRoundedAmount(amount: number, roundingUnit: number): boolean {
+function isRoundedAmount(amount: number, roundingUnit: number): boolean {
   return amount % roundingUnit === 0;
+}
+
+export function findRoundingRefusal(amount: number, { roundingUnit }: Pick<Market, 'roundingUnit'>): Refusal | null {
+  if (isRoundedAmount(amount, roundingUnit)) {
+    return null;
+  }
+  return {
+    code: 'amount_not_rounded',
+    message: `amount must be a multiple of ${roundingUnit}, received ${amount}`,
+    details: { limit: roundingUnit },
+  };
 }
 
 export function sumAmounts(amounts: readonly number[]): number {

@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, type EpochMs } from '../common/time';
 import { isStopLate } from './arrivalEstimates';
 import { ORDER_ALERTS, type Order, type OrderAlert, type Stop } from './order';
+import { getRentalEndAt } from './rental';
 
 /** Staff dismiss these. The other alerts describe a current condition, and the server clears them when it ends. */
 export const DISMISSIBLE_ORDER_ALERTS: readonly OrderAlert[] = [
@@ -29,8 +30,8 @@ export function updateAlerts(
 
 /** During an hourly rental the customer sets the pace, so no stop is late until the rented time is over. */
 export function isJobLate(order: Pick<Order, 'hours' | 'pickedUpAt'>, currentStop: Stop, now: EpochMs): boolean {
-  const isWithinRental =
-    order.hours !== null && order.pickedUpAt !== null && now < order.pickedUpAt + order.hours * HOUR_MS;
+  const rentalEndAt = getRentalEndAt(order);
+  const isWithinRental = rentalEndAt !== null && now < rentalEndAt;
   return !isWithinRental && isStopLate(currentStop, now);
 }
 

@@ -1,7 +1,7 @@
-import { findRoundingRefusal } from '../booking/bookingRules';
 import type { Refusal } from '../common/errors';
 import type { EpochMs } from '../common/time';
 import type { Market } from '../market/market';
+import { findRoundingRefusal } from '../market/money';
 
 /** `wallets/{userId}_{currency}`. A missing document means a balance of 0. */
 export interface Wallet {
