@@ -114,6 +114,8 @@ test.describe('axe reports nothing serious or critical', () => {
     await checkState(page, 'Waiting for us');
     await clickButton(page, 'Profile');
     await checkState(page, 'Sign out');
+    await page.getByRole('menuitem', { name: 'Delete account' }).click();
+    await checkState(page, 'Money still open');
     await page.goto('/no-such-page');
     await checkState(page, 'Page not found');
   });

@@ -2,7 +2,7 @@ import { DAY_MS, getDayKey, getDayRange, HOUR_MS } from '@oriole/domain';
 import { acceptPendingOffer, createDriverAt, performSteps, STEP_COUNTS } from '../../../test/server/orderScenarios';
 import { getOrder, listStops } from '../../../test/server/storedData';
 import { getServerTime, SAMPLE_MARKET, SAMPLE_PLACES, seedPromo } from '../../../test/harness';
-import { expect, test } from '../support';
+import { blockMapLibrary, expect, test } from '../support';
 import {
   addStop,
   EXTRA_NAMES,
@@ -138,4 +138,25 @@ test('closing an edited stop asks before it discards the text', async ({ page })
   await page.getByRole('button', { name: 'Keep editing' }).click();
 
   await expect(page.getByLabel('Note for the driver')).toHaveValue('Loading bay B');
+});
+
+test("My location starts the pickup at the browser's position", async ({ page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: pickup.lat, longitude: pickup.lng });
+  await blockMapLibrary(page);
+  await openBooking(page);
+
+  await page.getByRole('button', { name: 'My location' }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Pickup' })).toContainText(pickup.title);
+});
+
+test('without the location permission, My location asks for a typed address', async ({ page, context }) => {
+  await context.grantPermissions([]);
+  await blockMapLibrary(page);
+  await openBooking(page);
+
+  await page.getByRole('button', { name: 'My location' }).click();
+
+  await expect(page.getByText('Location is off')).toBeVisible();
 });

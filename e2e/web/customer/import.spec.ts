@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { listStops } from '../../../test/server/storedData';
 import { SAMPLE_PLACES } from '../../../test/harness';
-import { expect, test } from '../support';
+import { blockMapLibrary, expect, test } from '../support';
 import { addStop, getStopRows, openBooking, pasteDropoffs, placeReviewedOrder } from '../support/bookingPage';
 
 const { pickup, firstDropoff, secondDropoff } = SAMPLE_PLACES;
@@ -12,6 +12,7 @@ function uploadFile(page: Page, buffer: Buffer) {
 }
 
 test.beforeEach(async ({ page }) => {
+  await blockMapLibrary(page);
   await openBooking(page);
 });
 

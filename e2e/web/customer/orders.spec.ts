@@ -1,5 +1,11 @@
 import { MATCHING_TIMEOUT_MS } from '@oriole/domain';
-import { createFundedCustomer, startJob, STEP_COUNTS } from '../../../test/server/orderScenarios';
+import {
+  acceptPendingOffer,
+  createFundedCustomer,
+  createOfferedOrder,
+  startJob,
+  STEP_COUNTS,
+} from '../../../test/server/orderScenarios';
 import { getOrder, listOrders } from '../../../test/server/storedData';
 import { advanceClock, createCustomer, getAdminContext, listData, placeOrder } from '../../../test/harness';
 import { expect, openWebApp, test } from '../support';
@@ -63,6 +69,16 @@ test('leaving an unsent support message asks first', async ({ page }) => {
   await expect(page.getByLabel('Message support')).toHaveValue('Where is my refund?');
 });
 
+test('closing the tab with an unsent support message asks first', async ({ page }) => {
+  await openWebApp(page, await createCustomer(), '/help');
+  await page.getByLabel('Message support').pressSequentially('Hi');
+
+  const [dialog] = await Promise.all([page.waitForEvent('dialog'), page.close({ runBeforeUnload: true })]);
+
+  expect(dialog.type()).toBe('beforeunload');
+  await dialog.accept();
+});
+
 test('the receipt takes a rating', async ({ page }) => {
   const { customer, orderId } = await startJob({}, STEP_COUNTS.completed);
   await openWebApp(page, customer, `/orders/${orderId}/receipt`);
@@ -83,10 +99,31 @@ test('the printed receipt has the total and no controls', async ({ page }) => {
   await expect(page.getByRole('button').or(page.getByRole('link'))).toHaveCount(0);
 });
 
-test("another customer's order is refused", async ({ page }) => {
+test("another customer's order is not found", async ({ page }) => {
   const orderId = await placeOrder(await createFundedCustomer());
 
   await openWebApp(page, await createCustomer(), `/orders/${orderId}`);
 
-  await expect(page.getByRole('alert')).toContainText('This account can’t open that');
+  await expect(page.getByRole('heading', { name: 'Order not found' })).toBeVisible();
+});
+
+test('a customer on another page is told that a driver accepted', async ({ page }) => {
+  const { customer, driver, orderId } = await createOfferedOrder();
+  await openWebApp(page, customer, '/help');
+  await expect(page.getByText('How can we help?')).toBeVisible();
+
+  await acceptPendingOffer(driver);
+  await page.getByRole('listitem').filter({ hasText: 'Driver found' }).getByRole('button', { name: 'View' }).click();
+
+  await expect(page).toHaveURL(`/orders/${orderId}`);
+});
+
+test('an illustration that cannot be downloaded is replaced, not shown as a broken image', async ({ page }) => {
+  await page.route('**/state-*.svg', (route) => route.abort());
+
+  await openWebApp(page, await createCustomer(), '/orders');
+
+  const illustration = page.getByRole('tabpanel').locator('img');
+  await expect(illustration).toBeVisible();
+  await expect(illustration).not.toHaveJSProperty('naturalWidth', 0);
 });

@@ -1,8 +1,9 @@
 import { HOUR_MS } from '@oriole/domain';
 import { createStops, performSteps, startJob, STEP_COUNTS } from '../../../test/server/orderScenarios';
 import { advanceClock, SAMPLE_PLACES } from '../../../test/harness';
-import { expect, openWebApp, test } from '../support';
+import { blockBasemap, expect, openWebApp, test } from '../support';
 
+const POLL_INTERVAL_MS = 5000;
 const { pickup, firstDropoff, secondDropoff } = SAMPLE_PLACES;
 
 async function startSharedJob() {
@@ -22,6 +23,7 @@ test('a link from the tracking page opens without an account', async ({ page, br
   await expect(linkField).toHaveValue(/\/track\//);
 
   const recipientPage = await browser.newPage();
+  await blockBasemap(recipientPage);
   await recipientPage.goto(await linkField.inputValue());
 
   await expect(recipientPage.getByText(secondDropoff.title)).toBeVisible();
@@ -46,10 +48,12 @@ test('a tracking link reveals no other stop', async ({ page }) => {
 
 test('an open tracking page follows the delivery to its end', async ({ page }) => {
   const job = await startSharedJob();
+  await page.clock.install();
   await page.goto(job.linkPath);
   await expect(page.getByRole('heading', { name: /^Arriving in/ })).toBeVisible();
 
   await performSteps(job, STEP_COUNTS.completed);
+  await page.clock.fastForward(POLL_INTERVAL_MS);
 
   await expect(page.getByRole('heading', { name: 'Delivered' })).toBeVisible();
 });

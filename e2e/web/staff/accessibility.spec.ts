@@ -100,6 +100,16 @@ const VIEWS: Record<string, (page: Page) => Promise<string>> = {
   },
 };
 
+test('Skip to content moves the keyboard past the sidebar', async ({ page }) => {
+  await openConsole(page, '/audit');
+  await expect(page.getByText('No changes recorded')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Skip to content' }).press('Enter');
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByRole('combobox', { name: 'Search' })).toBeFocused();
+});
+
 for (const [name, openView] of Object.entries(VIEWS)) {
   test(`axe finds nothing serious or critical in ${name}`, async ({ page }) => {
     await expect(page.getByText(await openView(page)).first()).toBeVisible();

@@ -12,7 +12,7 @@ import {
 } from '../../../test/server/orderScenarios';
 import { getBalance, getOrder, listLedgerPostings } from '../../../test/server/storedData';
 import { advanceClock, createStaff, placeOrder, runScheduledFunctions, SAMPLE_IMAGES } from '../../../test/harness';
-import { expect, test } from '../support';
+import { blockMapLibrary, expect, test } from '../support';
 import {
   clickButton,
   clickDialogButton,
@@ -160,15 +160,17 @@ test('Escape closes the panel and returns the focus to the row', async ({ page }
   await expect(row).toBeFocused();
 });
 
-for (const searchKind of ['reference', 'phone', 'plate'] as const) {
+for (const searchKind of ['reference', 'phone', 'contact phone', 'plate'] as const) {
   test(`a search by ${searchKind}, as a person types it, opens the order`, async ({ page }) => {
-    const { customer, orderId } = await startJob();
+    const { customer, orderId } = await startJob({ stops: createStops({ contactPhone: '+6581112222' }) });
     const { reference } = await getOrder(orderId);
     const texts = {
       reference: ` ${reference.toLowerCase().replace('-', ' ')}`,
       phone: `+65 ${formatNationalPhone(customer.phone)}`,
+      'contact phone': '8111 2222',
       plate: 'gbk-4821t',
     };
+    await blockMapLibrary(page);
     await openConsole(page);
 
     await page.getByRole('combobox', { name: 'Search' }).fill(texts[searchKind]);

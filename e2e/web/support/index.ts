@@ -1,4 +1,4 @@
 export { expect } from '@playwright/test';
 export { listSeriousViolations } from './accessibility';
-export { test } from './fixtures';
+export { blockBasemap, blockMapLibrary, test } from './fixtures';
 export { openWebApp } from './openWebApp';

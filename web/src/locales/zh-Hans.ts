@@ -105,7 +105,7 @@ export const zhHans: typeof en = {
     linkLabel: '送达点 {{number}} 的链接',
   },
   receipt: {
-    customer: '客户',
+    customer: '顾客',
     placedAt: '下单时间',
     datePattern: 'yyyy年M月d日',
     driver: '司机',
@@ -144,7 +144,7 @@ export const zhHans: typeof en = {
       },
       arrived: {
         title: '司机已到达',
-        subtitle: '请与司机会合以收取件物。',
+        subtitle: '请与司机会合以收取货物。',
       },
       delivered: {
         title: '已送达',

@@ -105,7 +105,7 @@ export const zhHant: typeof en = {
     linkLabel: '送達點 {{number}} 的連結',
   },
   receipt: {
-    customer: '客戶',
+    customer: '顧客',
     placedAt: '下單時間',
     datePattern: 'yyyy年M月d日',
     driver: '司機',
@@ -144,7 +144,7 @@ export const zhHant: typeof en = {
       },
       arrived: {
         title: '司機已到達',
-        subtitle: '請與司機會合以收取件物。',
+        subtitle: '請與司機會合以收取貨物。',
       },
       delivered: {
         title: '已送達',
@@ -162,7 +162,7 @@ export const zhHant: typeof en = {
     cashDue: '請準備 {{amount}} 現金交給司機。',
     origin: '寄件人 {{sender}} · {{reference}}',
     outdated: '正在重新連線。最後更新於{{time}}。',
-    loadFailedMessage: '請檢查網絡連線，我們會繼續嘗試。',
+    loadFailedMessage: '請檢查網路連線，我們會繼續嘗試。',
     expiredTitle: '連結已失效',
     expiredMessage: '追蹤連結會在送貨結束後失效。如需最新情況，請聯絡寄件人。',
   },

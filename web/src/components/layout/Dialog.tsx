@@ -35,11 +35,16 @@ function DialogContent({ title, description, onClose, onSubmit, footer, children
       <div className="flex items-start gap-4 px-6 pt-5">
         <div className="min-w-0 flex-1 pt-1.5">
           <DialogTitle className="break-words text-title-small">{title}</DialogTitle>
-          {description && <p className="mt-1 text-secondary">{description}</p>}
+          {description && <p className="mt-1 text-pretty text-secondary">{description}</p>}
         </div>
         <IconButton icon={close} label={t('common.close')} onClick={onClose} />
       </div>
-      <div className={clsx('relative min-h-0 flex-1 overflow-y-auto px-6', children ? 'pb-6 pt-4' : 'pb-5')}>
+      <div
+        className={clsx(
+          'relative min-h-0 flex-1 overflow-y-auto px-6',
+          children ? 'pb-6 pt-4 has-[>div:empty:only-child]:pt-0' : 'pb-5',
+        )}
+      >
         {children}
       </div>
       {footer && <div className="flex flex-wrap items-center justify-end gap-2 border-t px-6 py-4">{footer}</div>}

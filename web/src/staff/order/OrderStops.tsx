@@ -37,6 +37,8 @@ function JobStops({ job }: { job: Job }): ReactElement {
           <p>{joinDetails(stop.unit, stop.address)}</p>
           <p className="italic">{joinDetails(stop.note, stop.failure?.note)}</p>
           <p className="py-1">
+            {/* Until the stop is done, the first line names the contact. */}
+            {stop.doneAt !== null && <span className="mr-2 empty:hidden">{stop.contactName}</span>}
             <PhoneLink phone={stop.contactPhone} />
           </p>
           <StopImages stop={stop} proof={proof} />

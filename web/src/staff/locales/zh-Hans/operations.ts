@@ -98,7 +98,7 @@ export const operations: typeof english = {
   },
   refused: {
     title: '未能保存的步骤',
-    cause: '原因',
+    cause: '拒绝原因',
     occurredAt: '执行时间',
     cash: '已收现金',
     signer: '签收人',

@@ -98,7 +98,7 @@ export const operations: typeof english = {
   },
   refused: {
     title: '未能儲存的步驟',
-    cause: '原因',
+    cause: '拒絕原因',
     occurredAt: '執行時間',
     cash: '已收現金',
     signer: '簽收人',

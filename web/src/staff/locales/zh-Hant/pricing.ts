@@ -11,9 +11,9 @@ export const pricing: typeof english = {
     invalidName: '請輸入不多於 80 字的名稱。',
     vehicleClass: '類別',
     classes: {
-      motorcycle: '摩托車',
+      motorcycle: '電單車',
       van: '客貨車',
-      truck: '小貨車',
+      truck: '貨車',
       lorry: '大貨車',
     },
     baseFare: '基本車資',
