@@ -11,7 +11,7 @@ import {
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { geohashForLocation } from 'geofire-common';
 import { syncDriverLocation } from '../../functions/src/drivers/driverAvailability';
-import { storeImage } from '../../functions/src/drivers/images';
+import { storeImage } from '../../functions/src/images/storeImage';
 import { getAdminContext } from '../stack/adminContext';
 import { SAMPLE_IMAGES } from './sampleImages';
 import { createUser, type SignedInUser, type UserOptions } from './users';
@@ -29,7 +29,7 @@ function storeDocuments(transaction: Transaction, { id: ownerId, createdAt }: Us
     const { contentType, base64 } = SAMPLE_IMAGES[kind];
     const image = { kind, contentType, bytes: Buffer.from(base64, 'base64') };
     const metadata = { id: `${ownerId}-${kind}`, ownerId, customerId: null, orderId: null, createdAt };
-    return storeImage(transaction, image, metadata);
+    return storeImage({ ...getAdminContext(), transaction }, image, metadata);
   });
 }
 
@@ -96,7 +96,7 @@ export async function createDriver({
     };
     transaction.create(collections.drivers.doc(userId), driver);
     if (position) {
-      syncDriverLocation(transaction, driver, null);
+      syncDriverLocation({ transaction, collections }, driver, null);
     }
   });
   if (position) {

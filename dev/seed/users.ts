@@ -53,7 +53,11 @@ export async function fundWallet({ id, marketId }: Pick<User, 'id' | 'marketId'>
   const { currency } = await readMarket(context, marketId);
   const posting = { id: randomUUID(), amount, order: null, createdAt: context.clock.now() };
   await context.firestore.runTransaction(async (transaction) =>
-    creditWallet(transaction, { userId: id, currency }, { ...posting, type: 'topup', topUpMethod: 'card' }),
+    creditWallet(
+      { ...context, transaction },
+      { userId: id, currency },
+      { ...posting, type: 'topup', topUpMethod: 'card' },
+    ),
   );
 }
 

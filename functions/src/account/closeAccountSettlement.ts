@@ -10,18 +10,15 @@ import { addDriverLedgerEntry } from '../drivers/driverLedger';
 import { debitWallet, readWallet } from '../wallet/walletLedger';
 import { getRetainedAccounts } from './retainedAccount';
 
-async function settleWallet(
-  { transaction, clock }: TransactionContext,
-  { id, userId, currency }: AccountSettlement,
-): Promise<void> {
-  const wallet = await readWallet(transaction, userId, currency);
-  debitWallet(transaction, wallet, {
+async function settleWallet(context: TransactionContext, { id, userId, currency }: AccountSettlement): Promise<void> {
+  const wallet = await readWallet(context, userId, currency);
+  debitWallet(context, wallet, {
     id: `${id}-settlement`,
     type: 'withdrawal',
     amount: wallet.balance,
     payoutStatus: 'paid',
     order: null,
-    createdAt: clock.now(),
+    createdAt: context.clock.now(),
   });
 }
 

@@ -6,6 +6,9 @@ export interface TransactionContext extends ServerContext {
   transaction: Transaction;
 }
 
+/** Enough to read and write documents, for callers that have no server services. */
+export type TransactionAccess = Pick<TransactionContext, 'transaction' | 'collections'>;
+
 export function runInTransaction<Result>(
   context: ServerContext,
   mutate: (context: TransactionContext) => Promise<Result>,

@@ -38,7 +38,7 @@ export async function reviewDriver(context: ServerContext, request: CallableRequ
 
     transaction.update(reference, changes);
     if (driver.online) {
-      syncDriverLocation(transaction, { ...driver, ...changes }, order?.customerId ?? null);
+      syncDriverLocation(context, { ...driver, ...changes }, order?.customerId ?? null);
     }
     if (order) {
       const alerts = updateAlerts(order.alerts, { driver_suspended: decision === 'suspend' });

@@ -11,7 +11,8 @@ import {
 } from '@oriole/domain';
 import { assertAccountActive } from '../account/assertAccountActive';
 import { readMarketCatalog, requireData, runInTransaction, type CallableRequest, type ServerContext } from '../core';
-import { getImagePath, inspectImage, storeImage } from './images';
+import { inspectImage } from '../images/inspectImage';
+import { getImagePath, storeImage } from '../images/storeImage';
 
 type Application = ParsedCallableInput<'submitDriverApplication'>;
 
@@ -46,7 +47,7 @@ export async function uploadDriverDocument(
     const driver = requireData(await transaction.get(reference));
     throwIfRefused(findEditRefusal(driver));
     const metadata = { id, ownerId: user.id, customerId: null, orderId: null, createdAt: clock.now() };
-    const imagePath = storeImage(transaction, image, metadata);
+    const imagePath = storeImage(context, image, metadata);
     const previousPath = findDocumentPath(driver, kind);
     if (previousPath && previousPath !== imagePath) {
       transaction.delete(firestore.doc(previousPath));

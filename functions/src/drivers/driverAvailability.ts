@@ -1,9 +1,9 @@
-import { collectionPaths, type Driver, type DriverLocation } from '@oriole/domain';
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import type { Driver, DriverLocation } from '@oriole/domain';
+import type { StoredDriverLocation, TransactionAccess } from '../core';
 
 type DriverAvailability = Pick<DriverLocation, 'isOnline' | 'isAvailable' | 'activeCustomerId'>;
 
-export function deriveDriverAvailability(
+function deriveDriverAvailability(
   { status, online, activeOrderId }: Pick<Driver, 'status' | 'online' | 'activeOrderId'>,
   activeCustomerId: string | null,
 ): DriverAvailability {
@@ -19,16 +19,20 @@ export function deriveDriverAvailability(
  * Writes the server's fields of the location document, and creates it if necessary.
  * Every transaction that changes `status`, `online` or `activeOrderId` calls it with the changed `driver`.
  */
-export function syncDriverLocation(transaction: Transaction, driver: Driver, activeCustomerId: string | null): void {
+export function syncDriverLocation(
+  { transaction, collections }: TransactionAccess,
+  driver: Driver,
+  activeCustomerId: string | null,
+): void {
   const { userId, marketId, vehicleTypeId } = driver;
   if (vehicleTypeId === null) {
     return;
   }
-  const location: DriverLocation = {
+  const location: StoredDriverLocation = {
     userId,
     marketId,
     vehicleTypeId,
     ...deriveDriverAvailability(driver, activeCustomerId),
   };
-  transaction.set(getFirestore().collection(collectionPaths.driverLocations).doc(userId), location, { merge: true });
+  transaction.set(collections.driverLocations.doc(userId), location, { merge: true });
 }

@@ -21,7 +21,7 @@ export async function setDriverOnline(
       throw new DomainError('driver_not_approved', `driver ${user.id} has status ${driver.status}`);
     }
     transaction.update(reference, { online });
-    syncDriverLocation(transaction, { ...driver, online }, null);
+    syncDriverLocation(context, { ...driver, online }, null);
   });
   if (!online) {
     await withdrawDriverOffers(context, user.id);

@@ -10,12 +10,12 @@ export async function readAssignedDriver(context: TransactionContext, { driverId
   return driverId === null ? null : readDriver(context, driverId);
 }
 
-function setActiveOrder({ transaction, collections }: TransactionContext, driver: Driver, order: Order | null): void {
+function setActiveOrder(context: TransactionContext, driver: Driver, order: Order | null): void {
   const activeOrderId = order?.id ?? null;
   // A driver who was suspended during the job stays online only until it ends.
   const online = driver.online && driver.status === 'approved';
-  transaction.update(collections.drivers.doc(driver.userId), { activeOrderId, online });
-  syncDriverLocation(transaction, { ...driver, activeOrderId, online }, order?.customerId ?? null);
+  context.transaction.update(context.collections.drivers.doc(driver.userId), { activeOrderId, online });
+  syncDriverLocation(context, { ...driver, activeOrderId, online }, order?.customerId ?? null);
 }
 
 /** Stops the driver's offers, and lets the order's customer read the position. */

@@ -7,7 +7,8 @@ import {
   type Refusal,
 } from '@oriole/domain';
 import type { CallableRequest, TransactionContext } from '../core';
-import { inspectImage, storeImage, type CheckedImage, type ImageInspection } from '../drivers/images';
+import { inspectImage, type CheckedImage, type ImageInspection } from '../images/inspectImage';
+import { storeImage } from '../images/storeImage';
 
 /** A `submitJobAction` request with its images decoded. */
 export interface JobSubmission {
@@ -35,12 +36,12 @@ export async function inspectSubmission(
 }
 
 export function storeActionImage(
-  { transaction }: TransactionContext,
+  context: TransactionContext,
   { actionId, driverId, receivedAt }: JobSubmission,
   order: Order,
   image: CheckedImage,
 ): ImagePath {
-  return storeImage(transaction, image, {
+  return storeImage(context, image, {
     id: `${order.id}-${actionId}-${image.kind}`,
     ownerId: driverId,
     customerId: order.customerId,

@@ -38,7 +38,7 @@ function resyncIdleDriver(context: ServerContext, driverId: string, shouldSwitch
     if (shouldSwitchOff) {
       context.transaction.update(context.collections.drivers.doc(driverId), { online: false });
     }
-    syncDriverLocation(context.transaction, { ...driver, online: driver.online && !shouldSwitchOff }, null);
+    syncDriverLocation(context, { ...driver, online: driver.online && !shouldSwitchOff }, null);
   });
 }
 

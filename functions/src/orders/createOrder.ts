@@ -64,7 +64,7 @@ async function placeOrder(
 
   const wallet = storedWallet ?? { userId: customer.id, currency, balance: 0 };
   for (const { type, amount } of getPlacementMovements(order).wallet) {
-    debitWallet(transaction, wallet, { id: `${orderId}-${type}`, type, amount: -amount, order, createdAt: now });
+    debitWallet(context, wallet, { id: `${orderId}-${type}`, type, amount: -amount, order, createdAt: now });
   }
   if (promoUser) {
     reservePromoUse(context, promoUser);

@@ -22,7 +22,7 @@ export function postMovements(
 ): Pick<Order, 'refundedAmount'> {
   for (const movement of wallet) {
     const posting = { ...movement, id: getPostingId(order.id, eventId, movement.type), order, createdAt };
-    creditWallet(context.transaction, { userId: order.customerId, currency: order.currency }, posting);
+    creditWallet(context, { userId: order.customerId, currency: order.currency }, posting);
   }
   for (const movement of ledger) {
     if (order.driverId === null) {

@@ -30,14 +30,14 @@ export async function listTopUpMethods(
 
 /** The only write that credits a top-up. `topUp` was read as pending in `transaction`. */
 function applyTopUpResult(
-  { transaction, collections }: TransactionContext,
+  context: TransactionContext,
   topUp: WalletTransaction,
   result: TopUpResult | Pick<TopUpResult, 'status'>,
 ): WalletTransaction {
   const updatedTopUp = { ...topUp, ...result };
-  transaction.set(collections.walletTransactions.doc(topUp.id), updatedTopUp);
+  context.transaction.set(context.collections.walletTransactions.doc(topUp.id), updatedTopUp);
   if (result.status === 'succeeded') {
-    addToWalletBalance(transaction, topUp, topUp.amount);
+    addToWalletBalance(context, topUp, topUp.amount);
   }
   return updatedTopUp;
 }

@@ -1,5 +1,4 @@
 import {
-  collectionPaths,
   DomainError,
   getWalletId,
   type EpochMs,
@@ -7,7 +6,8 @@ import {
   type Wallet,
   type WalletTransaction,
 } from '@oriole/domain';
-import { FieldValue, getFirestore, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
+import type { TransactionAccess } from '../core';
 
 type WalletKey = Pick<Wallet, 'userId' | 'currency'>;
 
@@ -21,15 +21,6 @@ export interface WalletPosting extends Partial<
   amount: number;
   order: Pick<Order, 'id' | 'reference'> | null;
   createdAt: EpochMs;
-}
-
-function getWalletReference({ userId, currency }: WalletKey): DocumentReference {
-  return getFirestore().collection(collectionPaths.wallets).doc(getWalletId(userId, currency));
-}
-
-function getWalletTransactionReference(transactionId: string): DocumentReference<WalletTransaction> {
-  const reference = getFirestore().collection(collectionPaths.walletTransactions).doc(transactionId);
-  return reference as DocumentReference<WalletTransaction>;
 }
 
 export function buildWalletTransaction(
@@ -54,36 +45,48 @@ export function buildWalletTransaction(
 }
 
 /** The caller stores the succeeded transaction that accounts for `amount` in the same Firestore transaction. */
-export function addToWalletBalance(transaction: Transaction, { userId, currency }: WalletKey, amount: number): void {
+export function addToWalletBalance(
+  { transaction, collections }: TransactionAccess,
+  { userId, currency }: WalletKey,
+  amount: number,
+): void {
   const balance = FieldValue.increment(amount);
-  transaction.set(getWalletReference({ userId, currency }), { userId, currency, balance }, { merge: true });
+  transaction.set(
+    collections.wallets.doc(getWalletId(userId, currency)),
+    { userId, currency, balance },
+    { merge: true },
+  );
 }
 
-function postWalletTransaction(transaction: Transaction, walletTransaction: WalletTransaction): void {
+function postWalletTransaction(context: TransactionAccess, walletTransaction: WalletTransaction): void {
   if (walletTransaction.amount !== 0) {
-    transaction.create(getWalletTransactionReference(walletTransaction.id), walletTransaction);
-    addToWalletBalance(transaction, walletTransaction, walletTransaction.amount);
+    context.transaction.create(context.collections.walletTransactions.doc(walletTransaction.id), walletTransaction);
+    addToWalletBalance(context, walletTransaction, walletTransaction.amount);
   }
 }
 
-export async function readWallet(transaction: Transaction, userId: string, currency: string): Promise<Wallet> {
-  const snapshot = await transaction.get(getWalletReference({ userId, currency }));
-  return (snapshot.data() as Wallet | undefined) ?? { userId, currency, balance: 0 };
+export async function readWallet(
+  { transaction, collections }: TransactionAccess,
+  userId: string,
+  currency: string,
+): Promise<Wallet> {
+  const snapshot = await transaction.get(collections.wallets.doc(getWalletId(userId, currency)));
+  return snapshot.data() ?? { userId, currency, balance: 0 };
 }
 
 /** A credit cannot make the balance negative, so it needs no read. */
-export function creditWallet(transaction: Transaction, wallet: WalletKey, posting: WalletPosting): void {
-  postWalletTransaction(transaction, buildWalletTransaction(wallet, posting));
+export function creditWallet(context: TransactionAccess, wallet: WalletKey, posting: WalletPosting): void {
+  postWalletTransaction(context, buildWalletTransaction(wallet, posting));
 }
 
 /** `wallet` was read in the same transaction, and serves one debit. */
-export function debitWallet(transaction: Transaction, wallet: Wallet, posting: WalletPosting): WalletTransaction {
+export function debitWallet(context: TransactionAccess, wallet: Wallet, posting: WalletPosting): WalletTransaction {
   if (posting.amount > wallet.balance) {
     throw new DomainError('insufficient_balance', `amount ${posting.amount} exceeds balance ${wallet.balance}`, {
       limit: wallet.balance,
     });
   }
   const debit = { ...buildWalletTransaction(wallet, posting), amount: -posting.amount };
-  postWalletTransaction(transaction, debit);
+  postWalletTransaction(context, debit);
   return debit;
 }

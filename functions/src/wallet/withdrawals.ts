@@ -31,8 +31,8 @@ export async function requestWithdrawal(
       return replayed;
     }
     await assertAccountActive(context, user.id);
-    const wallet = await readWallet(context.transaction, user.id, market.currency);
-    return debitWallet(context.transaction, wallet, {
+    const wallet = await readWallet(context, user.id, market.currency);
+    return debitWallet(context, wallet, {
       id,
       type: 'withdrawal',
       amount,
@@ -45,12 +45,10 @@ export async function requestWithdrawal(
 }
 
 /** The debit stays in the history, and a refund returns the money. */
-export function rejectWithdrawal(
-  { transaction, collections, clock }: TransactionContext,
-  withdrawal: WalletTransaction,
-): void {
+export function rejectWithdrawal(context: TransactionContext, withdrawal: WalletTransaction): void {
+  const { transaction, collections, clock } = context;
   transaction.update(collections.walletTransactions.doc(withdrawal.id), { payoutStatus: 'rejected' });
-  creditWallet(transaction, withdrawal, {
+  creditWallet(context, withdrawal, {
     id: `${withdrawal.id}-rejection`,
     type: 'refund',
     amount: -withdrawal.amount,

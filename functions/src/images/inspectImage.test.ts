@@ -1,6 +1,6 @@
 import { MAX_IMAGE_BYTES, type ImageUpload } from '@oriole/domain';
 import sharp from 'sharp';
-import { inspectImage } from './images';
+import { inspectImage } from './inspectImage';
 
 const STROKE = '<path d="M40 200 C120 20 200 280 300 120 S480 200 560 90" stroke="#111" stroke-width="3" fill="none"/>';
 

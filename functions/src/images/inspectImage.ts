@@ -1,13 +1,4 @@
-import {
-  collectionPaths,
-  MAX_IMAGE_BYTES,
-  type ImageKind,
-  type ImageMetadata,
-  type ImagePath,
-  type ImageUpload,
-  type Refusal,
-} from '@oriole/domain';
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { MAX_IMAGE_BYTES, type ImageKind, type ImageMetadata, type ImageUpload, type Refusal } from '@oriole/domain';
 import type { Sharp } from 'sharp';
 
 /** A small file can declare a huge bitmap, so the decoded size has its own limit. */
@@ -91,18 +82,4 @@ export async function inspectImage({ contentType, base64 }: ImageUpload, kind: I
   } catch (error) {
     return refuseImage(`${kind} cannot be decoded as ${contentType}: ${String(error)}`);
   }
-}
-
-export function getImagePath(imageId: string): ImagePath {
-  return `${collectionPaths.images}/${imageId}`;
-}
-
-export function storeImage(
-  transaction: Transaction,
-  image: CheckedImage,
-  metadata: Omit<ImageMetadata, 'kind' | 'contentType'>,
-): ImagePath {
-  const imagePath = getImagePath(metadata.id);
-  transaction.set(getFirestore().doc(imagePath), { ...metadata, ...image });
-  return imagePath;
 }
