@@ -14,7 +14,7 @@ interface StopRowProps {
   isLast?: boolean;
   /** A smaller row for cards. */
   isCompact?: boolean;
-  /** 1 by default in a compact row, otherwise 2. */
+  /** 1 by default in a compact row, otherwise 2. The subtitle gets one more. */
   titleLineCount?: number;
   /** Greys the title, for a prompt that stands in for an address. */
   isPlaceholder?: boolean;
@@ -48,7 +48,7 @@ export function StopRow({
         {title}
       </Text>
       {Boolean(subtitle) && (
-        <Text variant={isCompact ? 'caption' : 'bodySmall'} tone="muted" numberOfLines={2}>
+        <Text variant={isCompact ? 'caption' : 'bodySmall'} tone="muted" numberOfLines={titleLineCount + 1}>
           {subtitle}
         </Text>
       )}

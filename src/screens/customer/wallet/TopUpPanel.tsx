@@ -15,10 +15,12 @@ import {
   Text,
   TextButton,
   Touchable,
+  useIsTextLarge,
   type IconName,
 } from '@/components';
 
 const METHOD_ICONS: Record<TopUpMethod, IconName> = { card: 'card', bank_transfer: 'business-outline' };
+const METHOD_WIDTH_CLASSES: Record<TopUpMethod, string> = { card: 'flex-[2]', bank_transfer: 'flex-[3]' };
 
 interface TopUpPanelProps {
   market: Market;
@@ -53,6 +55,7 @@ export function TopUpPanel({ market, shortfall, onCreated, onAmountFocus }: TopU
   const { t } = useTranslation();
   const { formatAmount } = useFormatters(market);
   const getErrorMessage = useErrorMessage(market);
+  const isTextLarge = useIsTextLarge();
   const isOnline = useIsOnline();
   const form = useTopUpForm(market, shortfall);
   const choices: AmountChoice[] = [...market.topUpPresets, 'custom'];
@@ -82,10 +85,10 @@ export function TopUpPanel({ market, shortfall, onCreated, onAmountFocus }: TopU
         />
       )}
       {form.methods.data && (
-        <View role="radiogroup" className="flex-row gap-2">
+        <View role="radiogroup" className="flex-row flex-wrap gap-2">
           {form.methods.data.map((method) => (
             <OptionCard
-              className={method === 'card' ? 'flex-[2]' : 'flex-[3]'}
+              className={isTextLarge ? 'w-full' : METHOD_WIDTH_CLASSES[method]}
               key={method}
               icon={METHOD_ICONS[method]}
               title={t(`wallet.methods.${method}`)}

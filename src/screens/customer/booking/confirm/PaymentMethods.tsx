@@ -4,14 +4,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OptionCard } from '@/components';
+import { useColumnClass } from '../../useColumnClass';
 
 export function PaymentMethods({ plan, balance }: { plan: BookingPlan; balance: number | undefined }): ReactElement {
   const { t } = useTranslation();
+  const columnClass = useColumnClass();
   const { market, paymentMethod, isCashAllowed } = plan;
   const { formatAmount } = useFormatters(market);
   const { setOptions } = useDraftActions(market.id);
   return (
-    <View role="radiogroup" className="flex-row gap-2">
+    <View role="radiogroup" className="flex-row flex-wrap gap-2">
       <OptionCard
         icon="wallet"
         title={t('catalog.paymentMethods.wallet')}
@@ -22,7 +24,7 @@ export function PaymentMethods({ plan, balance }: { plan: BookingPlan; balance: 
         }
         isSelected={paymentMethod === 'wallet'}
         onPress={() => setOptions({ paymentMethod: 'wallet' })}
-        className="flex-1"
+        className={columnClass}
       />
       <OptionCard
         icon="cash-outline"
@@ -31,7 +33,7 @@ export function PaymentMethods({ plan, balance }: { plan: BookingPlan; balance: 
         isSelected={paymentMethod === 'cash'}
         isDisabled={!isCashAllowed}
         onPress={() => setOptions({ paymentMethod: 'cash' })}
-        className="flex-1"
+        className={columnClass}
       />
     </View>
   );

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountField, Card, Checkbox, Chip, NumberStepper, Text, TextField } from '@/components';
+import { useColumnClass } from '../../useColumnClass';
 
 interface AddOnInputsProps {
   plan: BookingPlan;
@@ -16,12 +17,13 @@ function parseFloor(text: string): number {
 
 export function MovingInputs({ plan: { draft, market } }: AddOnInputsProps): ReactElement {
   const { t } = useTranslation();
+  const columnClass = useColumnClass();
   const { setOptions } = useDraftActions(market.id);
   const { moving } = draft;
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       {(['pickup', 'dropoff'] as const).map((end) => (
-        <View key={end} className="flex-1">
+        <View key={end} className={columnClass}>
           <TextField
             label={t(`booking.addOns.${end}Floor`)}
             inputMode="numeric"

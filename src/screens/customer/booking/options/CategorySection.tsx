@@ -1,13 +1,15 @@
 import { useDraftActions, type BookingPlan } from '@oriole/client/booking';
 import { GOODS_CATEGORIES } from '@oriole/domain';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChoiceCard, Icon, SectionHeader, Text } from '@/components';
+import { ChoiceCard, Icon, SectionHeader, Text, useIsTextLarge } from '@/components';
 import { CATEGORY_ICONS } from '../icons';
 
 export function CategorySection({ plan: { draft, market } }: { plan: BookingPlan }): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const { setOptions } = useDraftActions(market.id);
   return (
     <View className="gap-3">
@@ -18,7 +20,7 @@ export function CategorySection({ plan: { draft, market } }: { plan: BookingPlan
             key={category}
             isSelected={category === draft.category}
             onPress={() => setOptions({ category })}
-            className="grow basis-[30%] items-center gap-1"
+            className={clsx('grow items-center gap-1', isTextLarge ? 'basis-[45%]' : 'basis-[30%]')}
           >
             <Icon name={CATEGORY_ICONS[category]} size={22} />
             {/* The negative margin lends the card's padding to the longest label. */}

@@ -16,7 +16,7 @@ function CodRow({ plan: { market, issues }, stop }: { plan: BookingPlan; stop: L
           <StopBadge kind="dropoff" number={stop.seq} />
         </View>
         <View accessible className="flex-1">
-          <Text variant="bodySmall" weight="medium" numberOfLines={1}>
+          <Text variant="bodySmall" weight="medium" numberOfLines={2}>
             {stop.title}
           </Text>
           <Text variant="caption" tone="muted" numberOfLines={1}>

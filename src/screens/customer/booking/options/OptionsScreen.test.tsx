@@ -1,5 +1,6 @@
 import { DAY_MS, DomainError, HOUR_MS, MINUTE_MS } from '@oriole/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createDraftFixture, fillField, press, renderOptions } from '../../../../../test/phone/renderBooking';
 
 const draft = createDraftFixture();
@@ -10,6 +11,15 @@ async function pickTime(time: number) {
   fireEvent(await screen.findByTestId('date-time-picker'), 'change', time);
   await press('Done');
 }
+
+test('stacks the pickup time choices when the text is large', async () => {
+  const windowSize = Dimensions.get('window');
+  const getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue({ ...windowSize, fontScale: 2 });
+  await renderOptions({ draft });
+  getDimensions.mockRestore();
+
+  expect(screen.getByRole('radio', { name: /^Schedule/ })).toHaveStyle({ width: '100%' });
+});
 
 test('shows each vehicle with its price and capacity', async () => {
   await renderOptions({ draft });

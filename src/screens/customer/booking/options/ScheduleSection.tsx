@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DateTimeSheet, FieldError, OptionCard, SectionHeader } from '@/components';
 import { DeliveryTimes } from './DeliveryTimes';
+import { useColumnClass } from '../../useColumnClass';
 
 export function ScheduleSection({ plan }: { plan: BookingPlan }): ReactElement {
   const { t } = useTranslation();
+  const columnClass = useColumnClass();
   const { market, pickupTimeRange, issues } = plan;
   const { scheduledAt } = plan.draft;
   const { formatDayAndTime, localize } = useFormatters(market);
@@ -17,14 +19,14 @@ export function ScheduleSection({ plan }: { plan: BookingPlan }): ReactElement {
   return (
     <View className="gap-2">
       <SectionHeader title={t('booking.options.when')} className="mb-1" />
-      <View role="radiogroup" className="flex-row gap-2">
+      <View role="radiogroup" className="flex-row flex-wrap gap-2">
         <OptionCard
           icon="flash"
           title={t('booking.options.now')}
           subtitle={t('booking.options.nowHint')}
           isSelected={scheduledAt === null}
           onPress={() => setOptions({ scheduledAt: null })}
-          className="flex-1"
+          className={columnClass}
         />
         <OptionCard
           icon="calendar-outline"
@@ -32,7 +34,7 @@ export function ScheduleSection({ plan }: { plan: BookingPlan }): ReactElement {
           subtitle={scheduledAt === null ? t('booking.options.scheduleHint') : formatDayAndTime(scheduledAt)}
           isSelected={scheduledAt !== null}
           onPress={() => setIsPickerVisible(true)}
-          className="flex-1"
+          className={columnClass}
         />
       </View>
       <FieldError message={findIssue(issues, 'scheduledAt')} />

@@ -37,15 +37,15 @@ function VehicleCard({ plan, quote }: { plan: BookingPlan; quote: VehicleQuote }
       />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
-          <Text weight="bold" className="flex-1">
-            {name}
-          </Text>
-          {plan.isLoading && <Skeleton className="h-4 w-14" />}
-          {price !== null && (
-            <Text weight="bold" isTabular maxFontSizeMultiplier={1.4}>
-              {price}
-            </Text>
-          )}
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text weight="bold">{name}</Text>
+            {plan.isLoading && <Skeleton className="h-4 w-14" />}
+            {price !== null && (
+              <Text weight="bold" isTabular maxFontSizeMultiplier={1.4}>
+                {price}
+              </Text>
+            )}
+          </View>
           <Radio isSelected={isSelected} />
         </View>
         <Text variant="caption" tone="secondary">

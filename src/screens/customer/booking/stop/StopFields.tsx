@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInputProps } from 'react-native';
 import { AmountField, Checkbox, FormTextField, IconButton, PhoneField } from '@/components';
 import type { StopTarget } from '@/routes/bookingRouteTypes';
+import { useColumnClass } from '../../useColumnClass';
 
 interface StopFieldsProps {
   form: UseFormReturn<StopFormValues, unknown, StopFormOutput>;
@@ -18,6 +19,7 @@ interface StopFieldsProps {
 
 export function StopFields({ form, market, kind, isNewRecipient }: StopFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const columnClass = useColumnClass();
   const user = useCurrentUser().data;
   const { control, setFocus, setValue } = form;
   const [countryCode, isSaved] = useWatch({ control, name: ['countryCode', 'isSaved'] });
@@ -81,14 +83,14 @@ export function StopFields({ form, market, kind, isNewRecipient }: StopFieldsPro
           />
         )}
       />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <FormTextField
           control={control}
           name="unit"
           label={t('booking.stop.unit')}
           placeholder={t('booking.stop.unitPlaceholder')}
           autoCorrect={false}
-          className="flex-1"
+          className={columnClass}
           {...getNextFieldProps(kind === 'dropoff' ? 'codAmountText' : 'note')}
         />
         {kind === 'dropoff' && (
@@ -104,7 +106,7 @@ export function StopFields({ form, market, kind, isNewRecipient }: StopFieldsPro
                 value={field.value}
                 onChangeText={field.onChange}
                 error={fieldState.error?.message}
-                className="flex-1"
+                className={columnClass}
               />
             )}
           />
