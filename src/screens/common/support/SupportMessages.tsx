@@ -3,13 +3,15 @@ import type { Market, SupportRequest } from '@oriole/domain';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { MessageBubble, Notice, Text } from '@/components';
+import { MessageBubble, Notice, Text, useAnnouncement } from '@/components';
 
 export function SupportMessages({ request, market }: { request: SupportRequest; market: Market }): ReactElement {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters(market);
   const scrollView = useRef<ScrollView>(null);
   const scrollToLatest = (): void => scrollView.current?.scrollToEnd({ animated: false });
+  const latestMessage = request.messages.at(-1);
+  useAnnouncement(latestMessage?.author === 'user' ? null : latestMessage?.text);
 
   return (
     <ScrollView

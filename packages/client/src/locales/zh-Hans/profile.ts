@@ -38,7 +38,7 @@ export const profile: typeof english = {
     debt: '你尚欠',
     pendingTopUp: '待确认的充值',
     pendingWithdrawal: '待支付的提现',
-    settlementHint: '你会获得一个参考编号，提供给我们的团队即可结清。',
+    settlementHint: '删除后，凭参考编号联系我们即可结清。',
     acknowledge: '我明白账户将被永久删除',
     submit: '删除我的账户',
     doneTitle: '账户已删除',

@@ -17,7 +17,7 @@ export const support: typeof english = {
   thread: {
     title: 'Oriole 客服',
     emptyTitle: '有什么可以帮你？',
-    emptyMessage: '请告诉我们发生了什么，回复会显示在这里。',
+    emptyMessage: '请告诉我们情况，我们会在这里回复。',
     label: '给客服发消息',
     send: '发送',
     open: '已发送，回复会显示在这里。',

@@ -38,7 +38,7 @@ export const profile: typeof english = {
     debt: '你尚欠',
     pendingTopUp: '待確認的儲值',
     pendingWithdrawal: '待支付的提領',
-    settlementHint: '你會獲得一個參考編號，向我們的團隊提供即可結清。',
+    settlementHint: '刪除後，憑參考編號聯絡我們即可結清。',
     acknowledge: '我明白帳戶將被永久刪除',
     submit: '刪除我的帳戶',
     doneTitle: '帳戶已刪除',

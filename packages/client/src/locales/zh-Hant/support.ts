@@ -17,7 +17,7 @@ export const support: typeof english = {
   thread: {
     title: 'Oriole 客服',
     emptyTitle: '有什麼可以幫你？',
-    emptyMessage: '請告訴我們發生了什麼事，回覆會在這裡顯示。',
+    emptyMessage: '請告訴我們情況，我們會在這裡回覆。',
     label: '傳訊息給客服',
     send: '傳送',
     open: '已傳送，回覆會在這裡顯示。',
