@@ -1,7 +1,8 @@
-import { createDriver, generatePhone, readSignInCode } from '../../../test/harness';
+import { CANCEL_REASONS } from '@oriole/domain';
+import { createDriver, generatePhone, placeOrder, readSignInCode } from '../../../test/harness';
 import { openWebApp } from '../../web/support/openWebApp';
 import type { Scenario, ScenarioContext } from '../scenario';
-import { createWebCustomer, getWebText } from '../webFixtures';
+import { createWebBooking, createWebCustomer, getWebText } from '../webFixtures';
 
 async function captureSignIn({ page, t, capture, press }: ScenarioContext): Promise<void> {
   const phone = generatePhone();
@@ -50,6 +51,7 @@ async function captureWallet(context: ScenarioContext): Promise<void> {
   await capture('wallet-bank-transfer');
   await press(t('common.done'));
   await capture('wallet');
+  await capture('wallet-narrow', { width: 390, height: 1100 });
 
   await failCallable('createTopUp');
   await submitButton.click();
@@ -86,9 +88,64 @@ async function captureHelp(context: ScenarioContext): Promise<void> {
   await capture('crash');
 }
 
+async function captureProfile(context: ScenarioContext): Promise<void> {
+  const { page, t, capture, press } = context;
+  const customer = await createWebCustomer(context);
+  const selectAction = async (name: string): Promise<void> => {
+    await press(t('profile.title'));
+    await press(name, 'menuitem');
+  };
+  const orderId = await placeOrder(customer, createWebBooking(context));
+  await openWebApp(page, customer, '/orders');
+  await selectAction(t('profile.editName'));
+  await capture('account-name');
+  await page.keyboard.press('Escape');
+
+  await selectAction(t('profile.deletion.action'));
+  await page.getByText(t('profile.deletion.blockedTitle')).waitFor();
+  await capture('account-deletion-blocked');
+  await page.keyboard.press('Escape');
+
+  await customer.api.cancelOrder({ orderId, reason: CANCEL_REASONS[0] });
+  await selectAction(t('profile.deletion.action'));
+  await press(t('profile.deletion.acknowledge'), 'checkbox');
+  await capture('account-deletion');
+
+  await press(t('profile.deletion.submit'));
+  await page.getByText(t('profile.deletion.referenceHint')).waitFor();
+  await capture('account-deletion-done');
+}
+
+/** Opens each page from the top bar, with none of its data cached. */
+async function capturePageStates(context: ScenarioContext): Promise<void> {
+  const { page, t, capture, press, stallRequests, setOffline } = context;
+  const linkNames = { orders: t('orders.tabs.orders'), wallet: t('orders.tabs.wallet'), help: t('common.help') };
+
+  async function capturePages(state: string): Promise<void> {
+    for (const [pageName, linkName] of Object.entries(linkNames)) {
+      await page.getByRole('navigation').getByRole('link', { name: linkName }).click();
+      await capture(`${pageName}-${state}`);
+    }
+  }
+
+  await page.route('**/mapLibrary*', (route) => route.abort());
+  await page.context().grantPermissions([]);
+  await openWebApp(page, await createWebCustomer(context));
+  await press(t('booking.search.useLocation'));
+  await page.getByText(t('booking.search.locationDenied')).waitFor();
+  await capture('book-no-map-no-location');
+
+  await stallRequests('firestore');
+  await capturePages('loading');
+  await setOffline(true);
+  await capturePages('unreachable');
+}
+
 export const scenarios: Scenario[] = [
   { name: 'web-sign-in', target: 'web', run: captureSignIn },
   { name: 'web-driver-account', target: 'web', run: captureDriverAccount },
+  { name: 'web-profile', target: 'web', run: captureProfile },
+  { name: 'web-page-states', target: 'web', run: capturePageStates },
   { name: 'web-wallet', target: 'web', run: captureWallet },
   { name: 'web-help', target: 'web', run: captureHelp },
 ];

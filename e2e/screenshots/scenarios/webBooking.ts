@@ -53,6 +53,7 @@ async function captureOptionsStep(context: ScenarioContext): Promise<void> {
   await press(t('booking.promo.apply'));
   await page.getByRole('button', { name: t('common.remove') }).waitFor();
   await capture('book-options');
+  await capture('book-options-narrow', { width: 390, height: 1900 });
 
   for (const extra of extras) {
     await extra.check();

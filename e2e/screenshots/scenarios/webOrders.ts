@@ -1,12 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, decodePolyline } from '@oriole/domain';
-import { Timestamp } from 'firebase-admin/firestore';
 import { performSteps, STEP_COUNTS, type JobFixture } from '../../../test/server/orderScenarios';
 import { listStops } from '../../../test/server/storedData';
-import { getAdminContext, getServerTime, placeOrder, setDriverPosition } from '../../../test/harness';
+import {
+  createCustomer,
+  createStopFixture,
+  getAdminContext,
+  getServerTime,
+  placeOrder,
+  setDriverPosition,
+} from '../../../test/harness';
 import { openWebApp } from '../../web/support/openWebApp';
+import { listNineDropoffPlaces } from '../bookingDrafts';
 import type { Scenario, ScenarioContext } from '../scenario';
-import { createWebBooking, createWebCustomer, getWebText, startWebJob } from '../webFixtures';
+import {
+  createWebBooking,
+  createWebCustomer,
+  getWebText,
+  LONG_NAME,
+  sendChatMessage,
+  startWebJob,
+} from '../webFixtures';
 
 const GLIDE_WAIT_MS = 2500;
 const PHONE_VIEWPORT = { width: 390, height: 760 };
@@ -19,12 +33,6 @@ async function driveToSecondDropoff(job: JobFixture): Promise<void> {
   await setDriverPosition(job.driver, { lat, lng }, 120);
 }
 
-async function sendDriverMessage({ orderId, driver }: JobFixture, text: string): Promise<void> {
-  const id = randomUUID();
-  const message = { id, orderId, senderId: driver.id, driverId: driver.id, text, sentAt: Timestamp.now() };
-  await getAdminContext().collections.messages(orderId).doc(id).set(message);
-}
-
 async function captureDelivery(context: ScenarioContext): Promise<void> {
   const { page, t, capture, press } = context;
   const job = await startWebJob(context, await createWebCustomer(context));
@@ -33,7 +41,7 @@ async function captureDelivery(context: ScenarioContext): Promise<void> {
   await capture('tracking-assigned');
 
   await driveToSecondDropoff(job);
-  await sendDriverMessage(job, 'Heading to the last stop now. Which lobby should I go to?');
+  await sendChatMessage(job, job.driver, 'Heading to the last stop now. Which lobby should I go to?');
   await page.waitForTimeout(GLIDE_WAIT_MS);
   await capture('tracking-in-transit');
 
@@ -97,14 +105,41 @@ async function captureOrders(context: ScenarioContext): Promise<void> {
   await capture('tracking-unmatched');
 
   await page.goto(`/orders/${randomUUID()}`);
-  await page.getByRole('alert').waitFor();
-  await capture('tracking-error');
+  await page.getByText(getWebText(context).orderNotFound.message).waitFor();
+  await capture('tracking-not-found');
 
   await press(t('orders.title'), 'link');
   await press(t('orders.filters.past'), 'tab');
-  await page.locator(`a[href$="${matchingId}"]`).waitFor();
+  await page.getByText(t('catalog.orderStates.unmatched')).waitFor();
   await setOffline(true);
   await capture('orders-offline');
+}
+
+async function captureLongOrder(context: ScenarioContext): Promise<void> {
+  const { page, t, places, userOptions, capture, press, setOffline } = context;
+  const customer = await createCustomer({ ...userOptions, name: LONG_NAME, balance: 100_000 });
+  const stops = [{ ...places.pickup, title: LONG_NAME }, ...(await listNineDropoffPlaces(context, customer))].map(
+    (place) => createStopFixture(place, { contactName: LONG_NAME }),
+  );
+  const job = await startWebJob(context, customer, { stops });
+  await openWebApp(page, customer, '/orders');
+  await page.locator(`a[href$="${job.orderId}"]`).waitFor();
+  await performSteps(job, STEP_COUNTS.pickedUp);
+  await page.getByText(t('notifications.types.picked_up.title'), { exact: true }).waitFor();
+  await capture('orders-notification');
+
+  await press(getWebText(context).states.view);
+  await page.getByText(job.driver.name).waitFor();
+  await capture('tracking-nine-stops');
+  await capture('tracking-narrow', PHONE_VIEWPORT);
+  await setOffline(true);
+  await capture('tracking-offline');
+  await setOffline(false);
+
+  await performSteps(job, STEP_COUNTS.completed);
+  await page.getByRole('article').waitFor();
+  await capture('receipt-nine-stops', { height: 1700 });
+  await capture('receipt-narrow', PHONE_VIEWPORT);
 }
 
 async function captureRecipient(context: ScenarioContext): Promise<void> {
@@ -142,5 +177,6 @@ async function captureRecipient(context: ScenarioContext): Promise<void> {
 export const scenarios: Scenario[] = [
   { name: 'web-delivery', target: 'web', run: captureDelivery },
   { name: 'web-orders', target: 'web', run: captureOrders },
+  { name: 'web-long-order', target: 'web', run: captureLongOrder },
   { name: 'web-recipient', target: 'web', run: captureRecipient },
 ];

@@ -160,3 +160,16 @@ test('without the location permission, My location asks for a typed address', as
 
   await expect(page.getByText('Location is off')).toBeVisible();
 });
+
+test('the reason for a refused promo code is scrolled into view', async ({ page }) => {
+  await page.setViewportSize({ width: 1440, height: 700 });
+  await blockMapLibrary(page);
+  await openBooking(page);
+  await planVanRoute(page);
+  await page.getByLabel('Promo code').fill('UNKNOWN');
+  await page.getByLabel('Promo code').evaluate((input) => input.scrollIntoView({ block: 'end' }));
+
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});

@@ -8,7 +8,7 @@ import {
 } from '../../../test/server/orderScenarios';
 import { getOrder, listOrders } from '../../../test/server/storedData';
 import { advanceClock, createCustomer, getAdminContext, listData, placeOrder } from '../../../test/harness';
-import { expect, openWebApp, test } from '../support';
+import { blockMapLibrary, expect, openWebApp, test } from '../support';
 
 test('cancelling shows the refund', async ({ page }) => {
   const customer = await createFundedCustomer();
@@ -31,6 +31,18 @@ test('an unmatched order can be placed again', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'Finding your driver' })).toBeVisible();
   expect(await listOrders()).toHaveLength(2);
+});
+
+test('offline, the tracking page stops calling the position live', async ({ page, context }) => {
+  const { customer, orderId } = await startJob();
+  await blockMapLibrary(page);
+  await openWebApp(page, customer, `/orders/${orderId}`);
+  const liveTag = page.getByText('Live', { exact: true });
+  await expect(liveTag).toBeVisible();
+
+  await context.setOffline(true);
+
+  await expect(liveTag).toBeHidden();
 });
 
 test('a chat message is stored for the driver', async ({ page }) => {

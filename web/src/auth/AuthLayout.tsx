@@ -36,7 +36,7 @@ export function AuthLayout({ title, message, onSubmit, accessory, children }: Au
         >
           <div className="pb-1">
             <h1 className="text-title">{title}</h1>
-            <p className="mt-2 text-body text-dark-muted">{message}</p>
+            <p className="mt-2 text-balance text-body text-dark-muted">{message}</p>
           </div>
           {children}
         </form>

@@ -40,6 +40,7 @@ export * from './layout/Section';
 export * from './layout/SkipLink';
 export * from './layout/Table';
 export * from './layout/useDiscardGuard';
+export * from './layout/useMediaQuery';
 export * from './map/markers';
 export * from './map/MarketMap';
 export * from './map/PointLayer';

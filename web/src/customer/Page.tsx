@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { PageTitle } from '../components';
 
-export const TWO_COLUMN_CLASSES = 'grid items-start gap-x-12 gap-y-8 lg:grid-cols-[26rem_minmax(0,1fr)]';
+export const TWO_COLUMN_CLASSES = 'grid grid-cols-1 items-start gap-x-12 gap-y-8 lg:grid-cols-[26rem_minmax(0,1fr)]';
 
 /** A centred page under the top bar. */
 export function Page({ title, children }: { title: string; children: ReactNode }): ReactElement {

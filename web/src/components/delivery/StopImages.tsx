@@ -1,13 +1,21 @@
 import type { Proof, Stop } from '@oriole/domain';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StoredImage } from './StoredImage';
 
-export function StopImages({ stop, proof }: { stop: Stop; proof: Proof | undefined }): ReactElement {
+interface StopImagesProps {
+  stop: Stop;
+  proof: Proof | undefined;
+  className?: string;
+}
+
+/** The photo and the signature taken at a stop. */
+export function StopImages({ stop, proof, className }: StopImagesProps): ReactElement {
   const { t } = useTranslation();
   const photoPath = proof?.photoUrl ?? stop.failure?.photoUrl;
   return (
-    <div className="flex gap-2">
+    <div className={clsx('flex gap-2', className)}>
       {photoPath && (
         <StoredImage path={photoPath} label={t('orders.receipt.photo', { stop: stop.title })} className="size-16" />
       )}

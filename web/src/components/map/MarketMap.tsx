@@ -10,7 +10,7 @@ import {
   type RouteLine,
 } from '@oriole/client/map';
 import { resolveLanguage, type Coordinate, type Market } from '@oriole/domain';
-import { Layer, Map, Source, type MapRef } from '@vis.gl/react-maplibre';
+import { Layer, Map, Source, type MapLib, type MapRef } from '@vis.gl/react-maplibre';
 import { clsx } from 'clsx';
 import { add, locateOutline, mapOutline, remove } from 'ionicons/icons';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
@@ -38,6 +38,14 @@ interface MarketMapProps {
   children?: ReactNode;
   /** Gives the map's size. */
   className: string;
+}
+
+/** MapLibre is the largest dependency, so the page renders before it loads. */
+function loadMapLibrary(): Promise<MapLib> {
+  const library = import('./mapLibrary').then(({ maplibre }) => maplibre);
+  // `Map` reports a failure through `onError`, but only for a render that React commits.
+  library.catch(() => undefined);
+  return library;
 }
 
 function MapUnavailable({ className }: { className: string }): ReactElement {
@@ -73,8 +81,7 @@ function MapView({
   const [map, setMap] = useState<MapRef | null>(null);
   const [isIdle, setIsIdle] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
-  // MapLibre is the largest dependency, so the page renders before it loads.
-  const [mapLibrary] = useState(async () => (await import('./mapLibrary')).maplibre);
+  const [mapLibrary] = useState(loadMapLibrary);
   const restoreCamera = useMapCamera(map, market, camera, padding);
 
   const tilesUrl = new URL(getTilesUrl(market.id), window.location.origin).href;

@@ -5,6 +5,7 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { getArtworkUrl } from '../delivery/Artwork';
 import { StopBadge, type StopIdentity } from '../delivery/StopList';
+import { useMediaQuery } from '../layout/useMediaQuery';
 
 interface MapMarkerProps extends Pick<MarkerProps, 'anchor' | 'offset'> {
   coordinate: Coordinate;
@@ -74,8 +75,14 @@ interface StopMarkerProps {
 
 export function StopMarker({ coordinate, stop, callout }: StopMarkerProps): ReactElement {
   const isPin = stop.kind === 'dropoff' && stop.status !== 'done' && stop.status !== 'failed';
+  const baseZIndex = isPin ? 2 : 1;
   return (
-    <MapMarker key={String(isPin)} coordinate={coordinate} anchor={isPin ? 'bottom' : 'center'} zIndex={isPin ? 2 : 1}>
+    <MapMarker
+      key={String(isPin)}
+      coordinate={coordinate}
+      anchor={isPin ? 'bottom' : 'center'}
+      zIndex={callout ? 3 : baseZIndex}
+    >
       {isPin ? (
         <StopPin>{stop.seq}</StopPin>
       ) : (
@@ -116,10 +123,10 @@ export function VehicleMarker({
   callout,
   calloutTone,
 }: VehicleMarkerProps): ReactElement {
-  const isAnimated = !window.matchMedia('(prefers-reduced-motion: reduce)').matches;
+  const isAnimated = !useMediaQuery('(prefers-reduced-motion: reduce)');
   const pose = useGlidingPose(coordinate, headingDeg, isAnimated);
   return (
-    <MapMarker coordinate={pose} zIndex={3}>
+    <MapMarker coordinate={pose} zIndex={4}>
       <img
         src={getArtworkUrl(`marker-${vehicleClass}`)}
         alt={label}

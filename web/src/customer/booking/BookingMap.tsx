@@ -3,16 +3,21 @@ import { useFormatters } from '@oriole/client/formatting';
 import { timeOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FareBreakdown, Icon, MarketMap, StopMarker, Tag, type MapPadding } from '../../components';
+import { FareBreakdown, Icon, MarketMap, StopMarker, Tag, useMediaQuery, type MapPadding } from '../../components';
 
 /** Callouts would cover each other on a longer route. */
 const MAX_CALLOUT_COUNT = 4;
 const PRICE_CARD_PADDING: MapPadding = { top: 144, right: 128, bottom: 300, left: 112 };
+/** Tailwind's `lg`, from which the map is beside the panel and has room for callouts and the price. */
+const WIDE_WINDOW_QUERY = '(min-width: 1024px)';
 
-export function BookingMap({ plan, hasPriceCard }: { plan: BookingPlan; hasPriceCard: boolean }): ReactElement {
+export function BookingMap({ plan, isPriceStep }: { plan: BookingPlan; isPriceStep: boolean }): ReactElement {
   const { t } = useTranslation();
   const { market, stops, lines, route, fare } = plan;
   const formatters = useFormatters(market);
+  const isWide = useMediaQuery(WIDE_WINDOW_QUERY);
+  const hasPriceCard = isWide && isPriceStep;
+  const hasCallouts = isWide && stops.length <= MAX_CALLOUT_COUNT;
 
   return (
     <>
@@ -25,12 +30,7 @@ export function BookingMap({ plan, hasPriceCard }: { plan: BookingPlan; hasPrice
         className="size-full"
       >
         {stops.map((stop) => (
-          <StopMarker
-            key={stop.id}
-            coordinate={stop}
-            stop={stop}
-            callout={stops.length <= MAX_CALLOUT_COUNT ? stop.title : undefined}
-          />
+          <StopMarker key={stop.id} coordinate={stop} stop={stop} callout={hasCallouts ? stop.title : undefined} />
         ))}
       </MarketMap>
       <div role="status" className="absolute left-4 top-4 lg:left-6 lg:top-6">
@@ -45,7 +45,7 @@ export function BookingMap({ plan, hasPriceCard }: { plan: BookingPlan; hasPrice
       {hasPriceCard && fare && (
         <section
           aria-label={t('booking.options.price')}
-          className="absolute bottom-6 right-6 w-80 rounded-card bg-background p-4 shadow-floating max-lg:hidden"
+          className="absolute bottom-6 right-6 w-80 rounded-card bg-background p-4 shadow-floating"
         >
           <h2 className="mb-1 text-body font-bold">{t('booking.options.price')}</h2>
           <FareBreakdown fare={fare} market={market} />

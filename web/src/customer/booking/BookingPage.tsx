@@ -13,7 +13,7 @@ function BookingWorkspace({ catalog, step }: { catalog: MarketCatalog; step: Boo
   const plan = useBookingPlan(catalog);
 
   return (
-    <MapLayout map={<BookingMap plan={plan} hasPriceCard={step === 'options'} />}>
+    <MapLayout map={<BookingMap plan={plan} isPriceStep={step === 'options'} />}>
       <BookingStepper step={step} />
       {step === 'route' && <RouteStep plan={plan} />}
       {step === 'options' && <OptionsStep plan={plan} />}

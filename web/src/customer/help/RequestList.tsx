@@ -1,9 +1,10 @@
+import { useErrorMessage } from '@oriole/client/formatting';
 import { useSupportRequests } from '@oriole/client/support';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { LoadMoreButton, QueryState, SkeletonList, Tag } from '../../components';
+import { LoadMoreButton, QueryState, RetryNotice, SkeletonList, Tag } from '../../components';
 import { paths } from '../paths';
 
 const STATUS_TONES = { open: 'warning', answered: 'success', closed: 'neutral' } as const;
@@ -11,7 +12,12 @@ const STATUS_TONES = { open: 'warning', answered: 'success', closed: 'neutral' }
 export function RequestList({ selectedRequestId }: { selectedRequestId: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const list = useSupportRequests();
+  const getErrorMessage = useErrorMessage();
 
+  // The conversation beside this list already shows the full error state.
+  if (list.error && !list.data) {
+    return <RetryNotice message={getErrorMessage(list.error)} onRetry={list.refetch} />;
+  }
   return (
     <QueryState query={list} skeleton={<SkeletonList rowCount={2} />}>
       {(requests) => (

@@ -27,9 +27,12 @@ export function Receipt({ job, market }: JobViewProps): ReactElement {
   ];
 
   return (
-    <article className="divide-y rounded-sheet border px-8 py-2 shadow-card print:border-0 print:p-0 print:shadow-none [&>*]:py-6">
+    <article className="divide-y rounded-sheet border px-4 py-2 sm:px-8 shadow-card print:border-0 print:p-0 print:shadow-none [&>*]:py-6">
       <header className="flex items-center gap-5">
-        <Artwork name={isCompleted ? 'state-delivered' : 'state-no-orders'} className="-my-2 w-28 print:hidden" />
+        <Artwork
+          name={isCompleted ? 'state-delivered' : 'state-no-orders'}
+          className="-my-2 w-28 max-sm:hidden print:hidden"
+        />
         <div className="min-w-0 flex-1">
           <h1 className="text-title">{describeOutcome(order, { t, formatters })}</h1>
           <p className="mt-1 text-secondary">{joinDetails(t('orders.receipt.title'), order.reference)}</p>
@@ -38,7 +41,7 @@ export function Receipt({ job, market }: JobViewProps): ReactElement {
           <Logo />
         </span>
       </header>
-      <dl className="grid grid-cols-2 gap-4">
+      <dl className="grid grid-cols-1 gap-4 sm:grid-cols-2">
         {facts
           .filter(({ value }) => value)
           .map(({ label, value }) => (

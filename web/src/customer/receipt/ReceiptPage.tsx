@@ -21,7 +21,9 @@ function OrderReceipt({ job, market }: JobViewProps): ReactElement {
     return <Navigate to={paths.order(order.id)} replace />;
   }
   return (
-    <div className={`${PAGE_CLASSES} grid items-start gap-6 lg:grid-cols-[minmax(0,1fr)_20rem] print:block print:p-0`}>
+    <div
+      className={`${PAGE_CLASSES} grid grid-cols-1 items-start gap-6 lg:grid-cols-[minmax(0,1fr)_20rem] print:block print:p-0`}
+    >
       <PageTitle title={joinDetails(t('orders.receipt.title'), order.reference)} />
       <Receipt job={job} market={market} />
       <div className="flex flex-col gap-2 print:hidden">

@@ -25,7 +25,7 @@ export function ReceiptStops({ job: { order, stops }, market }: JobViewProps): R
           <p>{describeStopTimes(stop, context)}</p>
         </>
       ),
-      trailing: <StopImages stop={stop} proof={proof} />,
+      trailing: <StopImages stop={stop} proof={proof} className="max-sm:flex-col max-sm:items-end" />,
     };
   });
 

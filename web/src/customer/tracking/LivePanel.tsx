@@ -1,3 +1,4 @@
+import { useIsOnline } from '@oriole/client/core';
 import { useFormatters } from '@oriole/client/formatting';
 import { useTracking, useUnreadMessageCount } from '@oriole/client/orders';
 import { formatInternationalPhone } from '@oriole/domain';
@@ -51,13 +52,14 @@ export function LivePanel({ job, market }: JobViewProps): ReactElement {
     job,
     market,
   );
+  const isLive = useIsOnline() && Boolean(driverPosition);
 
   return (
     <>
       <PanelBody>
         <StatusHeading
           {...headline}
-          accessory={(staleMessage || driverPosition) && <FreshnessTag staleMessage={staleMessage} />}
+          accessory={(staleMessage || isLive) && <FreshnessTag staleMessage={staleMessage} />}
         />
         <div className="flex gap-1">
           {job.stops.map(({ id, seq, title }) => (

@@ -33,11 +33,11 @@ function TransactionRow({
   const statusLabel = getTransactionStatusLabel(transaction, t);
 
   return (
-    <li className="flex items-center gap-3 py-3.5">
+    <li className="flex flex-wrap items-center justify-end gap-x-3 py-3.5">
       <span className="flex size-10 shrink-0 items-center justify-center rounded-pill bg-surface-muted">
         <Icon icon={TYPE_ICONS[type]} />
       </span>
-      <div className="min-w-0 flex-1">
+      <div className="min-w-0 flex-1 basis-36">
         <p className="font-semibold">{getTransactionTitle(transaction, t)}</p>
         <p className="text-caption text-muted">
           {formatDayAndTime(transaction.createdAt)}

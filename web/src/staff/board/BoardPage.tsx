@@ -42,7 +42,7 @@ export function BoardPage(): ReactElement {
     <>
       <PageHeader
         title={t('staff:pages.board')}
-        accessory={<LiveTag hasError={Boolean(orders.error ?? drivers.error)} />}
+        accessory={(orders.data ?? orders.error) && <LiveTag hasError={Boolean(orders.error ?? drivers.error)} />}
       />
       <BoardFigures orders={orders} drivers={drivers} />
       <div className="relative flex min-h-0 flex-1">

@@ -31,6 +31,7 @@ const DEBOUNCE_MS = 250;
 
 function ResultSummary({ result }: { result: SearchResult }): ReactElement {
   const t = useStaffTranslate();
+  const { formatters } = useScopedMarket();
   if (result.kind === 'driver') {
     return (
       <>
@@ -45,7 +46,9 @@ function ResultSummary({ result }: { result: SearchResult }): ReactElement {
       <Artwork name={`vehicle-${order.vehicleClass}`} className="w-10" />
       <span className="min-w-0 flex-1">
         <span className="block truncate font-semibold">{joinDetails(order.reference, order.customerName)}</span>
-        <span className="block truncate text-caption text-secondary">{describeOrderRoute(order, t)}</span>
+        <span className="block truncate text-caption text-secondary">
+          {joinDetails(formatters.formatDay(order.createdAt), describeOrderRoute(order, t))}
+        </span>
       </span>
       <OrderStateTag state={order.state} />
     </>

@@ -68,7 +68,7 @@ export function OptionsStep({ plan }: { plan: BookingPlan }): ReactElement {
         <div ref={fieldsRef} className="space-y-4">
           <VehicleChoices plan={plan} />
           <Extras plan={plan} issues={issues} />
-          <div className="grid grid-cols-2 gap-2">
+          <div className="grid grid-cols-1 gap-2 sm:grid-cols-2">
             <TimeFields plan={plan} />
             <Select
               label={t('booking.options.category')}

@@ -1,12 +1,21 @@
 import { usePromoForm, type BookingPlan } from '@oriole/client/booking';
 import { checkmarkCircle, pricetagOutline } from 'ionicons/icons';
-import type { FormEvent, ReactElement } from 'react';
+import { useEffect, useRef, type FormEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Icon, TextField } from '../../../components';
 
 export function PromoField({ plan }: { plan: BookingPlan }): ReactElement {
   const { t } = useTranslation();
   const form = usePromoForm(plan);
+  const formRef = useRef<HTMLFormElement>(null);
+  const outcome = form.error ?? form.summary;
+
+  // The field is the last in the panel, so the line that appears under it can lie behind the footer.
+  useEffect(() => {
+    if (outcome && formRef.current?.contains(document.activeElement)) {
+      formRef.current.scrollIntoView({ block: 'nearest' });
+    }
+  }, [outcome]);
 
   function handleSubmit(event: FormEvent): void {
     event.preventDefault();
@@ -16,7 +25,7 @@ export function PromoField({ plan }: { plan: BookingPlan }): ReactElement {
   }
 
   return (
-    <form onSubmit={handleSubmit} className="min-w-0">
+    <form ref={formRef} onSubmit={handleSubmit} className="min-w-0 scroll-mb-4">
       <TextField
         label={t('booking.promo.title')}
         isLabelHidden

@@ -48,7 +48,7 @@ export function TimeFields({ plan }: { plan: BookingPlan }): ReactElement {
         <DateTimeField
           label={t('booking.options.pickupTime')}
           hint={t('booking.options.scheduleHint')}
-          className="col-span-2 my-1"
+          className="col-span-full my-1"
           timeZone={market.timeZone}
           value={draft.scheduledAt}
           minimumAt={pickupTimeRange.minimumAt}
@@ -66,7 +66,7 @@ export function TimeFields({ plan }: { plan: BookingPlan }): ReactElement {
               label={t('web:booking.deliveryTimeAt', { number: index + 1, title })}
               hint={range && t('booking.options.earliestAt', { time: formatDayAndTime(range.minimumAt) })}
               isOptional
-              className="col-span-2 my-1"
+              className="col-span-full my-1"
               timeZone={market.timeZone}
               value={requestedDeliveryAt}
               minimumAt={range?.minimumAt}

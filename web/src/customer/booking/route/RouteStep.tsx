@@ -79,7 +79,7 @@ export function RouteStep({ plan }: { plan: BookingPlan }): ReactElement {
         ) : (
           <Notice tone="neutral">{t('booking.route.dropoffLimit')}</Notice>
         )}
-        <div className="flex flex-wrap gap-2">
+        <div className="flex flex-wrap gap-2 [&>*]:px-3">
           {!draft.pickup && (
             <Button
               variant="outline"
