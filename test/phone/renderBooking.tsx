@@ -33,6 +33,8 @@ interface BookingSetup {
 
 /** Opens the Book tab for a signed-in customer, with the sample city in the cache and mocked callables. */
 export async function renderBooking({ draft, callables, savedAddresses = [] }: BookingSetup = {}) {
+  // Real timers of React Query and the tab navigator would update the tree outside act().
+  jest.useFakeTimers();
   const services = createOfflineServices();
   const { queryClient, store, callFunction } = services.client;
   jest
