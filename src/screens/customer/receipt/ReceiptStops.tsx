@@ -9,12 +9,23 @@ import { Card, getStopBadge, StopBadge, Text } from '@/components';
 import type { JobViewProps } from '../tracking/types';
 import { ProofImage } from './ProofImage';
 
-function StopImages({ order, stop, proof }: { order: Order; stop: Stop; proof: Proof | undefined }): ReactElement {
+function StopImages({
+  order,
+  stop,
+  proof,
+}: {
+  order: Order;
+  stop: Stop;
+  proof: Proof | undefined;
+}): ReactElement | null {
   const { t } = useTranslation();
   const photoPath = proof?.photoUrl ?? stop.failure?.photoUrl;
   const receiptPath = stop.kind === 'pickup' ? order.purchase?.receiptUrl : null;
+  if (!proof?.signatureUrl && !photoPath && !receiptPath) {
+    return null;
+  }
   return (
-    <View className="items-end gap-1">
+    <View className="flex-row gap-2">
       {proof?.signatureUrl && (
         <ProofImage
           kind="signature"
@@ -46,8 +57,8 @@ export function ReceiptStops({ job: { order, stops }, market }: JobViewProps): R
               <StopBadge {...getStopBadge(stop, stop.failure ? 'failed' : 'pending')} />
               {!isLast && <View className="my-1 w-0.5 flex-1 rounded-pill bg-connector" />}
             </View>
-            <View className={clsx('flex-1 flex-row gap-2', !isLast && 'pb-3')}>
-              <View accessible className="flex-1">
+            <View className={clsx('flex-1 gap-2', !isLast && 'pb-3')}>
+              <View accessible>
                 <Text variant="bodySmall" weight="semibold">
                   {stop.title}
                 </Text>

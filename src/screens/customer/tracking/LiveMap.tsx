@@ -33,6 +33,8 @@ export function LiveMap({ job, market, padding, cameraRevision }: LiveMapProps):
   const currentStop = findCurrentStop(job.stops);
   const framedPosition = usePositionSnapshot(driverPosition, `${currentStop?.id}:${cameraRevision}`);
   const legCoordinates = currentStop ? listLegCoordinates(currentStop) : job.stops;
+  // On a long route, the legs after the next one would cross and hide the current leg.
+  const routedStops = currentStop ? job.stops.filter(({ seq }) => seq <= currentStop.seq + 1) : job.stops;
 
   const markers = job.stops.map((stop) =>
     createStopMarker({
@@ -60,7 +62,7 @@ export function LiveMap({ job, market, padding, cameraRevision }: LiveMapProps):
         shouldFitLines: false,
         revision: cameraRevision,
       }}
-      lines={listJobRouteLines(job.stops, driverPosition)}
+      lines={listJobRouteLines(routedStops, driverPosition)}
       markers={markers}
       vehicle={vehicle}
     />

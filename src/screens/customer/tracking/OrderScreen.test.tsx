@@ -11,10 +11,10 @@ const Stack = createNativeStackNavigator();
 const COMPLETED: Partial<Order> = { state: 'completed', pickedUpAt: Date.now(), endedAt: Date.now() };
 
 /** Opens an order from another screen, with its documents in the cache. */
-async function renderOrder(overrides: Partial<Order> = {}) {
+async function renderOrder(overrides: Partial<Order> = {}, dropoffCount = 1) {
   const services = createOfflineServices();
   const { queryClient } = services.client;
-  const { order, stops } = createJobFixture(overrides);
+  const { order, stops } = createJobFixture(overrides, Array(dropoffCount).fill({}));
   const orderKey = ['document', `${collectionPaths.orders}/${order.id}`];
   const locationKey = ['document', `${collectionPaths.driverLocations}/${order.driverId}`];
   queryClient.setQueryData(['catalog', collectionPaths.markets], [sampleMarket]);
@@ -66,6 +66,14 @@ describe('tracking', () => {
     await screen.findByText('Test Driver');
 
     expect(haptics.playedEffects).not.toContain('success');
+  });
+
+  test('draws the current and the next leg of a long route', async () => {
+    await renderOrder({ state: 'assigned' }, 9);
+
+    const { lines } = (await screen.findByTestId('map')).props;
+
+    expect(lines.filter(({ path }) => path.length > 0).map(({ kind }) => kind)).toEqual(['approach', 'remaining']);
   });
 
   test('keeps the camera still while the driver moves', async () => {

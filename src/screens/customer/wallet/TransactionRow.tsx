@@ -1,6 +1,7 @@
 import { joinDetails, useFormatters } from '@oriole/client/formatting';
 import { getTransactionStatusLabel, getTransactionTitle } from '@oriole/client/wallet';
 import type { Market, WalletTransaction, WalletTransactionType } from '@oriole/domain';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -41,7 +42,12 @@ export function TransactionRow({ transaction, market, onPress }: TransactionRowP
         </Text>
       </View>
       <View className="items-end">
-        <Text weight="semibold" tone={status === 'succeeded' ? settledTone : 'muted'} isTabular>
+        <Text
+          weight="semibold"
+          tone={status === 'succeeded' ? settledTone : 'muted'}
+          isTabular
+          className={clsx(status === 'failed' && 'line-through')}
+        >
           {formatSignedAmount(amount)}
         </Text>
         {statusLabel && (

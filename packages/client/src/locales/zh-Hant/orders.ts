@@ -14,7 +14,7 @@ export const orders: typeof english = {
   },
   empty: {
     title: '還沒有訂單',
-    message: '預訂第一次運送，從取件到簽收都可在此追蹤。',
+    message: '下單後，可在此追蹤取件到簽收。',
     activeTitle: '沒有進行中的訂單',
     activeMessage: '下單後，你的訂單會顯示在這裡。',
     pastTitle: '沒有過往訂單',
