@@ -1,7 +1,7 @@
 import { MINUTE_MS, OFFER_LIFETIME_MS } from '@oriole/domain';
 import { TZDate } from '@date-fns/tz';
 import { screen, within } from '@testing-library/react-native';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { Image } from 'expo-image';
 import { createDriverAt, createFundedCustomer, createStops, startJob, STEP_COUNTS } from '../server/orderScenarios';
 import { getOrder, listOfferResults } from '../server/storedData';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, MATCHING_TIMEOUT_MS, MINUTE_MS } from '@oriole/domain';
+import { DAY_MS, JOB_POSITION_INTERVAL_MS, MATCHING_TIMEOUT_MS, MINUTE_MS } from '@oriole/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   cancelAsStaff,
@@ -20,6 +20,7 @@ import {
   SAMPLE_PLACES,
   setDriverPosition,
   setUpEmulatorTests,
+  type SignedInUser,
 } from '../harness';
 import { press } from '../phone/interactions';
 import { launchApp } from '../phone/launchApp';
@@ -35,6 +36,12 @@ async function launchAtUnmatchedOrder() {
   await advanceClock(MATCHING_TIMEOUT_MS);
   await screen.findByText('No driver took this order');
   return phone;
+}
+
+async function moveDriverPin(driver: SignedInUser, distanceFromPickupM: number): Promise<void> {
+  const { lat, lng } = offsetPosition(SAMPLE_PLACES.pickup, distanceFromPickupM, 270);
+  await setDriverPosition(driver, { lat, lng });
+  await waitFor(() => expect(getVehiclePosition()).toBe(`${lat},${lng}`));
 }
 
 test('acceptance 8: with no drivers online, the order is unmatched after 5 minutes and the wallet is refunded', async () => {
@@ -57,28 +64,32 @@ test('Try again after an unmatched order places a new one', async () => {
   expect(await screen.findByText('Finding your driver')).toBeOnTheScreen();
 });
 
-test("acceptance 9: the customer's map pin follows the driver within 10 seconds", async () => {
+test("acceptance 9: the driver's phone moves, and the customer's map pin follows within 10 seconds", async () => {
   const { customer, driver } = await startJob();
+  const { locationSource } = (await launchApp(driver)).services.driver;
+  await waitFor(() => expect(locationSource.intervalMs).toBe(JOB_POSITION_INTERVAL_MS));
+  // Both apps stay mounted, and `screen` refers to the customer's from here on.
   await launchAtOrder(customer);
   await screen.findByTestId('map-vehicle');
   const { lat, lng } = offsetPosition(SAMPLE_PLACES.pickup, 100, 270);
 
-  await setDriverPosition(driver, { lat, lng });
+  await locationSource.moveTo({ lat, lng });
 
   await waitFor(() => expect(getVehiclePosition()).toBe(`${lat},${lng}`), { timeout: 10_000 });
 });
 
 test('a position update does not re-render the driver card or the stop rows', async () => {
-  const { customer, driver } = await startJob();
-  await launchAtOrder(customer);
+  const { customer, driver, orderId } = await startJob();
+  const { queryClient } = (await launchAtOrder(customer)).services.client;
   await screen.findByTestId('map-vehicle');
+  // The first snapshot of the proofs renders the rows again. One move later, React has committed that render.
+  await waitFor(() => expect(queryClient.getQueryData(['proofs', orderId])).toEqual([]));
+  await moveDriverPin(driver, 200);
   // A host element keeps its props object until its component renders again.
   const listProps = () => [driver.name, SAMPLE_PLACES.firstDropoff.title].map((text) => screen.getByText(text).props);
   const [cardProps, rowProps] = listProps();
-  const { lat, lng } = offsetPosition(SAMPLE_PLACES.pickup, 100, 270);
 
-  await setDriverPosition(driver, { lat, lng });
-  await waitFor(() => expect(getVehiclePosition()).toBe(`${lat},${lng}`));
+  await moveDriverPin(driver, 100);
 
   expect(listProps()[0]).toBe(cardProps);
   expect(listProps()[1]).toBe(rowProps);
