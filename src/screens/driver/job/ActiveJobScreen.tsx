@@ -39,6 +39,7 @@ export function ActiveJobScreen({ navigation }: DriverScreenProps<'ActiveJob'>):
 
   return (
     <MapScreen
+      contentKey={step.stop.id}
       minMapShare={MIN_MAP_SHARE}
       map={(padding) => <JobMap padding={padding} revision={cameraRevision} />}
       banner={

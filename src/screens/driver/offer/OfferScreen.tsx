@@ -18,7 +18,9 @@ import { OfferDetails } from './OfferDetails';
 import { OfferMap } from './OfferMap';
 
 const OUTCOME_DISPLAY_MS = 6 * SECOND_MS;
-const MIN_MAP_SHARE = 0.28;
+const MIN_MAP_SHARE = 0.38;
+/** Shows the earning, the tags and three stops. */
+const MIN_SHEET_HEIGHT = 350;
 
 function OfferOutcome({ outcome, onClose }: { outcome: 'expired' | 'taken'; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -90,6 +92,7 @@ function OfferView({ offer, onClose }: { offer: Offer; onClose: () => void }): R
   return (
     <MapScreen
       minMapShare={MIN_MAP_SHARE}
+      minRestingHeight={MIN_SHEET_HEIGHT}
       map={(padding) => <OfferMap offer={offer} padding={padding} />}
       topBar={
         <>
