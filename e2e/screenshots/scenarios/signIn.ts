@@ -31,6 +31,8 @@ export const scenarios: Scenario[] = [
       await press(t('profile.language'));
       await capture('sign-in-language');
       await press(t('common.close'));
+      // A browser returns the focus to the opening button once the sheet has faded out.
+      await page.getByRole('radiogroup').waitFor({ state: 'detached' });
 
       const code = await requestCode(context, generatePhone());
       await page.keyboard.type(getWrongCode(code).slice(0, 4), { delay: 50 });
