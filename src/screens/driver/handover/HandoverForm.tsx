@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Button, Screen, useDiscardGuard } from '@/components';
+import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
 import { useServices } from '@/services';
 import { useActionSubmission } from '../shared/useActionSubmission';
 import { StopHeading } from './StopHeading';
@@ -36,6 +37,9 @@ export function HandoverForm<Values extends FieldValues>({
     (values) => submitAction(createAction(values)),
     () => haptics.play('error'),
   );
+
+  // JobEndedScreen replaces this screen, and says the same.
+  useMutedNotifications(({ type }) => type === 'job_removed');
 
   return (
     <Screen

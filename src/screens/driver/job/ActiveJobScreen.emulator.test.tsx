@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createStops, performSteps, startJob, STEP_COUNTS } from '../../../../test/server/orderScenarios';
 import { getOrder, listLedgerPostings, listProofs, listStops } from '../../../../test/server/storedData';
 import {
@@ -139,6 +139,17 @@ test('alerts the driver when staff give the job to another driver', async () => 
 
   expect(await screen.findByText('This job is no longer yours')).toBeOnTheScreen();
   await waitFor(() => expect(haptics.playedEffects).toContain('warning'));
+});
+
+test('shows no banner for a removed job over a handover form', async () => {
+  const { driver, orderId } = await startJob({}, STEP_COUNTS.atFirstDropoff);
+  const { pushGateway } = (await launchApp(driver)).services;
+  await openProofCapture();
+  const details = { orderReference: null, stopSeq: null, supportRequestId: null, createdAt: Date.now() };
+
+  act(() => pushGateway.deliver({ id: randomUUID(), type: 'job_removed', orderId, ...details }));
+
+  expect(screen.queryByText('Job withdrawn')).toBeNull();
 });
 
 test('lets a suspended driver finish the job', async () => {

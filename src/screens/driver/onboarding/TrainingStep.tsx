@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState, ListRow, Notice } from '@/components';
 import { useArtworkWidth } from '../shared/useArtworkWidth';
+import { useIsShortWindow } from '../shared/useIsShortWindow';
 import { ApplicationScreen } from './ApplicationScreen';
 import { ApplicationStepCard, type ApplicationStepProps } from './ApplicationStepCard';
 import { Lesson, TOPIC_ICONS } from './Lesson';
@@ -45,6 +46,7 @@ function QuizFailure({
 export function TrainingStep({ draft: { lessonIndex, answers }, updateDraft }: ApplicationStepProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const isShortWindow = useIsShortWindow();
   const quiz = useCallableMutation('submitTrainingQuiz');
   const topic = TRAINING_TOPICS[lessonIndex] ?? TRAINING_TOPICS[0];
   const nextLessonIndex = TRAINING_TOPICS.findIndex((otherTopic) => otherTopic !== topic && !answers[otherTopic]);
@@ -90,7 +92,8 @@ export function TrainingStep({ draft: { lessonIndex, answers }, updateDraft }: A
         </>
       }
     >
-      <ApplicationStepCard step="training" />
+      {/* On a short window, the card would push the last answer out of view. */}
+      {!isShortWindow && <ApplicationStepCard step="training" />}
       <Lesson
         topic={topic}
         answer={answers[topic]}

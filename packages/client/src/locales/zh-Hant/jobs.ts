@@ -57,7 +57,7 @@ export const jobs: typeof english = {
     decline: '拒絕',
     expired: {
       title: '訂單已逾時',
-      message: '回覆時間已過。你仍在線上，可接下一張訂單。',
+      message: '回覆時間已過。你仍在線上，可繼續接單。',
     },
     taken: {
       title: '訂單已無法接取',
@@ -173,7 +173,7 @@ export const jobs: typeof english = {
       title: '這張訂單已不屬於你',
       message: '訂單已改為尋找其他司機。',
     },
-    holdingGoods: '如貨物或現金仍在你手上，請聯絡客服安排交還。',
+    holdingGoods: '如仍持有貨物或現金，請聯絡客服交還。',
     cashCollected: '已收現金',
   },
   queue: {
@@ -182,7 +182,7 @@ export const jobs: typeof english = {
     unsentCount: '{{unsentCount}} 項待送出',
     refusedTitle_one: '有 {{count}} 個步驟未被接受',
     refusedTitle_other: '有 {{count}} 個步驟未被接受',
-    refusedMessage: '客服能查看你送出的內容，包括簽收證明及現金紀錄。',
+    refusedMessage: '客服能查看你送出的簽收證明及現金紀錄。',
     view: '查看',
     acknowledge: '知道了',
     actions: {

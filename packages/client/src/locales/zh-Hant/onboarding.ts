@@ -9,7 +9,7 @@ export const onboarding: typeof english = {
     capacity: '載重 {{maxKg}} 公斤',
     typeRequired: '請選擇你駕駛的車輛。',
     plate: '車牌號碼',
-    plateInvalid: '請按車上的車牌輸入 2 至 12 個英文字母及數字。',
+    plateInvalid: '請輸入車牌：2 至 12 個英文字母及數字。',
     edit: '修改車輛',
   },
   documents: {
@@ -33,7 +33,7 @@ export const onboarding: typeof english = {
     nextLesson: '下一課',
     checkAnswers: '提交答案',
     failedTitle: '還差一點',
-    failedMessage: '{{total}} 題中須答對 {{passCount}} 題。請重溫以下課程再試一次。',
+    failedMessage: '{{total}} 題中須答對 {{passCount}} 題。請重溫後再試。',
     review: '重溫課程',
     passedTitle: '已通過培訓',
     passedMessage: '{{total}} 題中你答對 {{correctCount}} 題。請核對資料後送出申請。',
@@ -94,7 +94,7 @@ export const onboarding: typeof english = {
   },
   approved: {
     title: '申請已通過',
-    message: '歡迎加入 Oriole。準備好就上線，接第一張訂單吧。',
+    message: '歡迎加入 Oriole，準備好就上線接單吧。',
     action: '開始接單',
   },
   suspended: {
