@@ -84,6 +84,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: [...PHONE_FILES, 'packages/{client,domain}/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportDeclaration[source.value='date-fns'][importKind='value']",
+          message: 'Import from date-fns/<function>. Metro bundles every module of the package root.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/screens/**', 'src/components/**'],
     ignores: TEST_FILES,
     rules: restrictImports(['firebase', 'firebase/*'], 'Use a hook of @oriole/client.'),
