@@ -84,6 +84,23 @@ test('a phone field offers the calling code of each market', () => {
   expect(onCountryChange).toHaveBeenCalledWith('TW');
 });
 
+test.each([
+  ['+85291234567', [['HK']], '9123 4567'],
+  ['+447400123456', [], '+447400123456'],
+  ['91234567', [], '91234567'],
+])(
+  'a phone field that receives %s reports the countries %j and the text %s',
+  (text, expectedCountries, expectedText) => {
+    const handlers = { onCountryChange: jest.fn(), onChangeText: jest.fn() };
+    renderComponent(<PhoneField label="Phone" countryCode="SG" {...handlers} />);
+
+    fireEvent.changeText(screen.getByLabelText('Phone'), text);
+
+    expect(handlers.onCountryChange.mock.calls).toEqual(expectedCountries);
+    expect(handlers.onChangeText).toHaveBeenCalledWith(expectedText);
+  },
+);
+
 test('a number stepper cannot exceed its maximum', () => {
   renderComponent(<NumberStepper label="Hours" value={12} min={1} max={12} onChange={jest.fn()} />);
 

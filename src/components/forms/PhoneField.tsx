@@ -1,5 +1,5 @@
 import { PHONE_COUNTRIES } from '@oriole/client/account';
-import type { CountryCode } from '@oriole/domain';
+import { formatNationalPhone, getPhoneCountry, type CountryCode } from '@oriole/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,11 +18,21 @@ interface PhoneFieldProps extends TextFieldProps {
 }
 
 /** Holds the typed text; the form parses it with `normalizePhone(value, countryCode)`. */
-export function PhoneField({ countryCode, onCountryChange, ...props }: PhoneFieldProps): ReactElement {
+export function PhoneField({ countryCode, onCountryChange, onChangeText, ...props }: PhoneFieldProps): ReactElement {
   const { t } = useTranslation();
   const isDark = useSurface() === 'dark';
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const callingCode = `+${PHONE_COUNTRIES.find((country) => country.countryCode === countryCode)?.callingCode ?? ''}`;
+
+  /** Autofill and the clipboard supply international numbers, whose calling code belongs in the country button. */
+  function changeText(text: string): void {
+    const textCountryCode = getPhoneCountry(text);
+    const country = PHONE_COUNTRIES.find((candidate) => candidate.countryCode === textCountryCode);
+    if (country) {
+      onCountryChange(country.countryCode);
+    }
+    onChangeText?.(country ? formatNationalPhone(text) : text);
+  }
 
   const countryButton = (
     <Touchable
@@ -44,7 +54,13 @@ export function PhoneField({ countryCode, onCountryChange, ...props }: PhoneFiel
 
   return (
     <>
-      <TextField inputMode="tel" maxLength={MAX_PHONE_TEXT_LENGTH} leading={countryButton} {...props} />
+      <TextField
+        inputMode="tel"
+        maxLength={MAX_PHONE_TEXT_LENGTH}
+        leading={countryButton}
+        onChangeText={changeText}
+        {...props}
+      />
       <CountrySheet
         isVisible={isSheetVisible}
         value={countryCode}

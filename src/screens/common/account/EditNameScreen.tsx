@@ -29,6 +29,7 @@ export function EditNameScreen({ navigation }: CommonScreenProps<'EditName'>): R
     <Screen
       title={t('profile.editName')}
       onBack={navigation.goBack}
+      hasOfflineBanner={false}
       contentClassName="gap-4"
       footer={<Button label={t('common.save')} isLoading={isPending} onPress={saveName} />}
     >
