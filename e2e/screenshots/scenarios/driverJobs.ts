@@ -113,6 +113,36 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'driver-offer-interrupted',
+    target: 'phone',
+    async run(context) {
+      const { page, t, openApp, capture, press, failCallable } = context;
+      const { driver, writeOffer } = await createOfferCopy(context, createTwoDropoffBooking(context));
+      await openApp(driver, DEVICE);
+      await press(t('profile.title'), 'tab');
+      await press(t('profile.language'));
+      await page.getByRole('radio').first().waitFor();
+      await failCallable('acceptOffer');
+      await writeOffer('pending', 20 * OFFER_LIFETIME_MS);
+      await press(t('jobs.offer.accept'));
+      await page.getByText(t('errors.internal')).waitFor();
+      await capture('driver-offer-error');
+    },
+  },
+  {
+    name: 'driver-notices',
+    target: 'phone',
+    async run(context) {
+      const { page, t, openApp, capture } = context;
+      const { driver } = await createOfferCopy(context, createTwoDropoffBooking(context));
+      await openApp(undefined, DEVICE);
+      await page.evaluate("oriolePreview.services.pushGateway.permission = 'blocked'");
+      await page.evaluate(`oriolePreview.signIn('${driver.customToken}')`);
+      await page.getByText(t('jobs.notifications.title')).waitFor();
+      await capture('driver-notifications-off');
+    },
+  },
+  {
     name: 'driver-nine-stop-offer',
     target: 'phone',
     async run(context) {
@@ -158,6 +188,25 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'driver-job-problems',
+    target: 'phone',
+    async run(context) {
+      const { page, t, openApp, capture, press } = context;
+      const { driver } = await startJob(context, createTwoDropoffBooking(context), 3);
+      await openApp(driver, DEVICE);
+      await press(t('jobs.steps.completeStop'));
+      await drawSignature(context);
+      await press(t('common.back'));
+      await capture('driver-proof-discard');
+      await press(t('common.discard.confirm'));
+      const reason = 'Your driving licence has expired.';
+      const staff = await createStaff();
+      await staff.api.reviewDriver({ actionId: randomUUID(), driverId: driver.id, decision: 'suspend', reason });
+      await page.getByText(t('jobs.active.suspended')).waitFor();
+      await capture('driver-job-suspended');
+    },
+  },
+  {
     name: 'driver-pickup',
     target: 'phone',
     async run(context) {
@@ -172,14 +221,14 @@ export const scenarios: Scenario[] = [
       await openApp(driver, DEVICE);
       await page.getByText(t('jobs.steps.arrivePickup')).waitFor();
       await capture('driver-job-to-pickup');
-      await press(t('common.resizeSheet'));
-      await capture('driver-job-instructions');
       await page.getByRole('button', { name: t('jobs.active.more'), exact: true }).click();
       await capture('driver-job-options');
       await press(t('jobs.release.title'));
       await press(t('jobs.release.reasons.goods_do_not_fit'), 'radio');
       await capture('driver-job-release');
       await press(t('common.close'));
+      await press(t('common.resizeSheet'));
+      await capture('driver-job-instructions');
       await press(t('jobs.steps.arrivePickup'));
       await press(t('jobs.steps.pickUp'));
       await page.getByLabel(t('jobs.pickup.cost')).fill('48.60');

@@ -56,3 +56,12 @@ test('never shortens the title of the current stop', async () => {
 
   expect((await screen.findByText(title)).props.numberOfLines).toBeUndefined();
 });
+
+test('lets the two step buttons stack when large text makes them too wide', async () => {
+  renderJobScreen(ActiveJobScreen, advanceJob(createJobFixture(), 3));
+
+  const stepButton = await screen.findByRole('button', { name: 'Complete stop' });
+
+  expect(stepButton).toHaveStyle({ flexGrow: 6 });
+  expect(screen.getByTestId('step-buttons')).toHaveStyle({ flexWrap: 'wrap' });
+});

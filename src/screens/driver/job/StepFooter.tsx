@@ -84,7 +84,7 @@ export function StepFooter(): ReactElement {
           </Text>
         )}
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <View testID="step-buttons" className="flex-row flex-wrap gap-2">
         {canFail && (
           <Button
             variant="secondary"
