@@ -61,7 +61,7 @@ describe('profile', () => {
 
     await press('Back');
 
-    expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('translates the app when the language changes', async () => {

@@ -33,8 +33,8 @@ export const common = {
     stateMessage: 'Check your internet, then try again.',
   },
   discard: {
-    title: 'Discard what you typed?',
-    message: 'It will be lost if you leave now.',
+    title: 'Discard your changes?',
+    message: 'They will be lost if you leave now.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
