@@ -110,6 +110,14 @@ describe('getSheetHeights', () => {
     expect(expanded - resting).toBe(104);
   });
 
+  test('does not turn the resting height into the expanded one when the area shrinks', () => {
+    const [, resting] = getSheetHeights({ ...measurements, fullHeight: 380 });
+
+    const [, , expanded] = getSheetHeights({ ...measurements, fullHeight: 380, areaHeight: 620 });
+
+    expect(expanded).not.toBe(resting);
+  });
+
   test('ascends strictly when the content is short', () => {
     expect(getSheetHeights({ ...measurements, fullHeight: 60 })).toEqual([59, 60, 61]);
   });

@@ -20,6 +20,7 @@ interface SheetMeasurements {
 /**
  * The sheet's height at each of `SHEET_POSITIONS`. They ascend strictly even for short content,
  * because the sheet derives its index from its height and would lose it between equal ones.
+ * For the same reason, the expanded height is never `fullHeight`, which may have been the resting height just before.
  */
 export function getSheetHeights({
   areaHeight,
@@ -36,6 +37,6 @@ export function getSheetHeights({
   );
   const collapsed = Math.round(Math.min(collapsedHeight, fullHeight - 1));
   const resting = Math.max(collapsed + 1, Math.round(Math.min(fullHeight, restingLimit)));
-  const expanded = Math.max(resting + 1, Math.round(Math.min(fullHeight, maxHeight)));
+  const expanded = Math.max(resting + 1, Math.round(Math.min(fullHeight + 1, maxHeight)));
   return [collapsed, resting, expanded];
 }

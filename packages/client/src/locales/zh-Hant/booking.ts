@@ -45,7 +45,7 @@ export const booking: typeof english = {
     chooseOnMap: '在地圖上選擇',
     useLocation: '我的位置',
     locating: '正在定位…',
-    locationDenied: '定位權限已關閉，請直接輸入地址。',
+    locationDenied: '定位已關閉，請輸入地址。',
     locationUnavailable: '找不到你的位置。請輸入地址或在地圖上選擇。',
     emptyTitle: '輸入文字以搜尋地址',
     emptyMessage: '你儲存或用過的地址會顯示在這裡，也可用聯絡人姓名搜尋。',
@@ -163,7 +163,7 @@ export const booking: typeof english = {
     topUp: '儲值',
     place: '下單',
     offline: '連線後即可下單',
-    outcomeUnknown: '未能確認訂單。請再試一次，不會重複扣款。',
+    outcomeUnknown: '未能確認訂單，請重試。不會重複扣款。',
   },
   recovered: {
     title: '訂單已成功送出',

@@ -23,11 +23,7 @@ function SummaryHeading({ plan: { draft, market, route, vehicleType } }: { plan:
       <View accessible className="flex-1">
         <Text weight="bold">{joinDetails(vehicleType && localize(vehicleType.name), pickupTime)}</Text>
         <Text variant="caption" tone="muted">
-          {joinDetails(
-            t(`catalog.categories.${draft.category}`),
-            route && formatDistance(route.distanceM),
-            draft.podRequired && t('booking.confirm.signatureNeeded'),
-          )}
+          {joinDetails(t(`catalog.categories.${draft.category}`), route && formatDistance(route.distanceM))}
         </Text>
       </View>
       <TextButton label={t('common.edit')} onPress={() => navigation.popTo('BookingOptions')} />
@@ -45,7 +41,12 @@ export function OrderSummary({ plan }: { plan: BookingPlan }): ReactElement {
   return (
     <Card isPadded={false} className="gap-2 px-4 py-3">
       <SummaryHeading plan={plan} />
-      {plan.fitsPromise && <PromiseTag />}
+      {(plan.fitsPromise || plan.draft.podRequired) && (
+        <View className="flex-row flex-wrap gap-2">
+          {plan.fitsPromise && <PromiseTag />}
+          {plan.draft.podRequired && <Tag icon="create-outline" label={t('booking.confirm.signatureNeeded')} />}
+        </View>
+      )}
       <Divider />
       <View>
         {stops.map((stop, index) => (

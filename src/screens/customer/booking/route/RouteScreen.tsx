@@ -25,8 +25,8 @@ const MIN_RESTING_HEIGHT = 248;
 
 function RouteSkeleton(): ReactElement {
   return (
-    <SkeletonGroup className="grow gap-4">
-      <Skeleton className="min-h-48 grow rounded-sheet" />
+    <SkeletonGroup className="gap-4">
+      <Skeleton className="h-72 rounded-sheet" />
       <Skeleton className="h-8 w-48" />
       <Skeleton className="h-12" />
       <Skeleton className="h-12" />
