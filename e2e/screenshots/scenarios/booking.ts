@@ -7,6 +7,7 @@ const LONG_TITLE = 'The Grand International Convention and Exhibition Centre, No
 const LONG_NAME = 'Alexandria Featherstonehaugh-Ramasubramanian';
 
 const OUTSIDE_CITY_DISTANCE_M = 22_000;
+const AUTO_SCROLL_DURATION_MS = 3000;
 
 const listPlaces = ({ places }: ScenarioContext) => [places.pickup, places.firstDropoff, places.secondDropoff];
 
@@ -122,6 +123,16 @@ async function captureAddOns(context: ScenarioContext): Promise<void> {
   await capture('book-confirm-add-ons', { height: 1200 });
 }
 
+/** Holds the pickup at the bottom edge of the sheet until the list has scrolled to its end. */
+async function dragPickupToEnd({ page, variant }: ScenarioContext): Promise<void> {
+  const { width, height } = variant.viewport;
+  await page.getByTestId('drag-handle').first().hover();
+  await page.mouse.down();
+  await page.mouse.move(width - 40, height - 160, { steps: 20 });
+  await page.waitForTimeout(AUTO_SCROLL_DURATION_MS);
+  await page.mouse.up();
+}
+
 async function captureNineStops(context: ScenarioContext): Promise<void> {
   const { t, page, places, capture, press } = context;
   const customer = await openBookTab(context, 1000);
@@ -133,11 +144,16 @@ async function captureNineStops(context: ScenarioContext): Promise<void> {
   await capture('book-route-optimised');
   await press(t('common.resizeSheet'));
   await capture('book-route-expanded');
+  await dragPickupToEnd(context);
+  await capture('book-route-dragged');
   await press(t('booking.route.editStops'));
   await capture('book-route-editing');
   await press(t('booking.route.next'));
   await press(t('booking.options.next'));
   await capture('book-confirm-low-balance');
+  await press(t('booking.confirm.topUp'));
+  await capture('book-top-up');
+  await press(t('common.back'));
 
   await press(t('booking.confirm.payCash'));
   await page.route('**/createOrder', async (route) => {

@@ -82,6 +82,10 @@ export const scenarios: Scenario[] = [
       await setDriverPosition(job.driver, places.pickup);
       await waitForText(context, t('tracking.progress.pickup.arrived.title'));
       await capture('tracking-at-pickup');
+      await press(t('tracking.driver.chat'));
+      await waitForText(context, t('tracking.chat.empty'));
+      await capture('chat-empty');
+      await press(t('common.back'));
       await sendMessage(job, job.driver, 'I’m at the loading bay now.');
       await sendMessage(job, job.customer, 'Coming down now with 6 boxes. Two are fragile.');
       await performSteps(job, 3);
@@ -111,6 +115,8 @@ export const scenarios: Scenario[] = [
       await capture('receipt');
       await press(t('orders.rating.stars', { count: 4 }), 'radio');
       await capture('receipt-rating', { height: 1300 });
+      await press(t('orders.receipt.signature', { stop: places.firstDropoff.title }));
+      await capture('receipt-signature');
     },
   },
   {
@@ -131,6 +137,8 @@ export const scenarios: Scenario[] = [
         photo: SAMPLE_IMAGES.photo,
       });
       await openOrders(context, job.customer);
+      await waitForText(context, t('orders.track'));
+      await capture('orders-nine-stops');
       await press(places.pickup.title);
       await moveDriverHalfway(job);
       await capture('tracking-nine-stops');
@@ -196,10 +204,14 @@ export const scenarios: Scenario[] = [
     name: 'wallet',
     target: 'phone',
     async run(context) {
-      const { page, t, userOptions, openApp, capture, press, setOffline } = context;
+      const { page, t, userOptions, openApp, capture, press, stallRequests, setOffline } = context;
       const customer = await createCustomer(userOptions);
       await openApp(customer);
+      await waitForText(context, t('booking.steps.route'));
+      const releaseRequests = await stallRequests('firestore');
       await press(t('orders.tabs.wallet'), 'tab');
+      await capture('wallet-loading');
+      await releaseRequests();
       await waitForText(context, t('wallet.empty.title'));
       await capture('wallet-empty');
       await press(new RegExp(t('wallet.topUp')));
@@ -208,6 +220,7 @@ export const scenarios: Scenario[] = [
       await press(t('common.done'));
       await press(t('wallet.otherAmount'), 'radio');
       await page.getByLabel(t('wallet.amount'), { exact: true }).fill('13');
+      await capture('wallet-other-amount');
       await press(`${t('wallet.topUp')} S$`);
       await waitForText(context, t('wallet.result.failedTitle'));
       await capture('wallet-top-up-failed');
@@ -224,7 +237,14 @@ export const scenarios: Scenario[] = [
       await press(t('wallet.withdrawal.action'));
       await press(t('wallet.withdrawal.submit'));
       await capture('wallet-withdrawal');
-      await press(t('common.back'));
+      await page.getByLabel(t('wallet.amount'), { exact: true }).last().fill('10');
+      await page.getByLabel(t('wallet.bank.bankName'), { exact: true }).fill('Harbour Bank');
+      await page.getByLabel(t('wallet.bank.accountName'), { exact: true }).fill('Mei Ling Tan');
+      await page.getByLabel(t('wallet.bank.accountNumber'), { exact: true }).fill('0720418836');
+      await press(t('wallet.withdrawal.submit'));
+      await waitForText(context, t('wallet.withdrawal.requestedTitle'));
+      await capture('wallet-withdrawal-requested');
+      await press(t('common.done'));
       await setOffline(true);
       await capture('wallet-offline');
     },
