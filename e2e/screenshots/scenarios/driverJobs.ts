@@ -126,6 +126,7 @@ export const scenarios: Scenario[] = [
       await writeOffer('pending', 20 * OFFER_LIFETIME_MS);
       await press(t('jobs.offer.accept'));
       await page.getByText(t('errors.internal')).waitFor();
+      await writeOffer('pending');
       await capture('driver-offer-error');
     },
   },

@@ -6,6 +6,8 @@ import { useServices, type PermissionStatus } from '@/services';
 interface NotificationPermission {
   /** Null until the system has answered. */
   status: PermissionStatus | null;
+  /** False until the user has refused. */
+  isRefused: boolean;
   /** Prompts while the system still allows it, and opens the system's settings otherwise. */
   changePermission: () => Promise<void>;
 }
@@ -30,5 +32,5 @@ export function useNotificationPermission(): NotificationPermission {
     }
   }
 
-  return { status, changePermission };
+  return { status, isRefused: status === 'denied' || status === 'blocked', changePermission };
 }

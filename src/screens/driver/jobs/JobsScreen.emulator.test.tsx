@@ -101,3 +101,9 @@ test('reads the position again when an offline driver recentres the map', async 
 
   expect(await screen.findByTestId('map-vehicle')).toHaveAccessibilityValue({ text: `${lat},${lng}` });
 });
+
+test('asks an online driver without notifications to keep the app open', async () => {
+  await launchApp(await createDriverAt(300), (services) => (services.pushGateway.permission = 'blocked'));
+
+  expect(await screen.findByText(/^Keep Oriole open/)).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, MapButton, MapScreen, StateArtwork, Text, useAnnouncement, VehicleArtwork } from '@/components';
 import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
+import { useNotificationPermission } from '@/features/notifications/useNotificationPermission';
 import type { DriverNavigation } from '@/routes/driverRouteTypes';
 import { useServices } from '@/services';
 import { useDriverContext } from '../DriverContext';
@@ -35,6 +36,7 @@ function OffDutyMessage(): ReactElement {
 function WaitingMessage(): ReactElement {
   const { t } = useTranslation();
   const { vehicleType } = useDriverContext();
+  const { isRefused } = useNotificationPermission();
   return (
     <View className="flex-row items-center gap-3 pb-1">
       <View className="flex-1 gap-1">
@@ -42,7 +44,7 @@ function WaitingMessage(): ReactElement {
           {t('jobs.status.waitingTitle')}
         </Text>
         <Text variant="bodySmall" tone="secondary">
-          {t('jobs.status.waitingMessage')}
+          {t(isRefused ? 'jobs.status.keepOpenMessage' : 'jobs.status.waitingMessage')}
         </Text>
       </View>
       {vehicleType && <VehicleArtwork vehicleClass={vehicleType.vehicleClass} width={104} />}

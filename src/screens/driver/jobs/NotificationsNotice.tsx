@@ -6,9 +6,9 @@ import { useNotificationPermission } from '@/features/notifications/useNotificat
 /** In the background an offer is a notification, so without the permission it expires unseen. */
 export function NotificationsNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { status, changePermission } = useNotificationPermission();
+  const { isRefused, changePermission } = useNotificationPermission();
 
-  return status === 'denied' || status === 'blocked' ? (
+  return isRefused ? (
     <Notice
       icon="notifications-off"
       title={t('jobs.notifications.title')}

@@ -128,3 +128,12 @@ test("keeps the offer open on Android's back button", async () => {
   expect(handleBackPress()).toBe(true);
   expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
 });
+
+test('confirms a tap on Accept with a haptic', async () => {
+  const { haptics } = (await receiveOffer()).phone.services;
+
+  await press('Accept');
+
+  await screen.findByRole('button', { name: 'Arrived at pickup' });
+  expect(haptics.playedEffects).toContain('impact');
+});

@@ -10,6 +10,7 @@ export const jobs = {
     offlineMessage: 'Go online to get jobs near you.',
     waitingTitle: 'Looking for jobs',
     waitingMessage: 'We’ll ring when there’s one near you, even if you’re in another app.',
+    keepOpenMessage: 'Keep Oriole open, and we’ll ring when there’s one near you.',
     offlineBanner: 'Offers can’t reach you until it’s back.',
     recentre: 'Recentre the map',
     yourVehicle: 'Your vehicle',

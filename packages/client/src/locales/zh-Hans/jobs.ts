@@ -12,6 +12,7 @@ export const jobs: typeof english = {
     offlineMessage: '上线即可接收附近的订单。',
     waitingTitle: '正在寻找订单',
     waitingMessage: '附近有订单时会响铃通知，使用其他 App 时也会。',
+    keepOpenMessage: '请保持打开 Oriole，附近有订单时会响铃通知。',
     offlineBanner: '恢复连接前无法接收订单。',
     recentre: '地图回到当前位置',
     yourVehicle: '你的车辆',

@@ -12,6 +12,7 @@ export const jobs: typeof english = {
     offlineMessage: '上線即可接收附近的訂單。',
     waitingTitle: '正在尋找訂單',
     waitingMessage: '附近有訂單時會響鈴通知，使用其他 App 時也會。',
+    keepOpenMessage: '請保持開啟 Oriole，附近有訂單時會響鈴通知。',
     offlineBanner: '恢復連線前無法接收訂單。',
     recentre: '地圖回到目前位置',
     yourVehicle: '你的車輛',
