@@ -81,7 +81,7 @@ function InterruptionSummary({
       message={t(`jobs.ended.${outcome}.message`)}
     >
       <ReviewReasonCard reason={order.cancelledBy === 'staff' ? order.cancelReason : null} />
-      <Notice tone="neutral" className="self-stretch" message={t('jobs.ended.holdingGoods')} />
+      <Notice tone="neutral" className="mt-2 self-stretch" message={t('jobs.ended.holdingGoods')} />
     </EmptyState>
   );
 }
