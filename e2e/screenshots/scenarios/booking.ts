@@ -7,6 +7,8 @@ const LONG_TITLE = 'The Grand International Convention and Exhibition Centre, No
 const LONG_NAME = 'Alexandria Featherstonehaugh-Ramasubramanian';
 
 const OUTSIDE_CITY_DISTANCE_M = 22_000;
+/** A movement before the row has lifted would drag the sheet instead. */
+const DRAG_ACTIVATION_MS = 500;
 const AUTO_SCROLL_DURATION_MS = 3000;
 
 const listPlaces = ({ places }: ScenarioContext) => [places.pickup, places.firstDropoff, places.secondDropoff];
@@ -120,7 +122,7 @@ async function captureAddOns(context: ScenarioContext): Promise<void> {
   await fillField(context, t('booking.addOns.items'), 'Two rolls of packing tape and a box of large bin liners');
   await fillField(context, t('booking.addOns.budget'), '30');
   await press(t('booking.options.next'));
-  await capture('book-confirm-add-ons', { height: 1200 });
+  await capture('book-confirm-add-ons', { height: 1350 });
 }
 
 /** Holds the pickup at the bottom edge of the sheet until the list has scrolled to its end. */
@@ -128,6 +130,7 @@ async function dragPickupToEnd({ page, variant }: ScenarioContext): Promise<void
   const { width, height } = variant.viewport;
   await page.getByTestId('drag-handle').first().hover();
   await page.mouse.down();
+  await page.waitForTimeout(DRAG_ACTIVATION_MS);
   await page.mouse.move(width - 40, height - 160, { steps: 20 });
   await page.waitForTimeout(AUTO_SCROLL_DURATION_MS);
   await page.mouse.up();

@@ -88,6 +88,7 @@ export const scenarios: Scenario[] = [
       await press(t('common.back'));
       await sendMessage(job, job.driver, 'I’m at the loading bay now.');
       await sendMessage(job, job.customer, 'Coming down now with 6 boxes. Two are fragile.');
+      await setDriverPosition(job.driver, places.firstDropoff);
       await performSteps(job, 3);
       await sendMessage(job, job.driver, 'Heading to the last stop. Which lobby should I go to?');
       await press(t('common.resizeSheet'));

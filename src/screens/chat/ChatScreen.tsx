@@ -17,6 +17,7 @@ import {
   QueryState,
   Screen,
   SkeletonList,
+  StateArtwork,
   Text,
   useAnnouncement,
   useOpenUrl,
@@ -91,9 +92,12 @@ function Conversation({ job, market }: ConversationProps): ReactElement {
         </QueryState>
       </View>
       {chat.data?.length === 0 && (
-        <Text variant="bodySmall" tone="muted" className="px-gutter pb-2 text-center">
-          {t('tracking.chat.empty')}
-        </Text>
+        <View className="flex-[2] items-center gap-2 px-gutter">
+          {!isKeyboardVisible && <StateArtwork name="parcels" width={140} />}
+          <Text variant="bodySmall" tone="muted" className="max-w-[240px] text-center">
+            {t('tracking.chat.empty')}
+          </Text>
+        </View>
       )}
       <ChatComposer
         senderRole={isCustomer ? 'customer' : 'driver'}

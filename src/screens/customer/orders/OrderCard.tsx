@@ -61,6 +61,7 @@ export function OrderCard({ order, market, onPress }: OrderCardProps): ReactElem
   const { t } = useTranslation();
   const { formatAmount, formatDayAndTime, localize } = useFormatters(market);
   const isTextLarge = useIsTextLarge();
+  const bookedStops = order.stopSummaries.filter(({ kind }) => kind !== 'return');
 
   return (
     <Card variant="raised" isPadded={false} onPress={onPress}>
@@ -78,7 +79,7 @@ export function OrderCard({ order, market, onPress }: OrderCardProps): ReactElem
           </View>
         </View>
         <Divider />
-        <StopSummaries stops={order.stopSummaries} total={formatAmount(order.total)} />
+        <StopSummaries stops={bookedStops} total={formatAmount(order.total)} />
         {isJobState(order.state) && <OrderProgressStrip orderId={order.id} market={market} />}
       </View>
     </Card>

@@ -3,7 +3,7 @@ import type { WalletTransaction } from '@oriole/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import {
   PagedListFooter,
   QueryState,
@@ -51,6 +51,12 @@ function WalletContent({ market, balance }: WalletAccount): ReactElement {
     listRef.current?.scrollToOffset({ offset: balanceCardHeight, animated: true });
   }
 
+  function showTopUpResult(transaction: WalletTransaction): void {
+    Keyboard.dismiss();
+    listRef.current?.scrollToOffset({ offset: 0, animated: true });
+    setOpenTopUp(transaction);
+  }
+
   function getPressHandler(transaction: WalletTransaction): (() => void) | undefined {
     const { orderId, type, status } = transaction;
     if (orderId !== null) {
@@ -68,7 +74,7 @@ function WalletContent({ market, balance }: WalletAccount): ReactElement {
         <BalanceCard balance={balance} market={market} />
       </View>
       <SectionHeader className="mt-3" title={t('wallet.topUp')} accessory={balance > 0 && withdrawButton} />
-      <TopUpPanel market={market} onCreated={setOpenTopUp} onAmountFocus={scrollToTopUp} />
+      <TopUpPanel market={market} onCreated={showTopUpResult} onAmountFocus={scrollToTopUp} />
       <SectionHeader className="mt-3" title={t('wallet.transactions')} />
     </View>
   );

@@ -1,7 +1,9 @@
 import type { WalletTransaction } from '@oriole/domain';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { FIXTURE_TIME, sampleMarket } from '../../../../test/fixtures/orders';
 import { press } from '../../../../test/phone/interactions';
+import { renderBooking } from '../../../../test/phone/renderBooking';
 import { renderComponent } from '../../../../test/phone/renderComponent';
 import { TopUpPanel } from './TopUpPanel';
 import { TopUpResultSheet } from './TopUpResultSheet';
@@ -40,4 +42,15 @@ test('choosing another amount focuses its field', async () => {
   await press('Other', 'radio');
 
   expect(await screen.findByLabelText('Amount')).toHaveProp('autoFocus', true);
+});
+
+test('scrolls the balance out of the way when the amount field is focused', async () => {
+  await renderBooking({ callables: { listTopUpMethods: () => ({ methods: ['card'] }) } });
+  await press('Wallet', 'tab');
+  fireEvent(await screen.findByText('Available balance'), 'layout', { nativeEvent: { layout: { height: 104 } } });
+  await press('Other', 'radio');
+
+  fireEvent(screen.getByLabelText('Amount'), 'focus');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ y: 104 }));
 });
