@@ -66,6 +66,14 @@ async function openOrders({ t, openApp, press }: ScenarioContext, customer: Sign
 const waitForText = ({ page }: ScenarioContext, text: string) =>
   page.getByText(text).filter({ visible: true }).first().waitFor();
 
+/** The sheet slides slowly while the map draws its first tiles. A trial click waits until its handle is stable. */
+async function waitForSheet({ page, t }: ScenarioContext): Promise<void> {
+  await page
+    .getByRole('button', { name: t('common.resizeSheet') })
+    .last()
+    .click({ trial: true });
+}
+
 export const scenarios: Scenario[] = [
   {
     name: 'tracking-delivery',
@@ -77,6 +85,7 @@ export const scenarios: Scenario[] = [
       await press(places.pickup.title);
       await waitForText(context, t('tracking.driver.chat'));
       await setDriverPosition(job.driver, offsetPosition(places.pickup, 400));
+      await waitForSheet(context);
       await capture('tracking-assigned');
       await performSteps(job, 1);
       await setDriverPosition(job.driver, places.pickup);
@@ -103,6 +112,7 @@ export const scenarios: Scenario[] = [
       await press(t('common.back'));
       await press(places.pickup.title);
       await moveDriverHalfway(job);
+      await waitForSheet(context);
       await capture('tracking-in-transit');
       await getAdminContext()
         .collections.driverLocations.doc(job.driver.id)
@@ -142,6 +152,7 @@ export const scenarios: Scenario[] = [
       await capture('orders-nine-stops');
       await press(places.pickup.title);
       await moveDriverHalfway(job);
+      await waitForSheet(context);
       await capture('tracking-nine-stops');
       await press(t('common.resizeSheet'));
       await capture('tracking-nine-stops-expanded');
