@@ -46,6 +46,7 @@ export { Screen } from './layout/Screen';
 export { SectionHeader } from './layout/SectionHeader';
 export { StepCard, StepHeading } from './layout/StepCard';
 export { TabBar } from './layout/TabBar';
+export { useAndroidBack } from './layout/useAndroidBack';
 export { MapButton } from './map/MapButton';
 export { MapPill } from './map/MapPill';
 export { MapScreen } from './map/MapScreen';

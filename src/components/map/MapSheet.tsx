@@ -4,10 +4,11 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { colors, tokens } from '@oriole/client/design';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useAndroidBack } from '../layout/useAndroidBack';
 import { MapSheetContext, useMapSheet, type MapSheetControls } from './mapSheetContext';
 import { SHEET_POSITIONS } from './sheetHeights';
 
@@ -80,14 +81,17 @@ export function MapSheet({
     [scrollableRef, isExpanded],
   );
   const shownContentKey = useRef(contentKey);
+  const snapToResting = useCallback(() => sheetRef.current?.snapToIndex(SHEET_POSITIONS.resting), []);
+
+  useAndroidBack(isExpanded ? snapToResting : undefined);
 
   useEffect(() => {
     if (contentKey !== shownContentKey.current) {
       shownContentKey.current = contentKey;
       scrollableRef.current?.scrollTo({ y: 0, animated: false });
-      sheetRef.current?.snapToIndex(SHEET_POSITIONS.resting);
+      snapToResting();
     }
-  }, [contentKey, scrollableRef]);
+  }, [contentKey, scrollableRef, snapToResting]);
 
   return (
     // The sheet settles at a wrong height when its container and its snap points change together, so this height is fixed.

@@ -1,6 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { createMarketCatalog, LAUNCH_MARKETS } from '@oriole/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { renderComponent } from '../../../test/phone/renderComponent';
 import { MapScreen } from './MapScreen';
 import { createStopMarker } from './markers';
@@ -74,6 +75,21 @@ describe('MapScreen', () => {
       {null}
     </MapScreen>
   );
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test("returns an expanded sheet to its resting height on Android's back button", () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    const snapToIndex = jest.spyOn(BottomSheet.prototype, 'snapToIndex');
+    renderComponent(createScreen('pickup'));
+    act(() => screen.UNSAFE_getByType(BottomSheet).props.onChange(SHEET_POSITIONS.expanded));
+
+    const [, handleBackPress] = addBackListener.mock.lastCall!;
+    handleBackPress();
+
+    expect(snapToIndex.mock.calls).toEqual([[SHEET_POSITIONS.resting]]);
+  });
 
   test('returns the sheet to its resting height when contentKey changes', () => {
     const snapToIndex = jest.spyOn(BottomSheet.prototype, 'snapToIndex');

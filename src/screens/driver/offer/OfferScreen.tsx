@@ -4,7 +4,7 @@ import { SECOND_MS, type Offer } from '@oriole/domain';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconBadge, MapScreen, Notice, Text, useAnnouncement } from '@/components';
+import { Button, IconBadge, MapScreen, Notice, Text, useAndroidBack, useAnnouncement } from '@/components';
 import { useOfferAlert } from '@/features/offer-alert/useOfferAlert';
 import { useOfferResponse } from '@/features/offer-alert/useOfferResponse';
 import type { DriverScreenProps } from '@/routes/driverRouteTypes';
@@ -13,7 +13,6 @@ import { OnlinePill } from '../jobs/OnlinePill';
 import { TodayPill } from '../jobs/TodayPill';
 import { useOnlineSwitch } from '../jobs/useOnlineSwitch';
 import { LoadingScreen } from '../shared/LoadingScreen';
-import { useAndroidBack } from '../shared/useAndroidBack';
 import { OfferDetails } from './OfferDetails';
 import { OfferMap } from './OfferMap';
 

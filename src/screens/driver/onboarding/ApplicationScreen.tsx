@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Screen } from '@/components';
+import { IconButton, Screen, useAndroidBack } from '@/components';
 import { useMutedNotifications } from '@/features/notifications/useMutedNotifications';
 import type { DriverNavigation } from '@/routes/driverRouteTypes';
-import { useAndroidBack } from '../shared/useAndroidBack';
 
 interface ApplicationScreenProps {
   children: ReactNode;
