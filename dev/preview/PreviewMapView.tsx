@@ -1,15 +1,14 @@
 import { createMapStyle, createRouteFeatures, MAP_ZOOM, ROUTE_LAYERS, ROUTE_SOURCE_ID } from '@oriole/client/map';
-import { addProtocol, Map, Marker, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
-import { Protocol } from 'pmtiles';
+import { Map, Marker, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import { createContext, useContext, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import type { MapMarkerProps, MapViewProps } from '@/services';
 import { useCameraUpdates } from '@/services/map/useCameraUpdates';
+import { loadTileArchive } from './loadTileArchive';
 
 const STATIC_URL = `${window.location.origin}/static`;
 
 setWorkerUrl(`${STATIC_URL}/maplibre/maplibre-gl-worker.mjs`);
-addProtocol('pmtiles', new Protocol().tile);
 
 const MapContext = createContext<Map | null>(null);
 
@@ -36,10 +35,12 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
     if (!element) {
       return undefined;
     }
+    const tilesUrl = `${STATIC_URL}/markets/${market.id}/basemap.pmtiles`;
+    loadTileArchive(tilesUrl);
     const newMap = new Map({
       container: element,
       style: createMapStyle({
-        tilesUrl: `${STATIC_URL}/markets/${market.id}/basemap.pmtiles`,
+        tilesUrl,
         glyphsUrl: `${STATIC_URL}/glyphs`,
         language,
       }),
