@@ -43,7 +43,7 @@ async function runTestRunner<Report>(
   return { passedCount, failedCount: exitCode === 0 ? failedCount : Math.max(failedCount, 1) };
 }
 
-function runJest(projectNames: string[], args: string[] = []): Promise<SuiteResult> {
+function runJest(projectNames: string[], args: string[]): Promise<SuiteResult> {
   return runTestRunner<{ numPassedTests: number; numFailedTests: number; numRuntimeErrorTestSuites: number }>(
     'jest',
     ['--json', `--outputFile=${getReportPath()}`, ...args, '--selectProjects', ...projectNames],
@@ -55,7 +55,8 @@ function runJest(projectNames: string[], args: string[] = []): Promise<SuiteResu
 }
 
 export function runUnitTests(): Promise<SuiteResult> {
-  return runJest(['node', 'ios', 'android']);
+  // Jest's default leaves one core idle, which is half of a 2-core machine.
+  return runJest(['node', 'ios', 'android'], ['--maxWorkers=100%']);
 }
 
 export function runEmulatorTests(): Promise<SuiteResult> {
