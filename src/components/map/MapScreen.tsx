@@ -54,7 +54,8 @@ export function MapScreen({
   const [areaHeight, measureArea] = useMeasuredHeight(windowHeight);
   const [topBarHeight, measureTopBar] = useMeasuredHeight(insets.top + tokens.size.header);
   const [contentHeight, measureContent] = useMeasuredHeight(ESTIMATED_CONTENT_HEIGHT);
-  const [sheetPosition, setSheetPosition] = useState<number>(SHEET_POSITIONS.resting);
+  const [lastMove, setLastMove] = useState({ contentKey, position: SHEET_POSITIONS.resting as number });
+  const sheetPosition = lastMove.contentKey === contentKey ? lastMove.position : SHEET_POSITIONS.resting;
 
   const fullHeight = SHEET_HANDLE_HEIGHT + contentHeight;
   const heights = getSheetHeights({
@@ -96,11 +97,12 @@ export function MapScreen({
           {mapAccessory}
         </View>
         <MapSheet
+          // A new sheet, because one that snaps while its heights change settles between them.
+          key={contentKey}
           heights={heights}
           bottomInset={footer ? 0 : bottomInset + tokens.spacing.md}
           position={sheetPosition}
-          contentKey={contentKey}
-          onPositionChange={setSheetPosition}
+          onPositionChange={(position) => setLastMove({ contentKey, position })}
           onContentLayout={measureContent}
         >
           {children}

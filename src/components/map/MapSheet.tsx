@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { colors, tokens } from '@oriole/client/design';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -56,7 +56,6 @@ interface MapSheetProps {
   bottomInset: number;
   /** One of `SHEET_POSITIONS`, as last reported to `onPositionChange`. */
   position: number;
-  contentKey: string | undefined;
   onPositionChange: (position: number) => void;
   onContentLayout: (event: LayoutChangeEvent) => void;
   children: ReactNode;
@@ -66,7 +65,6 @@ export function MapSheet({
   heights: [collapsed, resting, expanded],
   bottomInset,
   position,
-  contentKey,
   onPositionChange,
   onContentLayout,
   children,
@@ -80,18 +78,9 @@ export function MapSheet({
     (): MapSheetControls => ({ scrollableRef, isExpanded, expand: () => sheetRef.current?.expand() }),
     [scrollableRef, isExpanded],
   );
-  const shownContentKey = useRef(contentKey);
   const snapToResting = useCallback(() => sheetRef.current?.snapToIndex(SHEET_POSITIONS.resting), []);
 
   useAndroidBack(isExpanded ? snapToResting : undefined);
-
-  useEffect(() => {
-    if (contentKey !== shownContentKey.current) {
-      shownContentKey.current = contentKey;
-      scrollableRef.current?.scrollTo({ y: 0, animated: false });
-      snapToResting();
-    }
-  }, [contentKey, scrollableRef, snapToResting]);
 
   return (
     // The sheet settles at a wrong height when its container and its snap points change together, so this height is fixed.

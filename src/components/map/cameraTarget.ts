@@ -48,13 +48,13 @@ function getFitMargin({ hasPins, visibleHeight }: MapContent): MapPadding {
 }
 
 export function resolveCameraTarget(camera: MapCamera, content: MapContent): CameraTarget {
-  const { market, lines } = content;
+  const { market, lines, visibleHeight } = content;
   const revision = camera.revision ?? 0;
   if (camera.kind === 'center') {
     return { center: toLngLat(camera.center), zoom: camera.zoom ?? MAP_ZOOM.street, revision };
   }
   const bounds = getFitBounds(camera.coordinates, camera.shouldFitLines === false ? [] : lines);
   return bounds
-    ? { bounds, margin: getFitMargin(content), revision }
+    ? { bounds, margin: getFitMargin(content), visibleHeight, revision }
     : { center: toLngLat(market.center), zoom: MAP_ZOOM.city, revision };
 }

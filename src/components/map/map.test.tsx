@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { renderComponent } from '../../../test/phone/renderComponent';
 import { MapScreen } from './MapScreen';
+import { MapSheet } from './MapSheet';
 import { createStopMarker } from './markers';
 import { MarketMap } from './MarketMap';
 import { getSheetHeights, SHEET_POSITIONS } from './sheetHeights';
@@ -50,6 +51,16 @@ describe('MarketMap', () => {
     expect(screen.getByTestId('map').props.camera.margin).toMatchObject({ top: 55, bottom: 35 });
   });
 
+  test('fits the route again when the map shrinks', () => {
+    renderComponent(<MarketMap market={market} camera={{ kind: 'fit', coordinates: [market.center] }} />);
+    fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout: { height: 600 } } });
+    const tallCamera = screen.getByTestId('map').props.camera;
+
+    fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout: { height: 520 } } });
+
+    expect(screen.getByTestId('map').props.camera).not.toEqual(tallCamera);
+  });
+
   test('glides the vehicle to a nearby position', () => {
     renderComponent(createMap(1.3));
 
@@ -76,6 +87,8 @@ describe('MapScreen', () => {
     </MapScreen>
   );
 
+  const expandSheet = () => act(() => screen.UNSAFE_getByType(BottomSheet).props.onChange(SHEET_POSITIONS.expanded));
+
   afterEach(() => jest.restoreAllMocks());
 
   test("returns an expanded sheet to its resting height on Android's back button", () => {
@@ -83,7 +96,7 @@ describe('MapScreen', () => {
     const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
     const snapToIndex = jest.spyOn(BottomSheet.prototype, 'snapToIndex');
     renderComponent(createScreen('pickup'));
-    act(() => screen.UNSAFE_getByType(BottomSheet).props.onChange(SHEET_POSITIONS.expanded));
+    expandSheet();
 
     const [, handleBackPress] = addBackListener.mock.lastCall!;
     handleBackPress();
@@ -92,12 +105,12 @@ describe('MapScreen', () => {
   });
 
   test('returns the sheet to its resting height when contentKey changes', () => {
-    const snapToIndex = jest.spyOn(BottomSheet.prototype, 'snapToIndex');
     renderComponent(createScreen('pickup'));
+    expandSheet();
 
     screen.rerender(createScreen('dropoff'));
 
-    expect(snapToIndex.mock.calls).toEqual([[SHEET_POSITIONS.resting]]);
+    expect(screen.UNSAFE_getByType(MapSheet).props.position).toBe(SHEET_POSITIONS.resting);
   });
 });
 

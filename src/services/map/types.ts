@@ -9,7 +9,14 @@ export interface MapPadding {
   left: number;
 }
 
-export type CameraTarget = ({ bounds: Bounds; margin: MapPadding } | { center: LngLat; zoom: number }) & {
+interface BoundsTarget {
+  bounds: Bounds;
+  margin: MapPadding;
+  /** The height to fit into. A map does not refit when it is resized, so this value makes it. */
+  visibleHeight: number;
+}
+
+export type CameraTarget = (BoundsTarget | { center: LngLat; zoom: number }) & {
   revision: number;
 };
 
