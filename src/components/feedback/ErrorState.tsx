@@ -7,6 +7,7 @@ import { EmptyState } from './EmptyState';
 interface ErrorStateProps {
   error: unknown;
   onRetry: () => void;
+  /** For an error in a part of the screen. Retry then leaves the primary style to the screen's own action. */
   artworkWidth?: number;
   className?: string;
 }
@@ -14,7 +15,8 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry, ...props }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const action = { label: t('common.retry'), onPress: onRetry };
+  const variant = props.artworkWidth === undefined ? 'primary' : 'secondary';
+  const action = { label: t('common.retry'), variant, onPress: onRetry } as const;
 
   return getErrorCode(error) === 'network_unavailable' ? (
     <EmptyState

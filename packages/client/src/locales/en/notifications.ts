@@ -43,7 +43,7 @@ export const notifications = {
     },
     new_message: {
       title: 'New message',
-      body: 'Open the chat of {{reference}}.',
+      body: 'Read it in the chat for order {{reference}}.',
     },
     support_reply: {
       title: 'Support has answered',
