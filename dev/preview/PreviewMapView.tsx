@@ -10,6 +10,9 @@ const STATIC_URL = `${window.location.origin}/static`;
 
 setWorkerUrl(`${STATIC_URL}/maplibre/maplibre-gl-worker.mjs`);
 
+// Isolation keeps a marker's z-index from lifting it above the views that cover the map.
+const CONTAINER_STYLE = { flex: 1, isolation: 'isolate' } as const;
+
 const MapContext = createContext<Map | null>(null);
 
 function moveCamera(map: Map, { camera, padding }: MapViewProps, duration: number): void {
@@ -73,19 +76,30 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
   useCameraUpdates(props, map !== null, (durationMs) => map && moveCamera(map, props, durationMs));
 
   return (
-    <div ref={container} data-testid="map" role="region" aria-label={accessibilityLabel} aria-busy style={{ flex: 1 }}>
+    <div
+      ref={container}
+      data-testid="map"
+      role="region"
+      aria-label={accessibilityLabel}
+      aria-busy
+      style={CONTAINER_STYLE}
+    >
       <MapContext value={map}>{map && children}</MapContext>
     </div>
   );
 }
 
-export function PreviewMapMarker({ id, coordinate: { lat, lng }, anchor, children }: MapMarkerProps): ReactElement {
+export function PreviewMapMarker(props: MapMarkerProps): ReactElement {
+  const { id, coordinate, anchor, zIndex, children } = props;
+  const { lat, lng } = coordinate;
   const map = useContext(MapContext);
   const [marker] = useState(
     () => new Marker({ element: document.createElement('div'), anchor, subpixelPositioning: true }),
   );
 
   useEffect(() => void marker.setLngLat([lng, lat]), [marker, lat, lng]);
+
+  useEffect(() => marker.getElement().style.setProperty('z-index', String(zIndex)), [marker, zIndex]);
 
   useEffect(() => {
     if (map) {

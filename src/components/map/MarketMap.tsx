@@ -49,6 +49,7 @@ export function MarketMap({
   const [height, measureHeight] = useMeasuredHeight(useWindowDimensions().height);
   const insets = { top: 0, right: 0, bottom: 0, left: 0, ...padding };
   const hasPins = markers.some(({ anchor }) => anchor === 'bottom');
+  const vehicleZIndex = markers.length + 1;
 
   return (
     <View
@@ -73,12 +74,12 @@ export function MarketMap({
         onCenterChange={onCenterChange}
         accessibilityLabel={accessibilityLabel ?? t('common.map')}
       >
-        {markers.map(({ element, ...marker }, index) => (
-          <Marker key={marker.id} zIndex={index + 1} {...marker}>
+        {markers.map(({ element, hasCallout, ...marker }, index) => (
+          <Marker key={marker.id} zIndex={hasCallout ? vehicleZIndex + 1 : index + 1} {...marker}>
             {element}
           </Marker>
         ))}
-        {vehicle && <VehicleMarker {...vehicle} zIndex={markers.length + 1} />}
+        {vehicle && <VehicleMarker {...vehicle} zIndex={vehicleZIndex} />}
       </MapView>
       <View
         pointerEvents="none"

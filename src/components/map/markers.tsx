@@ -10,6 +10,8 @@ import { StopPin } from './StopPin';
 
 export interface MapMarker extends Omit<MapMarkerProps, 'children' | 'zIndex'> {
   element: ReactElement;
+  /** Draws it above the vehicle, which would otherwise cover the callout's text. */
+  hasCallout?: boolean;
 }
 
 interface StopMarkerOptions {
@@ -34,6 +36,7 @@ function Callout({ text }: { text: string }): ReactElement {
 
 /** A pending drop-off is a pin with its callout above; any other stop is a disc with its callout below. */
 export function createStopMarker({ id, coordinate, stop, callout }: StopMarkerOptions): MapMarker {
+  const hasCallout = Boolean(callout);
   if (stop.kind === 'dropoff' && (stop.status ?? 'pending') === 'pending') {
     const element = (
       <View className="items-center gap-1.5">
@@ -41,7 +44,7 @@ export function createStopMarker({ id, coordinate, stop, callout }: StopMarkerOp
         <StopPin {...stop} />
       </View>
     );
-    return { id, coordinate, anchor: 'bottom', element };
+    return { id, coordinate, anchor: 'bottom', element, hasCallout };
   }
   const element = (
     <View className="items-center gap-1.5">
@@ -56,7 +59,7 @@ export function createStopMarker({ id, coordinate, stop, callout }: StopMarkerOp
       {callout ? <Callout text={callout} /> : null}
     </View>
   );
-  return { id, coordinate, anchor: 'center', element };
+  return { id, coordinate, anchor: 'center', element, hasCallout };
 }
 
 export function createPulseMarker(coordinate: Coordinate): MapMarker {

@@ -1,4 +1,4 @@
-import { joinDetails, useFormatters } from '@oriole/client/formatting';
+import { useFormatters } from '@oriole/client/formatting';
 import { getTransactionStatusLabel, getTransactionTitle } from '@oriole/client/wallet';
 import type { Market, WalletTransaction, WalletTransactionType } from '@oriole/domain';
 import { clsx } from 'clsx';
@@ -37,9 +37,17 @@ export function TransactionRow({ transaction, market, onPress }: TransactionRowP
         <Text variant="bodySmall" weight="semibold">
           {getTransactionTitle(transaction, t)}
         </Text>
-        <Text variant="caption" tone="muted">
-          {joinDetails(formatDayAndTime(transaction.createdAt), transaction.orderReference)}
-        </Text>
+        {/* As one text, the line would break at the reference's hyphen. */}
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="caption" tone="muted">
+            {formatDayAndTime(transaction.createdAt)}
+          </Text>
+          {Boolean(transaction.orderReference) && (
+            <Text variant="caption" tone="muted">
+              {transaction.orderReference}
+            </Text>
+          )}
+        </View>
       </View>
       <View className="items-end">
         <Text
