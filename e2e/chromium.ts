@@ -17,9 +17,13 @@ function findChromium(): string {
 export function getChromiumLaunchOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
-    // Without SwiftShader, a white band covers the map. The rest keeps Chromium off the network.
     args: [
+      // Without SwiftShader, a white band covers the map.
       '--use-angle=swiftshader',
+      // SwiftShader then draws only WebGL. The software compositor draws the rest of a page faster.
+      '--disable-gpu-compositing',
+      '--disable-gpu-rasterization',
+      // These keep Chromium off the network.
       '--disable-quic',
       '--disable-background-networking',
       '--disable-component-update',
