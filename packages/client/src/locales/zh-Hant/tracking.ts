@@ -56,7 +56,7 @@ export const tracking: typeof english = {
   },
   matching: {
     title: '正在尋找司機',
-    subtitle: '正在聯絡取件點 {{radiusKm}} 公里內最近的司機。',
+    subtitle: '正在聯絡 {{radiusKm}} 公里內的司機。',
     rematch: '原司機無法接送，我們正在為你另尋司機。',
     refundNote: '如無司機接單將全額退款',
     cashNote: '如無司機接單則無須付款',
@@ -105,7 +105,7 @@ export const tracking: typeof english = {
     inputLabel: '傳訊息給 {{name}}',
     send: '傳送',
     sending: '傳送中…',
-    empty: '還沒有訊息。打個招呼，或點選快速回覆。',
+    empty: '還沒有訊息，先打個招呼吧。',
     closedTitle: '對話已結束',
     closedMessage: '只有在司機運送期間才可傳送訊息。',
     events: {

@@ -32,10 +32,10 @@ export const wallet: typeof english = {
     paid: '已匯出',
     rejected: '已退回',
   },
-  transactions: '交易記錄',
+  transactions: '交易紀錄',
   empty: {
-    title: '還沒有交易記錄',
-    message: '儲值、運費和退款都會顯示在這裡。',
+    title: '還沒有交易紀錄',
+    message: '儲值、運費及退款會列在這裡。',
   },
   result: {
     succeeded: '已儲值 {{amount}}',
