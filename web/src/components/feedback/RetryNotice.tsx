@@ -7,7 +7,7 @@ import { Notice } from './Notice';
 export function RetryNotice({ message, onRetry }: { message: string; onRetry?: () => unknown }): ReactElement {
   const { t } = useTranslation();
   const retryButton = onRetry && (
-    <Button variant="outline" size="small" onClick={() => onRetry()}>
+    <Button variant="outline" size="small" className="my-2" onClick={() => onRetry()}>
       {t('common.retry')}
     </Button>
   );

@@ -24,7 +24,7 @@ function MethodChoices({ form }: { form: TopUpForm }): ReactElement {
 
   if (methods) {
     return (
-      <ChoiceGroup label={t('web:booking.paymentMethod')} className="grid auto-cols-fr grid-flow-col gap-2">
+      <ChoiceGroup label={t('web:booking.paymentMethod')} className="grid auto-cols-fr gap-2 sm:grid-flow-col">
         {methods.map((method) => (
           <OptionCard
             key={method}
