@@ -27,7 +27,7 @@ function RouteSummary({ plan }: { plan: BookingPlan }): ReactElement {
             <StopBadge stop={stop} />
             <p className="truncate text-muted">
               <span className="mr-2 font-semibold text-foreground">{stop.title}</span>
-              {describeStop(stop)}
+              <span className="max-sm:hidden">{describeStop(stop)}</span>
             </p>
           </li>
         ))}
